@@ -1,0 +1,3 @@
+import { ensureWebBuild } from './lib/ensureWebBuild';
+
+console.log(await ensureWebBuild());
