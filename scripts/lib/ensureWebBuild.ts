@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import lockfile from 'proper-lockfile';
 import { globSync } from 'tinyglobby';
+import { finishWebBuild } from './finishWebBuild';
 import { APP_DIR, CACHE_DIR, ROOT } from './paths';
 import { finished, launchExpo } from './run';
 
@@ -13,7 +14,7 @@ const SOURCES = [
   'package-lock.json',
   'packages/*/src/**',
   'apps/mobile/*.{js,json,ts}',
-  'apps/mobile/{app,assets,components,config,constants,lib,public}/**',
+  'apps/mobile/{app,assets,components,config,constants,lib,public,web}/**',
   'scripts/lib/**',
 ];
 
@@ -63,6 +64,7 @@ async function buildInto(dir: string): Promise<void> {
       env: { EXPO_PUBLIC_API_URL: undefined, EXPO_NO_DOTENV: '1', NODE_ENV: 'production' },
     }),
   );
+  await finishWebBuild(unfinished);
   fs.renameSync(unfinished, dir);
   fs.utimesSync(dir, start, start);
 }

@@ -1,0 +1,4 @@
+import 'expo-router/entry';
+import { keepForOffline } from './config/keepForOffline';
+
+keepForOffline();
