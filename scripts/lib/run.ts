@@ -1,7 +1,8 @@
 import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
-import { APP_DIR, ROOT } from './paths';
+import path from 'node:path';
+import { APP_DIR, BACKEND_CLI, ROOT } from './paths';
 
 const EXPO_CLI = createRequire(import.meta.url).resolve('expo/bin/cli');
 
@@ -34,4 +35,16 @@ export async function finished(child: ChildProcess): Promise<string> {
     throw new Error(`${output}${errors}${child.spawnargs.join(' ')} ended with ${code ?? signal}`);
   }
   return output;
+}
+
+export function launchBackend(args: string[], options: SpawnOptions = {}): ChildProcess {
+  return launch(process.execPath, ['--import', 'tsx', BACKEND_CLI, ...args], options);
+}
+
+/** Runs a command line as a package script would, with the project's tools on the path. */
+export async function shell(commandLine: string, options: SpawnOptions = {}): Promise<string> {
+  const PATH = [path.join(ROOT, 'node_modules/.bin'), process.env.PATH].join(path.delimiter);
+  return finished(
+    launch(commandLine, [], { shell: true, ...options, env: { PATH, ...options.env } }),
+  );
 }

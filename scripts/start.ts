@@ -1,0 +1,5 @@
+import { ensureWebBuild } from './lib/ensureWebBuild';
+
+process.env.WEB_DIR = await ensureWebBuild();
+// In this process, so that signals and the exit code are the backend's own.
+await import('../backend/src/cli');
