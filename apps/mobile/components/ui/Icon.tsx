@@ -1,0 +1,16 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import type { ComponentProps, ReactNode } from 'react';
+import { type Ink, inkColor } from './Text';
+
+export type IconName = ComponentProps<typeof Ionicons>['name'];
+
+interface Props {
+  name: IconName;
+  size?: number;
+  ink?: Ink;
+}
+
+/** Decoration only: the control or text beside it carries the meaning. */
+export function Icon({ name, size = 20, ink = 'text' }: Props): ReactNode {
+  return <Ionicons name={name} size={size} color={inkColor(ink)} aria-hidden />;
+}

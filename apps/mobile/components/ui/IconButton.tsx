@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { colors, radius } from '@/constants/theme';
+import { Icon, type IconName } from './Icon';
+import type { Ink } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  outlined?: boolean;
+  disabled?: boolean;
+  ink?: Ink;
+}
+
+export function IconButton({ icon, label, onPress, outlined, disabled, ink }: Props): ReactNode {
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      disabled={disabled}
+      style={[styles.button, outlined && styles.outlined]}
+    >
+      <Icon name={icon} size={22} ink={ink} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.md },
+  outlined: { borderWidth: 1, borderColor: colors.line, backgroundColor: colors.panel },
+});

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
+import { layout } from './layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  detail?: string;
+  leading?: ReactNode;
+  /** A status or an amount. A control may go here only when the row itself is not tappable. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Makes the row a checkbox. */
+  checked?: boolean;
+}
+
+/** The parts of a row's second line, with dots between. */
+export function dotted(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function Row({ title, detail, leading, trailing, onPress, checked }: Props): ReactNode {
+  const content = (
+    <>
+      {leading}
+      <View style={[layout.fill, layout.tight]}>
+        <Text variant="rowTitle">{title}</Text>
+        {detail ? (
+          <Text variant="detail" ink="secondary">
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </>
+  );
+  if (!onPress) return <View style={[styles.row, layout.hairline]}>{content}</View>;
+  return (
+    <Touchable
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-checked={checked}
+      onPress={onPress}
+      style={[styles.row, layout.hairline]}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 52,
+    paddingVertical: space.sm,
+  },
+});

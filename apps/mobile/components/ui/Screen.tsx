@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, space } from '@/constants/theme';
+import { SyncIndicator } from '../sync/SyncIndicator';
+import { Header, type HeaderProps } from './Header';
+import { layout } from './layout';
+
+interface Props extends HeaderProps {
+  children: ReactNode;
+  /** Stays below the content and above the keyboard. It holds the main action. */
+  footer?: ReactNode;
+  /** Turn off when the content is a list or scrolls by itself. */
+  scroll?: boolean;
+  /** A screen above the dock leaves the bottom safe area to it. */
+  docked?: boolean;
+}
+
+export function Screen({ children, footer, scroll = true, docked, ...header }: Props): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <View style={[styles.screen, { paddingBottom: docked ? 0 : bottom }]}>
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        <Header {...header} />
+        <SyncIndicator />
+        {scroll ? (
+          <ScrollView contentContainerStyle={layout.page} keyboardShouldPersistTaps="handled">
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={layout.fill}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    gap: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
+});

@@ -1,0 +1,54 @@
+import type { ReactNode, Ref } from 'react';
+import { type TextInput as NativeInput, StyleSheet, type TextInputProps } from 'react-native';
+import { TextInput } from 'react-native-paper';
+import { colors, size, space } from '@/constants/theme';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+
+type InputProps =
+  | 'inputMode'
+  | 'multiline'
+  | 'autoFocus'
+  | 'autoComplete'
+  | 'autoCapitalize'
+  | 'autoCorrect'
+  | 'returnKeyType'
+  | 'submitBehavior';
+
+export interface TextFieldProps extends FieldProps, Pick<TextInputProps, InputProps> {
+  value: string;
+  onChange: (text: string) => void;
+  onBlur?: () => void;
+  onSubmit?: () => void;
+  ref?: Ref<Pick<NativeInput, 'focus'>>;
+}
+
+/** It has no `maxLength`, which would cut pasted text silently. Too long a text gets an error. */
+export function TextField(props: TextFieldProps): ReactNode {
+  const { label, hint, error, onChange, onBlur, onSubmit, ref, ...input } = props;
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      <TextInput
+        autoComplete="off"
+        {...input}
+        ref={ref as Ref<NativeInput>}
+        mode="outlined"
+        dense
+        aria-label={label}
+        aria-invalid={error !== undefined}
+        error={error !== undefined}
+        onChangeText={onChange}
+        onBlur={() => onBlur?.()}
+        onSubmitEditing={() => onSubmit?.()}
+        style={styles.input}
+        contentStyle={input.multiline ? styles.lines : styles.line}
+      />
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Below 16, iOS Safari zooms the page when a field is focused.
+  input: { backgroundColor: colors.panel, fontSize: 16 },
+  line: { minHeight: size.touch, paddingHorizontal: space.md },
+  lines: { minHeight: size.touch * 2, paddingHorizontal: space.md, paddingTop: space.md },
+});

@@ -1,0 +1,38 @@
+import { type ReactNode, useEffect, useId } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, size, space, tones } from '@/constants/theme';
+import { dismissToast, registerToastHost, useToast } from '@/lib/feedback/toast';
+
+const SHOWN_MS = { done: 2500, failed: 8000 };
+
+/** One is at the root and one in each sheet, as a sheet covers the root. The newest one shows. */
+export function ToastHost(): ReactNode {
+  const hostId = useId();
+  const { top } = useSafeAreaInsets();
+  const toast = useToast((state) => (state.hosts.at(-1) === hostId ? state.toast : null));
+  useEffect(() => registerToastHost(hostId), [hostId]);
+
+  if (!toast) return null;
+  return (
+    <Snackbar
+      key={toast.key}
+      visible
+      role="alert"
+      elevation={0}
+      duration={SHOWN_MS[toast.outcome]}
+      onDismiss={dismissToast}
+      wrapperStyle={[styles.wrapper, { top: top + size.header }]}
+      style={[styles.toast, toast.outcome === 'failed' && styles.failed]}
+    >
+      {toast.text}
+    </Snackbar>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { bottom: 'auto', maxWidth: size.column, alignSelf: 'center', pointerEvents: 'none' },
+  toast: { borderRadius: radius.md, marginHorizontal: space.lg },
+  failed: { backgroundColor: tones.bad.text },
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+import { size } from '@/constants/theme';
+import { spaceKeyProps } from './spaceKeyProps';
+
+interface Props extends Omit<PressableProps, 'style' | 'onPress'> {
+  style?: StyleProp<ViewStyle>;
+  onPress: () => void;
+}
+
+/** Anything tappable: thumb-sized, a button unless told otherwise, and dimmed while pressed. */
+export function Touchable({ style, role = 'button', ...props }: Props): ReactNode {
+  return (
+    <Pressable
+      {...props}
+      {...(role !== 'button' && !props.disabled && spaceKeyProps(props.onPress))}
+      role={role}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: size.touch, minWidth: size.touch },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,26 @@
+import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { colors, radius, tones } from './theme';
+
+export const paperTheme: MD3Theme = {
+  ...MD3LightTheme,
+  roundness: radius.sm,
+  fonts: configureFonts({ config: { fontFamily: 'System', letterSpacing: 0 } }),
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: colors.primary,
+    onPrimary: colors.onPrimary,
+    background: colors.page,
+    surface: colors.panel,
+    onSurface: colors.text,
+    surfaceVariant: colors.line,
+    onSurfaceVariant: colors.secondary,
+    surfaceDisabled: colors.line,
+    onSurfaceDisabled: colors.secondary,
+    outline: colors.outline,
+    outlineVariant: colors.line,
+    error: tones.bad.text,
+    inverseSurface: colors.active,
+    inverseOnSurface: colors.onPrimary,
+    inversePrimary: tones.note.border,
+  },
+};

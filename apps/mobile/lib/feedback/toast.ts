@@ -1,0 +1,27 @@
+import { create } from 'zustand';
+
+interface Toast {
+  key: number;
+  text: string;
+  outcome: 'done' | 'failed';
+}
+
+export const useToast = create<{ toast: Toast | null; hosts: string[] }>(() => ({
+  toast: null,
+  hosts: [],
+}));
+
+let nextKey = 0;
+
+export function showToast(text: string, outcome: Toast['outcome'] = 'done'): void {
+  useToast.setState({ toast: { key: nextKey++, text, outcome } });
+}
+
+export function dismissToast(): void {
+  useToast.setState({ toast: null });
+}
+
+export function registerToastHost(id: string): () => void {
+  useToast.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
+  return () => useToast.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
+}

@@ -1,0 +1,22 @@
+import {
+  type Control,
+  type FieldPath,
+  type FieldPathValue,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
+
+interface Field<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+  error: string | undefined;
+}
+
+/** Props that bind any of the kit's fields to a form. */
+export function useField<Values extends FieldValues, Name extends FieldPath<Values>, Output>(
+  control: Control<Values, unknown, Output>,
+  name: Name,
+): Field<FieldPathValue<Values, Name>> {
+  const { field, fieldState } = useController({ control, name });
+  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
+}

@@ -1,0 +1,92 @@
+import { catalogueEntry, type IsoDate, type Localized } from '@chagok/scheduler';
+import type { ScheduledProcess } from '@chagok/contract';
+import dayjs from 'dayjs';
+import 'dayjs/locale/ko';
+import utc from 'dayjs/plugin/utc';
+import type { TFunction } from 'i18next';
+import { i18n, type Language } from './i18n';
+
+dayjs.extend(utc);
+
+/** Everything needed to put a value into words in one language. */
+export interface Format {
+  language: Language;
+  t: TFunction;
+  /** `Thu 11 Mar` */
+  date(date: IsoDate): string;
+  dateWithYear(date: IsoDate): string;
+  /** `Thu 11 Mar – Fri 12 Mar`, or one date if they are the same. */
+  range(start: IsoDate, end: IsoDate): string;
+  /** A date in a dayjs pattern, which comes from the message catalogues. */
+  pattern(date: IsoDate, pattern: string): string;
+  /** An ISO instant on the device's clock. */
+  instant(instant: string): string;
+  /** `3,500,000`, as it goes into a field. */
+  digits(amount: number): string;
+  /** `₩3,500,000` or `3,500,000원` */
+  krw(amount: number): string;
+  /** In Korean also in 만 and 억, so that a missing zero shows. */
+  krwSpelled(amount: number): string;
+  text(localized: Localized): string;
+  processName(process: Pick<ScheduledProcess, 'code' | 'name' | 'secondVisit'>): string;
+}
+
+function digits(amount: number): string {
+  return String(amount).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
+// Hermes has no compact notation.
+function myriads(amount: number): string {
+  const groups = [
+    [Math.floor(amount / 1e8), '억'],
+    [Math.floor(amount / 1e4) % 1e4, '만'],
+    [amount % 1e4, ''],
+  ] as const;
+  return groups
+    .filter(([count]) => count > 0)
+    .map(([count, unit]) => digits(count) + unit)
+    .join(' ');
+}
+
+function createFormat(language: Language): Format {
+  const t = i18n.getFixedT(language);
+  // A schedule shows a hundred dates, and each edit shows most of them again.
+  const formatted = new Map<string, string>();
+  const pattern = (date: IsoDate, template: string): string => {
+    const key = date + template;
+    const text = formatted.get(key) ?? dayjs.utc(date).locale(language).format(template);
+    formatted.set(key, text);
+    return text;
+  };
+  const datePattern = t('common.pattern.date');
+  const date = (day: IsoDate): string => pattern(day, datePattern);
+  const krw = (amount: number): string =>
+    (amount < 0 ? '-' : '') + t('common.krw', { amount: digits(Math.abs(amount)) });
+
+  return {
+    language,
+    t,
+    date,
+    pattern,
+    digits,
+    krw,
+    dateWithYear: (day) => pattern(day, t('common.pattern.dateWithYear')),
+    range: (start, end) => (start === end ? date(start) : `${date(start)} – ${date(end)}`),
+    instant: (instant) => dayjs(instant).locale(language).format(t('common.pattern.instant')),
+    krwSpelled: (amount) =>
+      amount < 1e4
+        ? krw(amount)
+        : t('common.krwSpelled', { krw: krw(amount), myriads: myriads(amount) }),
+    text: (localized) => localized[language],
+    processName({ code, name, secondVisit }) {
+      const trade = catalogueEntry(code)?.name[language] ?? (name || code);
+      return secondVisit ? t('common.secondVisit', { name: trade }) : trade;
+    },
+  };
+}
+
+const formats: Record<Language, Format> = { en: createFormat('en'), ko: createFormat('ko') };
+
+export function formatFor(language: string): Format {
+  return language === 'ko' ? formats.ko : formats.en;
+}

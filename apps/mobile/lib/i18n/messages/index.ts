@@ -1,0 +1,39 @@
+import { bars } from './bars';
+import { budget } from './budget';
+import { calendar } from './calendar';
+import { common } from './common';
+import { crews } from './crews';
+import { defects } from './defects';
+import { estimates } from './estimates';
+import { input } from './input';
+import { picker } from './picker';
+import { planForm } from './planForm';
+import { plans } from './plans';
+import { process } from './process';
+import { reminders } from './reminders';
+import { risks } from './risks';
+import { schedule } from './schedule';
+import { settings } from './settings';
+import { signIn } from './signIn';
+import { sync } from './sync';
+
+export const areas = {
+  bars,
+  budget,
+  calendar,
+  common,
+  crews,
+  defects,
+  estimates,
+  input,
+  picker,
+  planForm,
+  plans,
+  process,
+  reminders,
+  risks,
+  schedule,
+  settings,
+  signIn,
+  sync,
+};

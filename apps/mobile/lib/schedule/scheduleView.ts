@@ -1,0 +1,37 @@
+import type { Plan } from '@chagok/contract';
+import {
+  draftedSchedule,
+  findRisks,
+  type Risk,
+  type Schedule,
+  type ScheduleDraft,
+} from '@chagok/scheduler';
+import type { PlanData } from '@/lib/store/accountData';
+import type { NamedCalendar } from './namedCalendar';
+import { storedSchedule } from './scheduleCommits';
+
+/** A plan's schedule as every view of it needs it. */
+export interface ScheduleView {
+  plan: Plan;
+  draft: ScheduleDraft;
+  calendar: NamedCalendar;
+  /** What is stored. */
+  stored: Schedule;
+  /** What is on screen. It is `stored` itself when there are no unsaved changes. */
+  schedule: Schedule;
+  risks: Risk[];
+}
+
+const views = new WeakMap<PlanData, ScheduleView>();
+
+/** Worked out once per change, however many screens are showing the plan. */
+export function scheduleViewOf(data: PlanData, calendar: NamedCalendar): ScheduleView {
+  const known = views.get(data);
+  if (known?.calendar === calendar) return known;
+  const { plan, draft } = data;
+  const stored = storedSchedule(data);
+  const schedule = draftedSchedule(stored, draft, calendar);
+  const view = { plan, draft, calendar, stored, schedule, risks: findRisks(schedule.processes) };
+  views.set(data, view);
+  return view;
+}

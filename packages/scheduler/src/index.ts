@@ -1,0 +1,27 @@
+export {
+  arrange,
+  type Arranged,
+  byRank,
+  type Dates,
+  type ProcessInput,
+  type Wait,
+} from './arrange';
+export * from './budget';
+export * from './catalogue';
+export * from './days';
+export * from './draft/scheduleChange';
+export * from './draft/scheduleDraft';
+export * from './findWarnings';
+export * from './holidays';
+export * from './plan/compareSchedules';
+export * from './plan/editSchedule';
+export * from './plan/explain';
+export * from './plan/fixes';
+export * from './plan/moveIn';
+export * from './plan/progress';
+export * from './plan/risks';
+export * from './plan/schedule';
+export * from './plan/workDates';
+export * from './scaledWorkDays';
+export * from './starterSets';
+export * from './workCalendar';

@@ -1,0 +1,41 @@
+import type { ScheduledProcess } from '@chagok/contract';
+import { daysBetween } from '../days';
+import { spanOf } from './progress';
+import type { Schedule } from './schedule';
+
+export interface Move {
+  before: ScheduledProcess;
+  after: ScheduledProcess;
+}
+
+export interface ScheduleComparison {
+  /** Processes whose start or end differs. */
+  moved: Move[];
+  added: ScheduledProcess[];
+  removed: ScheduledProcess[];
+  /** Calendar days by which the finish is later; negative if earlier. */
+  finishShift: number;
+}
+
+export function compareSchedules(from: Schedule, to: Schedule): ScheduleComparison {
+  const unmatched = new Map(from.processes.map((process) => [process.id, process]));
+  const moved: Move[] = [];
+  const added: ScheduledProcess[] = [];
+  for (const after of to.processes) {
+    const before = unmatched.get(after.id);
+    unmatched.delete(after.id);
+    if (!before) added.push(after);
+    else if (before.start !== after.start || before.end !== after.end)
+      moved.push({ before, after });
+  }
+  const oldSpan = spanOf(from.processes);
+  const newSpan = spanOf(to.processes);
+  const finishShift = oldSpan && newSpan ? daysBetween(oldSpan.end, newSpan.end) : 0;
+  return { moved, added, removed: [...unmatched.values()], finishShift };
+}
+
+/** Whether the user has typed anything that would go with this process. */
+export function hasDetails(process: ScheduledProcess): boolean {
+  const { estimateKrw, paidKrw, contactName, contactPhone, notes } = process;
+  return estimateKrw !== null || paidKrw > 0 || contactName + contactPhone + notes !== '';
+}

@@ -1,0 +1,51 @@
+import { arrange, type Dates } from '../arrange';
+import { type Day, type IsoDate, toDate, toDay } from '../days';
+import type { WorkCalendar } from '../workCalendar';
+import { type Schedule, withPrerequisites } from './schedule';
+
+export interface MoveInOutlook {
+  /** The first day with no crew in the home and nothing left drying. */
+  readyOn: IsoDate;
+  /** Negative for an overrun. */
+  spareDays: number;
+  /** The last start that makes it if no date were pinned. Null once work has begun. */
+  latestStart: IsoDate | null;
+}
+
+function readyDay(processes: readonly Dates[]): Day {
+  return Math.max(...processes.flatMap(({ end, waitUntil }) => [toDay(end) + 1, toDay(waitUntil)]));
+}
+
+function latestStart({ processes }: Schedule, moveIn: Day, calendar: WorkCalendar): IsoDate {
+  const unpinned = withPrerequisites(processes).map((it) => ({ ...it, pinnedStart: null }));
+  const overrunFrom = (start: Day): number =>
+    readyDay(arrange({ startDate: toDate(start), processes: unpinned }, calendar)) - moveIn;
+
+  // A later start never finishes sooner, so go back until it fits and then halve the distance.
+  let tooLate = moveIn;
+  let fits = moveIn - overrunFrom(moveIn);
+  for (let overrun = overrunFrom(fits); overrun > 0; overrun = overrunFrom(fits)) fits -= overrun;
+  while (tooLate - fits > 1) {
+    const middle = Math.floor((fits + tooLate) / 2);
+    if (overrunFrom(middle) > 0) tooLate = middle;
+    else fits = middle;
+  }
+  return toDate(calendar.firstWorkDay(fits));
+}
+
+/** Null with no processes. */
+export function moveInOutlook(
+  schedule: Schedule,
+  moveInDate: IsoDate,
+  calendar: WorkCalendar,
+): MoveInOutlook | null {
+  if (schedule.processes.length === 0) return null;
+  const ready = readyDay(schedule.processes);
+  const moveIn = toDay(moveInDate);
+  const begun = schedule.processes.some(({ status }) => status !== 'todo');
+  return {
+    readyOn: toDate(ready),
+    spareDays: moveIn - ready,
+    latestStart: begun ? null : latestStart(schedule, moveIn, calendar),
+  };
+}

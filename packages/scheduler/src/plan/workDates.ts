@@ -1,0 +1,61 @@
+import type { ScheduledProcess } from '@chagok/contract';
+import { catalogueEntry, type Localized } from '../catalogue';
+import { datesFrom, type IsoDate, toDate, toDay } from '../days';
+import type { WorkCalendar } from '../workCalendar';
+
+/** The days with a crew on site. The first and last always count, as a pin may be on an off day. */
+export function workDates(
+  { start, end }: Pick<ScheduledProcess, 'start' | 'end'>,
+  calendar: WorkCalendar,
+): IsoDate[] {
+  return datesFrom(start, end).filter(
+    (date) => date === start || date === end || calendar.isWorkDay(toDay(date)),
+  );
+}
+
+/** Spreads the tasks over the work days in order. With too few tasks, one lasts several days. */
+export function tasksByDate(
+  process: ScheduledProcess,
+  calendar: WorkCalendar,
+): Map<IsoDate, Localized[]> {
+  const tasks = catalogueEntry(process.code)?.tasks ?? [{ en: process.name, ko: process.name }];
+  const dates = workDates(process, calendar);
+  const firstTaskOf = (dayIndex: number): number =>
+    Math.floor((dayIndex * tasks.length) / dates.length);
+  return new Map(
+    dates.map((date, index) => {
+      const first = firstTaskOf(index);
+      return [date, tasks.slice(first, Math.max(first + 1, firstTaskOf(index + 1)))];
+    }),
+  );
+}
+
+/** The last work day on which a made-to-order item can be ordered; null for other work. */
+export function orderByDate(process: ScheduledProcess, calendar: WorkCalendar): IsoDate | null {
+  const leadDays = process.secondVisit ? 0 : catalogueEntry(process.code)?.orderLeadDays;
+  return leadDays ? toDate(calendar.lastWorkDay(toDay(process.start) - leadDays)) : null;
+}
+
+function distinctWorkDates(
+  processes: readonly ScheduledProcess[],
+  calendar: WorkCalendar,
+): IsoDate[] {
+  return [...new Set(processes.flatMap((process) => workDates(process, calendar)))].sort();
+}
+
+/** A day shared by two trades counts once. */
+export function totalWorkDays(
+  processes: readonly ScheduledProcess[],
+  calendar: WorkCalendar,
+): number {
+  return distinctWorkDates(processes, calendar).length;
+}
+
+/** The days that the building's notice has to list. */
+export function noisyDates(
+  processes: readonly ScheduledProcess[],
+  calendar: WorkCalendar,
+): IsoDate[] {
+  const noisy = processes.filter(({ code }) => catalogueEntry(code)?.noisy);
+  return distinctWorkDates(noisy, calendar);
+}

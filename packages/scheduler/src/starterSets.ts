@@ -1,0 +1,47 @@
+/** Common jobs. None has consent or permit: whether those are needed depends on the building. */
+export const starterSets = {
+  wallpaperAndFloor: ['protection', 'demolition', 'wallpaper', 'flooring', 'cleaning'],
+  bathroom: [
+    'protection',
+    'demolition',
+    'plumbing',
+    'waterproofing',
+    'tiling',
+    'bathroom',
+    'grout',
+    'silicone',
+  ],
+  kitchen: [
+    'protection',
+    'demolition',
+    'plumbing',
+    'electrical',
+    'tiling',
+    'kitchen',
+    'lighting',
+    'silicone',
+  ],
+  wholeHome: [
+    'protection',
+    'demolition',
+    'plumbing',
+    'windows',
+    'waterproofing',
+    'electrical',
+    'carpentry',
+    'tiling',
+    'bathroom',
+    'film',
+    'elastic_coat',
+    'wallpaper',
+    'flooring',
+    'kitchen',
+    'built_ins',
+    'lighting',
+    'silicone',
+    'cleaning',
+    'final_check',
+  ],
+} satisfies Record<string, string[]>;
+
+export type StarterSet = keyof typeof starterSets;
