@@ -35,6 +35,9 @@ export const signInSchema = z.object({
 
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 
+/** The answer of `POST /auth/demo`, which only `chagok --demo` serves: its user and sample plan. */
+export const demoSessionSchema = sessionSchema.extend({ planId: idSchema });
+
 /** Where sign-in returns to: this path on the web app, or under the phone app's scheme. */
 export const SIGN_IN_RETURN_PATH = 'signed-in';
 export const APP_SCHEME = 'chagok';

@@ -1,0 +1,87 @@
+import type {
+  Defect,
+  Expense,
+  OffDayCreate,
+  Plan,
+  PlanProcess,
+  RecordKind,
+} from '@chagok/contract';
+
+/** SQLite binds no booleans, so both databases hold 0 or 1. */
+export type Flag = 0 | 1;
+
+/** What every synced record carries: its owner, and the account version that last changed it. */
+export interface Synced {
+  userId: string;
+  version: number;
+}
+
+export interface UserRow {
+  id: string;
+  kakaoId: string;
+  nickname: string;
+  notificationsOn: Flag;
+  createdAt: string;
+  /** Counts the account's writes. */
+  version: number;
+  /** Names the history that `version` counts. A restore starts a new one. */
+  epoch: string;
+}
+
+type ProcessFlag = 'secondVisit' | 'workDaysEdited' | 'waitIsCalendar' | 'waitEdited';
+
+export type ProcessRow = Omit<PlanProcess, ProcessFlag | 'acceptedWarnings'> &
+  Record<ProcessFlag, Flag> & { acceptedWarnings: string };
+
+export interface ShareRow {
+  /** The link's token. */
+  id: string;
+  planId: string;
+  /** A JSON array. */
+  defectIds: string;
+  /** The write that made it, so that a repeat of that write gets the same link. */
+  writeId: string | null;
+  createdAt: string;
+  expiresAt: string;
+}
+
+export interface PhotoRow {
+  id: string;
+  userId: string;
+  fileKey: string;
+  bytes: number;
+  /** When it was uploaded or last taken off a defect. */
+  touchedAt: string;
+}
+
+export interface SignInRow {
+  /** Hash of the state sent to Kakao, and after the callback, of the app's one-time code. */
+  secretHash: string;
+  kakaoCode: string | null;
+  appState: string;
+  codeChallenge: string;
+  redirectUri: string;
+  returnTo: string;
+  expiresAt: string;
+}
+
+/** Dates and instants are ISO text, which sorts the same on both databases. */
+export interface Tables {
+  users: UserRow;
+  sessions: { tokenHash: string; userId: string; usedAt: string };
+  signIns: SignInRow;
+  writes: { userId: string; id: string; createdAt: string };
+  tombstones: Synced & { kind: RecordKind; id: string };
+  offDays: Synced & OffDayCreate;
+  plans: Synced & Plan & { slot: number };
+  processes: Synced & ProcessRow;
+  expenses: Synced & Expense;
+  defects: Synced & Omit<Defect, 'photoPaths'>;
+  defectPhotos: { defectId: string; position: number; photoId: string; userId: string };
+  shares: Synced & ShareRow;
+  photos: PhotoRow;
+  /** Files to erase. A row outlives a crash, so no file is left behind. */
+  photoTrash: { fileKey: string; dueAt: string };
+  /** Deleted accounts that Kakao has not yet confirmed as unlinked. */
+  kakaoUnlinks: { kakaoId: string; dueAt: string };
+}

@@ -1,0 +1,109 @@
+import { hash } from 'node:crypto';
+import { LIMITS, textSchema } from '@chagok/contract';
+import formbody from '@fastify/formbody';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { Api } from '../http/Api';
+import { bearerToken } from '../http/authentication';
+import { refuseProxies } from '../http/loopback';
+import { localSignInPage } from '../pages/localSignInPage';
+import { sendPage } from '../pages/sendPage';
+import { Refusal } from '../Refusal';
+import { CALLBACK_PATH } from '../routes/signIn';
+import { kakaoClient, type KakaoClient } from './kakaoClient';
+
+// Answers in Kakao's place when there are no keys, so that the real sign-in code runs. Anyone may
+// give any name, so its codes and tokens need no secrecy and simply carry the name.
+
+const PREFIX = '/local-kakao';
+
+const nameSchema = textSchema(LIMITS.labelLength).min(1);
+const authorizeSchema = z.object({ redirect_uri: z.string(), state: z.string() });
+
+const encode = (name: string): string => Buffer.from(name).toString('base64url');
+const decode = (code: string): string => Buffer.from(code, 'base64url').toString();
+
+/** A 63-bit number, like Kakao's, that is the same for the same name. */
+export function localKakaoId(name: string): string {
+  return `${hash('sha256', name.toLowerCase(), 'buffer').readBigUInt64BE() >> 1n}`;
+}
+
+/** The real client, reaching these routes inside the process. */
+export function localKakaoClient(api: Api): KakaoClient {
+  const settings = { clientId: 'local', adminKey: 'local', authUrl: PREFIX, apiUrl: PREFIX };
+  return kakaoClient(settings, async (url, request) => {
+    const { body, statusCode } = await api.inject({ url, ...request });
+    return new Response(body, { status: statusCode });
+  });
+}
+
+function callback(
+  { origin }: FastifyRequest,
+  { redirect_uri, state }: z.infer<typeof authorizeSchema>,
+  answer: { code: string } | { error: string },
+): string {
+  if (redirect_uri !== origin + CALLBACK_PATH) {
+    throw new Refusal('invalid', 'redirect_uri: is not registered', 'redirect_uri');
+  }
+  return `${redirect_uri}?${new URLSearchParams({ ...answer, state })}`;
+}
+
+interface LocalKakaoOptions {
+  /** The page is skipped, and everyone signs in as this user. */
+  onlyName?: string;
+  isStandIn?: boolean;
+}
+
+export async function localKakaoRoutes(
+  api: Api,
+  { onlyName, isStandIn }: LocalKakaoOptions,
+): Promise<void> {
+  if (!isStandIn) refuseProxies(api);
+  await api.register(formbody);
+  const authorize = { hide: true, querystring: authorizeSchema };
+
+  api.get(`${PREFIX}/oauth/authorize`, { schema: authorize }, (request, reply) => {
+    if (onlyName)
+      return reply.redirect(callback(request, request.query, { code: encode(onlyName) }));
+    const cancelUrl = callback(request, request.query, { error: 'access_denied' });
+    return sendPage(reply, localSignInPage, {
+      action: request.url,
+      cancelUrl,
+      name: '',
+      invalid: false,
+    });
+  });
+
+  api.post(
+    `${PREFIX}/oauth/authorize`,
+    { schema: { ...authorize, body: z.object({ name: z.string() }) } },
+    (request, reply) => {
+      const { query, body, url } = request;
+      const { data: name } = nameSchema.safeParse(body.name);
+      if (name) return reply.redirect(callback(request, query, { code: encode(name) }), 303);
+      const cancelUrl = callback(request, query, { error: 'access_denied' });
+      return sendPage(reply.code(400), localSignInPage, {
+        action: url,
+        cancelUrl,
+        name: body.name,
+        invalid: true,
+      });
+    },
+  );
+
+  api.post(
+    `${PREFIX}/oauth/token`,
+    { schema: { hide: true, body: z.object({ code: z.string() }) } },
+    ({ body }) => ({ token_type: 'bearer', access_token: body.code }),
+  );
+
+  api.get(`${PREFIX}/v2/user/me`, { schema: { hide: true } }, (request, reply) => {
+    const nickname = decode(bearerToken(request) ?? '');
+    const account = JSON.stringify({ profile: { nickname } });
+    return reply
+      .type('application/json')
+      .send(`{"id":${localKakaoId(nickname)},"kakao_account":${account}}`);
+  });
+
+  api.post(`${PREFIX}/v1/user/unlink`, { schema: { hide: true } }, () => ({}));
+}

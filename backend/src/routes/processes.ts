@@ -1,0 +1,55 @@
+import { idSchema, processPatchSchema, processSchema, scheduleSaveSchema } from '@chagok/contract';
+import { z } from 'zod';
+import type { Api } from '../http/Api';
+import { listProcesses, saveSchedule, updateProcess } from '../services/processes';
+import { requireOwn } from '../services/records';
+import { write } from '../services/write';
+import { planParams } from './plans';
+import { sendWritten, written } from './replies';
+
+export async function processRoutes(api: Api): Promise<void> {
+  const { context } = api;
+  const { db } = context;
+  const response = { 200: z.array(processSchema) };
+
+  api.get(
+    '/plans/:id/processes',
+    { schema: { summary: "List a plan's processes in rank order", params: planParams, response } },
+    async ({ caller: { userId }, params: { id } }) => {
+      await requireOwn({ db, userId }, { kind: 'plan', id });
+      return listProcesses(db, { planId: id });
+    },
+  );
+
+  api.put(
+    '/plans/:id/processes',
+    {
+      schema: {
+        summary: 'Save a whole schedule',
+        params: planParams,
+        body: scheduleSaveSchema,
+        response,
+      },
+    },
+    async ({ caller, params: { id }, body }) => {
+      await write(context, caller, (tx) => saveSchedule(tx, id, body));
+      return listProcesses(db, { userId: caller.userId, planId: id });
+    },
+  );
+
+  api.patch(
+    '/plans/:id/processes/:processId',
+    {
+      schema: {
+        summary: "Change a process's details",
+        params: planParams.extend({ processId: idSchema }),
+        body: processPatchSchema,
+        response: written(200, processSchema),
+      },
+    },
+    async ({ caller, params: { id: planId, processId: id }, body }, reply) => {
+      await write(context, caller, (tx) => updateProcess(tx, planId, id, body));
+      return sendWritten(reply, 200, await listProcesses(db, { userId: caller.userId, id }));
+    },
+  );
+}

@@ -1,0 +1,2 @@
+export { Client } from './client';
+export { passLocalPage, send, signIn, type Target } from './signIn';
