@@ -67,9 +67,14 @@ export default defineConfig([
     },
   },
   {
-    // Playwright's fixtures call a `use` that is not React's, and Jest's doubles need `require`.
-    files: TESTS,
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    // Only the app has its environment compiled in.
+    ignores: ['apps/mobile/**'],
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
+    // Playwright's fixtures take `{}` and call a `use` that is not React's.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
   },
   {
     files: ['apps/mobile/test/native/**'],

@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { samplePhoto } from '../../../../../e2e/support/samplePhoto';
+
+interface Disk {
+  read(uri: string): Uint8Array;
+  /** Writes to the purgeable cache, and gives the file's address. */
+  writeToCache(name: string, bytes: Uint8Array): string;
+}
+
+const SHOT = { width: 2400, height: 1800 };
+
+/** The camera, the photo library and the image manipulator, on real pixels. */
+export class Photos {
+  allowsCamera = true;
+  /** How many photos the user chooses next in the library. With 0, either source is cancelled. */
+  chosenCount = 1;
+  private isCameraGranted = false;
+
+  constructor(private readonly disk: Disk) {}
+
+  nativeModules() {
+    const cameraStatus = async () => {
+      const granted = this.isCameraGranted;
+      return { granted, status: granted ? 'granted' : 'denied', canAskAgain: this.allowsCamera };
+    };
+    return {
+      ExponentImagePicker: {
+        getPendingResultAsync: async () => null,
+        getCameraPermissionsAsync: cameraStatus,
+        requestCameraPermissionsAsync: () => {
+          this.isCameraGranted = this.allowsCamera;
+          return cameraStatus();
+        },
+        launchCameraAsync: async () => {
+          if (!this.isCameraGranted) throw new Error('Missing camera permission');
+          return this.choose(1);
+        },
+        // A `selectionLimit` of 0 means no limit.
+        launchImageLibraryAsync: ({ allowsMultipleSelection = false, selectionLimit = 0 }) =>
+          this.choose(allowsMultipleSelection ? selectionLimit || Infinity : 1),
+      },
+      ExpoImageManipulator: { manipulate: (uri: string) => this.manipulate(uri) },
+    };
+  }
+
+  private async choose(limit: number) {
+    const shoot = async (_: unknown, index: number) => {
+      const uri = this.disk.writeToCache(`${randomUUID()}.jpg`, await samplePhoto(index, SHOT));
+      return { uri, type: 'image', mimeType: 'image/jpeg', ...SHOT };
+    };
+    const assets = await Promise.all(
+      Array.from({ length: Math.min(limit, this.chosenCount) }, shoot),
+    );
+    return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
+  }
+
+  private manipulate(uri: string) {
+    const image = sharp(Buffer.from(this.disk.read(uri)));
+    const context = {
+      release() {},
+      resize({ width, height }: { width?: number; height?: number }) {
+        image.resize(width, height, { fit: 'fill' });
+        return context;
+      },
+      renderAsync: async () => {
+        const { data, info } = await image.jpeg().toBuffer({ resolveWithObject: true });
+        const size = { width: info.width, height: info.height };
+        const saveAsync = async () => ({
+          ...size,
+          uri: this.disk.writeToCache(`${randomUUID()}.jpg`, data),
+        });
+        return { ...size, saveAsync, release() {} };
+      },
+    };
+    return context;
+  }
+}
