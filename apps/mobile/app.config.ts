@@ -33,11 +33,13 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: '1',
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: APP_ID,
+    versionCode: 1,
     // A restored copy of the queue would send old edits again, and plans come back by signing in.
     allowBackup: false,
     adaptiveIcon: {
