@@ -13,8 +13,10 @@ export async function checkNotifyPermission(): Promise<void> {
   useNotifyPermission.setState(await systemNotifier.permission());
 }
 
-export async function requestNotifyPermission(): Promise<void> {
-  useNotifyPermission.setState(await systemNotifier.requestPermission());
+export async function requestNotifyPermission(): Promise<NotifyPermission> {
+  const permission = await systemNotifier.requestPermission();
+  useNotifyPermission.setState(permission);
+  return permission;
 }
 
 const setPending = createReminderSetter(systemNotifier, () => new Date());

@@ -1,0 +1,72 @@
+import { budgetSums } from '@chagok/scheduler';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { layout } from '@/components/ui/layout';
+import { Pill } from '@/components/ui/Pill';
+import { Row } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { Tiles } from '@/components/ui/Tiles';
+import { useFormat } from '@/lib/i18n/useFormat';
+import { calendarOf } from '@/lib/schedule/namedCalendar';
+import { scheduleViewOf } from '@/lib/schedule/scheduleView';
+import type { PlanData } from '@/lib/store/accountData';
+import { useAccount } from '@/lib/store/useAccount';
+
+export function BudgetSummary({ data }: { data: PlanData }): ReactNode {
+  const { t, krw } = useFormat();
+  const offDays = useAccount((account) => account.offDays);
+  const { plan, processes, expenses } = data;
+  const sums = budgetSums(plan.budgetKrw, processes, expenses);
+  const drafted = scheduleViewOf(data, calendarOf(offDays)).schedule.processes;
+  const { remainingKrw: draftedKrw, unpricedCount } = budgetSums(plan.budgetKrw, drafted, expenses);
+  const isOver = sums.remainingKrw < 0;
+
+  return (
+    <View>
+      <View style={layout.card}>
+        <View style={layout.wrap}>
+          <View
+            accessible
+            role="group"
+            aria-label={`${t('budget.remaining')} ${krw(sums.remainingKrw)}`}
+            style={[layout.shrink, { flexGrow: 1 }]}
+          >
+            <Text variant="label" ink="secondary">
+              {t('budget.remaining')}
+            </Text>
+            <Text variant="amount" ink={isOver ? 'bad' : 'text'}>
+              {krw(sums.remainingKrw)}
+            </Text>
+          </View>
+          {isOver ? <Pill tone="bad" label={t('budget.overBudget')} /> : null}
+        </View>
+        <Tiles
+          figures={[
+            { label: t('budget.total'), value: krw(plan.budgetKrw) },
+            { label: t('budget.estimates'), value: krw(sums.estimatesKrw) },
+            { label: t('budget.expenses'), value: krw(sums.expensesKrw) },
+          ]}
+        />
+        {draftedKrw === sums.remainingKrw ? null : (
+          <Text variant="detail" ink="caution">
+            {t('budget.unsavedNote', { amount: krw(draftedKrw) })}
+          </Text>
+        )}
+      </View>
+      {drafted.length > 0 ? (
+        <Row
+          title={t('budget.openEstimates')}
+          detail={
+            unpricedCount > 0
+              ? t('budget.unpriced', { count: unpricedCount })
+              : t('budget.allPriced')
+          }
+          trailing={<Icon name="chevron-forward" ink="secondary" />}
+          onPress={() => router.push(`/plan/${plan.id}/estimates`)}
+        />
+      ) : null}
+    </View>
+  );
+}

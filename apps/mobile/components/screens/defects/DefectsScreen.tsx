@@ -1,0 +1,104 @@
+import { LIMITS, photoIdOf, type ShareLink } from '@chagok/contract';
+import { type ReactNode, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { PlanScreen } from '@/components/screens/plan/PlanScreen';
+import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { layout } from '@/components/ui/layout';
+import { longList } from '@/components/ui/longList';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
+import { useFormat } from '@/lib/i18n/useFormat';
+import { usePlanData } from '@/lib/plan/usePlanData';
+import { useWaitingPhotoIds } from '@/lib/sync/waitingPhotos';
+import { DefectRow } from './DefectRow';
+import { DefectSheet } from './form/DefectSheet';
+import { useOpenDraft } from './form/useOpenDraft';
+import { ActiveLinks } from './share/ActiveLinks';
+import { LinkSheet } from './share/LinkSheet';
+import { ShareSheet } from './share/ShareSheet';
+
+export function DefectsScreen(): ReactNode {
+  const { t, digits } = useFormat();
+  const { plan, defects } = usePlanData();
+  const waiting = useWaitingPhotoIds();
+  const form = useOpenDraft(plan.id);
+  const [sharing, setSharing] = useState<ShareLink | 'choosing' | null>(null);
+  const isFull = defects.length >= LIMITS.defectsPerPlan;
+  const fixed = defects.filter(({ status }) => status === 'fixed').length;
+  // The sheet may be closed during a slow upload. The link then only joins the list.
+  const showCreated = (link: ShareLink): void => setSharing((open) => open && link);
+
+  return (
+    <PlanScreen
+      footer={
+        <>
+          {isFull ? (
+            <Text ink="caution">
+              {t('defects.limit', { limit: digits(LIMITS.defectsPerPlan) })}
+            </Text>
+          ) : null}
+          <View style={layout.wrap}>
+            {defects.length > 0 ? (
+              <Button
+                kind="outlined"
+                icon="share-outline"
+                label={t('defects.share.open')}
+                onPress={() => setSharing('choosing')}
+                style={styles.share}
+              />
+            ) : null}
+            <Button
+              icon="add"
+              label={t('defects.add')}
+              disabled={isFull}
+              onPress={form.add}
+              style={styles.add}
+            />
+          </View>
+        </>
+      }
+    >
+      <FlatList
+        {...longList}
+        data={defects}
+        renderItem={({ item }) => (
+          <DefectRow
+            defect={item}
+            isWaiting={item.photoPaths.some((path) => waiting.has(photoIdOf(path)))}
+            onPress={form.edit}
+          />
+        )}
+        refreshControl={<SyncRefreshControl />}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <ActiveLinks onOpen={setSharing} />
+            <Section
+              title={t('defects.title')}
+              aside={
+                defects.length > 0
+                  ? t('defects.tally', { open: defects.length - fixed, fixed })
+                  : undefined
+              }
+            />
+          </View>
+        }
+        ListEmptyComponent={<EmptyState title={t('defects.empty')} hint={t('defects.emptyHint')} />}
+      />
+      {form.draft ? <DefectSheet draft={form.draft} onClose={form.close} /> : null}
+      {sharing === 'choosing' ? (
+        <ShareSheet onCreated={showCreated} onClose={() => setSharing(null)} />
+      ) : (
+        sharing && <LinkSheet link={sharing} onClose={() => setSharing(null)} />
+      )}
+    </PlanScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.lg, paddingBottom: space.sm },
+  share: { flexGrow: 1 },
+  add: { flexGrow: 3 },
+});

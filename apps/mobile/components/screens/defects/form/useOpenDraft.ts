@@ -1,0 +1,43 @@
+import type { Defect } from '@chagok/contract';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
+import { type DefectDraft, type DefectEntry, storedDefectDrafts } from '@/lib/defects/defectDrafts';
+import { useAccount } from '@/lib/store/useAccount';
+
+const BLANK: DefectEntry = {
+  type: 'crack',
+  location: '',
+  notes: '',
+  photoPaths: [],
+  status: 'open',
+};
+
+interface OpenDraft {
+  draft: DefectDraft | null;
+  add: () => void;
+  edit: (defect: Defect) => void;
+  close: () => void;
+}
+
+/** What the defect form is open on. A form that was cut short opens again by itself. */
+export function useOpenDraft(planId: string): OpenDraft {
+  const userId = useAccount(({ user }) => user.id);
+  const [draft, setDraft] = useState<DefectDraft | null>(null);
+
+  useEffect(() => {
+    void storedDefectDrafts(userId).then((drafts) => {
+      const stored = drafts.find((one) => one.planId === planId);
+      if (stored) setDraft((open) => open ?? stored);
+    });
+  }, [userId, planId]);
+
+  return {
+    draft,
+    add: () => setDraft({ planId, id: randomUUID(), isNew: true, initial: BLANK, entry: BLANK }),
+    edit: ({ id, type, location, notes, photoPaths, status }) => {
+      const entry = { type, location, notes, photoPaths, status };
+      setDraft({ planId, id, isNew: false, initial: entry, entry });
+    },
+    close: () => setDraft(null),
+  };
+}

@@ -1,0 +1,64 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { layout } from '@/components/ui/layout';
+import { Row } from '@/components/ui/Row';
+import { requestNotifyPermission, useNotifyPermission } from '@/lib/reminders/deviceReminders';
+import { commit } from '@/lib/store/commit';
+import { useAccount } from '@/lib/store/useAccount';
+
+function storeChoice(notificationsOn: boolean): Promise<boolean> {
+  return commit({ writes: [{ type: 'updateUser', body: { notificationsOn } }] });
+}
+
+export function NotificationsRow(): ReactNode {
+  const { t } = useTranslation();
+  const isWanted = useAccount(({ user }) => user.notificationsOn);
+  const permission = useNotifyPermission();
+  const [wasRefused, setRefused] = useState(false);
+  const title = t('settings.notifications.title');
+  const isGranted = permission === 'granted';
+
+  // Allowing them in the system's settings finishes what the toggle began.
+  useEffect(() => {
+    if (wasRefused && isGranted) void storeChoice(true).then(() => setRefused(false));
+  }, [wasRefused, isGranted]);
+
+  if (permission === 'unsupported') {
+    return <Row title={title} detail={t('settings.notifications.unsupported')} />;
+  }
+
+  const toggle = async (turnOn: boolean): Promise<void> => {
+    if (turnOn && (await requestNotifyPermission()) !== 'granted') setRefused(true);
+    else await storeChoice(turnOn);
+  };
+
+  return (
+    <View style={layout.stack}>
+      <Row
+        title={title}
+        detail={t('settings.notifications.detail')}
+        trailing={
+          <Switch
+            aria-label={title}
+            value={isWanted && isGranted}
+            onValueChange={toggle}
+            hitSlop={8}
+          />
+        }
+      />
+      {(wasRefused && !isGranted) || (isWanted && permission === 'blocked') ? (
+        <Banner tone="caution" text={t('settings.notifications.refused')}>
+          <Button
+            kind="text"
+            label={t('settings.enableInSystem')}
+            onPress={() => Linking.openSettings()}
+          />
+        </Banner>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { ChoiceField } from '@/components/ui/ChoiceField';
+import { longList } from '@/components/ui/longList';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
+import { LANGUAGES } from '@/lib/i18n/i18n';
+import { chooseLanguage } from '@/lib/i18n/language';
+import { useFormat } from '@/lib/i18n/useFormat';
+import { useAccount } from '@/lib/store/useAccount';
+import { AccountSection } from './AccountSection';
+import { NotificationsRow } from './NotificationsRow';
+import { OffDayActions } from './OffDayActions';
+import { OffDayRow } from './OffDayRow';
+
+export function SettingsScreen(): ReactNode {
+  const { t, language } = useFormat();
+  const offDays = useAccount((account) => account.offDays);
+  return (
+    <Screen title={t('settings.title')} back="/" scroll={false}>
+      <FlatList
+        {...longList}
+        data={offDays}
+        renderItem={({ item }) => <OffDayRow offDay={item} />}
+        ListHeaderComponent={
+          <View style={styles.above}>
+            <NotificationsRow />
+            <ChoiceField
+              label={t('settings.language')}
+              options={LANGUAGES}
+              labelOf={(option) => t(`settings.languages.${option}`)}
+              value={language}
+              onChange={chooseLanguage}
+            />
+            <Section title={t('settings.offDays.title')}>
+              <Text variant="detail" ink="secondary">
+                {t('settings.offDays.hint')}
+              </Text>
+            </Section>
+          </View>
+        }
+        ListFooterComponent={
+          <View style={styles.below}>
+            <OffDayActions />
+            <AccountSection />
+          </View>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  above: { gap: space.xl },
+  below: { gap: space.xxl, paddingTop: space.md },
+});

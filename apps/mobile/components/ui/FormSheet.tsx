@@ -1,0 +1,66 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from './Button';
+import { ConfirmSheet } from './ConfirmSheet';
+import { layout } from './layout';
+import { Sheet } from './Sheet';
+
+interface Props {
+  title: string;
+  children: ReactNode;
+  /** Closing then asks first. */
+  dirty: boolean;
+  busy: boolean;
+  onSave: () => void;
+  /** Closes without saving. */
+  onClose: () => void;
+  /** Gives a Delete button, which asks this question. */
+  deletion?: { title: string; message: string; onConfirm: () => void };
+}
+
+/** A sheet that adds or edits one record. */
+export function FormSheet(props: Props): ReactNode {
+  const { title, children, dirty, busy, onSave, onClose, deletion } = props;
+  const { t } = useTranslation();
+  const [question, setQuestion] = useState<'discard' | 'delete' | null>(null);
+
+  return (
+    <Sheet
+      title={title}
+      busy={busy}
+      onClose={() => (dirty ? setQuestion('discard') : onClose())}
+      footer={
+        <View style={layout.row}>
+          {deletion ? (
+            <Button
+              kind="danger"
+              label={t('common.delete')}
+              disabled={busy}
+              onPress={() => setQuestion('delete')}
+            />
+          ) : null}
+          <Button label={t('common.save')} busy={busy} onPress={onSave} style={layout.fill} />
+        </View>
+      }
+    >
+      {children}
+      {question === 'discard' ? (
+        <ConfirmSheet
+          title={t('common.unsaved.title')}
+          message={t('common.unsaved.message')}
+          confirmLabel={t('common.discard')}
+          onConfirm={onClose}
+          onClose={() => setQuestion(null)}
+        />
+      ) : null}
+      {question === 'delete' && deletion ? (
+        <ConfirmSheet
+          {...deletion}
+          confirmLabel={t('common.delete')}
+          onClose={() => setQuestion(null)}
+        />
+      ) : null}
+    </Sheet>
+  );
+}
