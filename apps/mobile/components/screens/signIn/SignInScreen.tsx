@@ -1,0 +1,63 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Banner } from '@/components/ui/Banner';
+import { layout } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/constants/theme';
+import { useSession } from '@/lib/session/session';
+import { newAttempt, signIn, type SignInAttempt, useSignIn } from '@/lib/session/signIn';
+import { KakaoButton } from './KakaoButton';
+import { SampleSchedule } from './SampleSchedule';
+
+export function SignInScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { isBusy, hasFailed } = useSignIn();
+  const end = useSession((state) => state.end);
+  const [attempt, setAttempt] = useState<SignInAttempt>();
+  useEffect(() => {
+    if (!attempt) newAttempt().then(setAttempt, () => useSignIn.setState({ hasFailed: true }));
+  }, [attempt]);
+
+  const start = (): void => {
+    if (!attempt) return;
+    void signIn(attempt);
+    setAttempt(undefined);
+  };
+
+  return (
+    <SafeAreaView style={layout.fill}>
+      <ScrollView contentContainerStyle={styles.page}>
+        <View style={styles.introduction}>
+          <Text role="heading" style={styles.wordmark}>
+            {t('common.appName')}
+          </Text>
+          <Text variant="heading" ink="secondary" style={styles.tagline}>
+            {t('signIn.tagline')}
+          </Text>
+          <SampleSchedule />
+        </View>
+        {hasFailed ? <Banner tone="bad" text={t('signIn.failed')} /> : null}
+        {!hasFailed && end && end !== 'signedOut' ? <Banner text={t(`signIn.${end}`)} /> : null}
+        <KakaoButton busy={isBusy} onPress={start} />
+        <Text variant="detail" ink="secondary" style={styles.disclaimer}>
+          {t('signIn.disclaimer')}
+        </Text>
+      </ScrollView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, padding: space.xxl, gap: space.md },
+  introduction: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingVertical: space.xxl,
+  },
+  wordmark: { fontSize: 36, lineHeight: 44, fontWeight: '700' },
+  tagline: { fontWeight: '400' },
+  disclaimer: { textAlign: 'center' },
+});

@@ -1,0 +1,50 @@
+import { router, Stack } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DefectDraftResumer } from '@/components/screens/defects/DefectDraftResumer';
+import { Button } from '@/components/ui/Button';
+import { openAccount, useOpening } from '@/lib/session/openAccount';
+import { useSession } from '@/lib/session/session';
+import { useFirstLoad } from '@/lib/sync/useFirstLoad';
+import { FullScreenMessage } from './FullScreenMessage';
+import { restart } from './restart';
+import { stackOptions } from './stackOptions';
+import { Waiting } from './Waiting';
+
+function OpenAccount(): ReactNode {
+  const landing = useSession((state) => state.landing);
+  const isLoaded = useFirstLoad() === 'done';
+  useEffect(() => {
+    if (!landing || !isLoaded) return;
+    useSession.setState({ landing: undefined });
+    router.push(landing);
+  }, [landing, isLoaded]);
+
+  return (
+    <>
+      <Stack screenOptions={stackOptions} />
+      <DefectDraftResumer />
+    </>
+  );
+}
+
+/** Draws the signed-in screens only once this session's own data is open. */
+export function AccountLayout(): ReactNode {
+  const { t } = useTranslation();
+  const session = useSession((state) => state.session);
+  const step = useOpening((it) => (it.token === session?.token ? it.step : 'opening'));
+  useEffect(() => {
+    if (session) openAccount(session);
+  }, [session]);
+
+  if (!session) return null;
+  if (step === 'open') return <OpenAccount />;
+  if (step === 'opening') return <Waiting label={t('sync.shell.opening')} />;
+  return (
+    <FullScreenMessage title={t(`sync.shell.${step}`)} hint={t(`sync.shell.${step}Hint`)}>
+      {step === 'inAnotherTab' ? null : (
+        <Button label={t('common.retry')} onPress={() => restart(() => openAccount(session))} />
+      )}
+    </FullScreenMessage>
+  );
+}

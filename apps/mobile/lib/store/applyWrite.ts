@@ -1,0 +1,101 @@
+import { processDetailsSchema, type RecordKind } from '@chagok/contract';
+import type { DeviceState, RecordOf } from './deviceState';
+import type { QueuedWrite } from './queuedWrite';
+import type { Write } from './write';
+
+// What the server will make of each write. A refresh can bring a write's result while the write
+// is still queued, after a lost reply, so laying it over its own result must change nothing.
+
+const DETAIL_FIELDS = processDetailsSchema.keyof().options;
+
+const WRITES_TO: Record<RecordKind, readonly Write['type'][]> = {
+  plan: ['createPlan', 'updatePlan', 'deletePlan', 'saveSchedule'],
+  process: ['saveSchedule', 'updateProcess'],
+  expense: ['createExpense', 'updateExpense', 'deleteExpense'],
+  defect: ['createDefect', 'updateDefect', 'deleteDefect'],
+  share: ['revokeShare'],
+  offDay: ['createOffDay', 'deleteOffDay'],
+};
+
+function create<Item extends { id: string }>(records: Map<string, Item>, record: Item): void {
+  if (!records.has(record.id)) records.set(record.id, record);
+}
+
+function update<Item>(records: Map<string, Item>, id: string, patch: Partial<Item>): void {
+  const record = records.get(id);
+  if (record) records.set(id, { ...record, ...patch });
+}
+
+type Apply<Kind extends RecordKind> = (
+  records: Map<string, RecordOf[Kind]>,
+  queued: QueuedWrite,
+  userId: string,
+) => void;
+
+const APPLY: { [Kind in RecordKind]: Apply<Kind> } = {
+  plan(plans, { write, queuedAt }, userId) {
+    if (write.type === 'createPlan') {
+      const times = { createdAt: queuedAt, updatedAt: queuedAt };
+      create(plans, { ...write.body, ...times, userId, status: 'draft', revision: write.body.id });
+    }
+    if (write.type === 'updatePlan') update(plans, write.planId, write.body);
+    if (write.type === 'deletePlan') plans.delete(write.planId);
+    if (write.type === 'saveSchedule') {
+      const { startDate, areaM2, revision, status } = write.body;
+      const saved = status === 'saved' && { status };
+      update(plans, write.planId, { startDate, areaM2, revision, ...saved });
+    }
+  },
+  process(processes, { write }) {
+    if (write.type === 'updateProcess') update(processes, write.id, write.body);
+    if (write.type !== 'saveSchedule') return;
+    const { planId, body } = write;
+    const saved = body.processes.map((process) => {
+      const existing = processes.get(process.id) ?? process;
+      const details = Object.fromEntries(DETAIL_FIELDS.map((field) => [field, existing[field]]));
+      return { ...process, ...details, planId };
+    });
+    for (const [id, process] of processes) if (process.planId === planId) processes.delete(id);
+    for (const process of saved) processes.set(process.id, process);
+  },
+  expense(expenses, { write, queuedAt }) {
+    if (write.type === 'createExpense') {
+      create(expenses, { ...write.body, planId: write.planId, createdAt: queuedAt });
+    }
+    if (write.type === 'updateExpense') update(expenses, write.id, write.body);
+    if (write.type === 'deleteExpense') expenses.delete(write.id);
+  },
+  defect(defects, { write, queuedAt }) {
+    if (write.type === 'createDefect') {
+      create(defects, { ...write.body, planId: write.planId, createdAt: queuedAt });
+    }
+    if (write.type === 'updateDefect') update(defects, write.id, write.body);
+    if (write.type === 'deleteDefect') defects.delete(write.id);
+  },
+  share(shares, { write }) {
+    if (write.type === 'revokeShare') shares.delete(write.token);
+  },
+  offDay(offDays, { write }) {
+    if (write.type === 'createOffDay') create(offDays, { ...write.body, source: 'custom' });
+    if (write.type === 'deleteOffDay') offDays.delete(write.id);
+  },
+};
+
+/** The queued writes that show in records of this kind. One that lost to a delete does not. */
+export function writesTo(kind: RecordKind, queue: readonly QueuedWrite[]): QueuedWrite[] {
+  return queue.filter(
+    ({ write, rejection }) => WRITES_TO[kind].includes(write.type) && rejection?.code !== 'deleted',
+  );
+}
+
+/** The server's records of one kind, with the queue laid over them. */
+export function visibleRecords<Kind extends RecordKind>(
+  kind: Kind,
+  { confirmed, queue, user }: DeviceState,
+): ReadonlyMap<string, RecordOf[Kind]> {
+  const writes = writesTo(kind, queue);
+  if (writes.length === 0) return confirmed[kind];
+  const records = new Map(confirmed[kind]);
+  for (const queued of writes) APPLY[kind](records, queued, user.id);
+  return records;
+}

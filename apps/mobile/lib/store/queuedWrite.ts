@@ -1,0 +1,63 @@
+import type { ErrorCode, ScheduledProcess } from '@chagok/contract';
+import type { Write } from './write';
+
+export interface Rejection {
+  /** `refused` is a 4xx that names no known code, as from a proxy. */
+  code: ErrorCode | 'refused' | 'photo_lost';
+  field?: string;
+}
+
+export interface QueuedWrite {
+  /** Sent with every attempt, so that the server applies the write once. */
+  id: string;
+  /** Its place in the queue. */
+  order: number;
+  queuedAt: string;
+  write: Write;
+  /** Names what was edited, which may be gone by the time that the user has to be asked. */
+  about: { planName?: string; process?: Pick<ScheduledProcess, 'code' | 'name' | 'secondVisit'> };
+  /** An accepted write stays until a refresh has brought its result. */
+  state: 'waiting' | 'accepted' | 'rejected';
+  rejection?: Rejection;
+}
+
+export function planIdOf(write: Write): string | undefined {
+  if (write.type === 'createPlan') return write.body.id;
+  return 'planId' in write ? write.planId : undefined;
+}
+
+/** The id of the record that a write is made to. */
+export function targetOf(write: Write): string {
+  if (write.type === 'updateUser') return 'user';
+  if (write.type === 'revokeShare') return write.token;
+  if ('id' in write) return write.id;
+  switch (write.type) {
+    case 'updatePlan':
+    case 'deletePlan':
+    case 'saveSchedule':
+      return write.planId;
+    default:
+      return write.body.id;
+  }
+}
+
+export function isCreate({ type }: Write): boolean {
+  return type.startsWith('create');
+}
+
+export function isDelete({ type }: Write): boolean {
+  return type.startsWith('delete') || type === 'revokeShare';
+}
+
+export function photoPathsOf(write: Write): readonly string[] {
+  const namesPhotos = write.type === 'createDefect' || write.type === 'updateDefect';
+  return (namesPhotos && write.body.photoPaths) || [];
+}
+
+export function isOverPlanLimit({ rejection }: QueuedWrite): boolean {
+  return rejection?.code === 'plan_limit';
+}
+
+export function uploadIdsOf(queue: readonly QueuedWrite[]): string[] {
+  return queue.flatMap(({ write }) => (write.type === 'uploadPhoto' ? [write.id] : []));
+}
