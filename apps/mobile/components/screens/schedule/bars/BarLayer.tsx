@@ -1,0 +1,60 @@
+import type { WorkCalendar } from '@chagok/scheduler';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from '@/lib/feedback/useReducedMotion';
+import { processColor } from '@/lib/schedule/processColor';
+import { Bar } from './Bar';
+import type { Geometry } from './geometry';
+import type { ChartRow } from './rows';
+import { SavedBar } from './SavedBar';
+
+interface Props {
+  rows: readonly ChartRow[];
+  heldId: string | undefined;
+  geometry: Geometry;
+  calendar: WorkCalendar;
+}
+
+const GLIDE_MS = 220;
+/** The held bar has to keep up with the finger. */
+const HELD_GLIDE_MS = 60;
+
+/** The drawing alone. Taps and screen readers are answered by the rows beneath it. */
+export function BarLayer({ rows, heldId, geometry, calendar }: Props): ReactNode {
+  const isStill = useReducedMotion();
+  return (
+    <View aria-hidden style={styles.layer}>
+      {rows.map(({ row, saved }) =>
+        saved ? (
+          <SavedBar
+            key={saved.id}
+            row={row}
+            start={saved.start}
+            end={saved.end}
+            geometry={geometry}
+          />
+        ) : null,
+      )}
+      {rows.map(({ row, process, isRisky }) => (
+        <Bar
+          key={process.id}
+          row={row}
+          start={process.start}
+          end={process.end}
+          waitUntil={process.waitUntil}
+          color={processColor(process)}
+          isDone={process.status === 'done'}
+          isRisky={isRisky}
+          isHeld={process.id === heldId}
+          glideMs={isStill ? 0 : process.id === heldId ? HELD_GLIDE_MS : GLIDE_MS}
+          geometry={geometry}
+          calendar={calendar}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,177 @@
+import { type Day, spanOf, toDate, toDay } from '@chagok/scheduler';
+import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { colors, size, space } from '@/constants/theme';
+import { useReducedMotion } from '@/lib/feedback/useReducedMotion';
+import type { Format } from '@/lib/i18n/format';
+import { useFormat } from '@/lib/i18n/useFormat';
+import type { TabProps } from '../tabProps';
+import { Axis, axisHeight } from './Axis';
+import { Backdrop } from './Backdrop';
+import { BarLayer } from './BarLayer';
+import { BarsKey } from './BarsKey';
+import { DragReadout } from './DragReadout';
+import { dayAt, xOf } from './geometry';
+import { LabelLayer } from './LabelLayer';
+import { previewPin } from './pinPreview';
+import { rowsInView, rowsOf, withPreview } from './rows';
+import { RowTargets } from './RowTargets';
+import { Signposts } from './Signposts';
+import { Toolbar } from './Toolbar';
+import { useBarDrag } from './useBarDrag';
+import { useChartFrame } from './useChartFrame';
+import { useChartScroll } from './useChartScroll';
+import { useFollowBars } from './useFollowBars';
+import { useScrollLock } from './useScrollLock';
+import { useVisibleDays } from './useVisibleDays';
+
+/** About what the header, tabs, toolbar, axis and dock take, until the chart has been measured. */
+const CHROME_HEIGHT = 260;
+
+function monthsTitle(first: Day, last: Day, { t, pattern }: Format): string {
+  const [from, to] = [toDate(first), toDate(last)];
+  const full = t('bars.pattern.title');
+  if (from.slice(0, 7) === to.slice(0, 7)) return pattern(from, full);
+  if (from.slice(0, 4) !== to.slice(0, 4)) return `${pattern(from, full)} – ${pattern(to, full)}`;
+  return `${pattern(from, t('bars.pattern.titleFrom'))} – ${pattern(to, t('bars.pattern.titleTo'))}`;
+}
+
+export function BarsTab({ view, today, onOpen, onPin }: TabProps): ReactNode {
+  const format = useFormat();
+  const isStill = useReducedMotion();
+  const window = useWindowDimensions();
+  const [width, setWidth] = useState(Math.min(window.width, size.column));
+  const [height, setHeight] = useState(window.height - CHROME_HEIGHT);
+  const [textScale, setTextScale] = useState(window.fontScale);
+  const [isFitted, setFitted] = useState(false);
+  const viewport = { width, height, textScale };
+
+  const { calendar, schedule, stored } = view;
+  const { key, geometry, range, home } = useChartFrame(view, today, viewport, isFitted);
+  const { acrossRef, downRef, onAcross, onDown, x, near, rest, scrollAcross } = useChartScroll(
+    home,
+    key,
+  );
+  const reveal = (day: Day): void => scrollAcross(xOf(geometry, day - 1), !isStill);
+
+  const { gesture, held, isDragging } = useBarDrag({
+    processes: schedule.processes,
+    geometry,
+    width,
+    scrollX: x,
+    scrollAcross,
+    onPin,
+  });
+  const area = useRef<View>(null);
+  useScrollLock(area, isDragging);
+  const preview = held && previewPin(view, held.id, held.date);
+
+  // The rows on screen are painted first, and the others a frame later.
+  const isWhole = useDeferredValue(true, false);
+  const allRows = rowsOf(schedule.processes, view.risks, stored);
+  const inView = rowsInView(near.y, geometry, viewport);
+  const rows = isWhole ? allRows : allRows.slice(...inView);
+  const drawn = preview ? withPreview(rows, preview, stored, inView) : rows;
+  useFollowBars({ rows: allRows, rest, geometry, viewport, reveal });
+
+  // A screen's width after the last day, so that there is always room to drag further.
+  const previewEnd = spanOf(preview?.processes ?? [])?.waitUntil;
+  const lastDay = Math.max(range.last, previewEnd ? toDay(previewEnd) : range.last);
+  const contentWidth = isFitted ? width : xOf(geometry, lastDay) + width;
+  const scrolledDays = useVisibleDays(near.x, width, geometry, isWhole);
+  const days = isFitted ? range : scrolledDays;
+  const chart = { days, geometry, calendar, today, moveIn: view.plan.moveInDate };
+  const isHeldLow = preview && preview.row * geometry.rowHeight - near.y > height * 0.6;
+
+  return (
+    <GestureHandlerRootView style={styles.tab}>
+      <Toolbar
+        title={
+          isFitted
+            ? monthsTitle(range.first, range.last, format)
+            : monthsTitle(dayAt(geometry, near.x) + 1, dayAt(geometry, near.x + width) - 1, format)
+        }
+        isFitted={isFitted}
+        isTight={width / textScale < 260}
+        onFit={setFitted}
+        onToday={() => reveal(toDay(today))}
+        onTextScale={setTextScale}
+      />
+      <Axis
+        {...chart}
+        heldDay={held ? toDay(held.date) : undefined}
+        scrollX={x}
+        contentWidth={contentWidth}
+      />
+      <ScrollView
+        ref={downRef}
+        onScroll={onDown}
+        scrollEventThrottle={32}
+        onLayout={({ nativeEvent: { layout } }) => {
+          if (layout.width === 0) return;
+          setWidth(layout.width);
+          setHeight(layout.height);
+        }}
+      >
+        <GestureDetector gesture={gesture} touchAction="auto">
+          <View ref={area} collapsable={false}>
+            <Animated.ScrollView
+              ref={acrossRef}
+              testID="bars-across"
+              horizontal
+              bounces={false}
+              showsHorizontalScrollIndicator={false}
+              onScroll={onAcross}
+              scrollEventThrottle={1}
+            >
+              <View style={{ width: contentWidth, height: allRows.length * geometry.rowHeight }}>
+                <Backdrop {...chart} />
+                {isWhole ? (
+                  <RowTargets
+                    rows={rows}
+                    today={today}
+                    rowHeight={geometry.rowHeight}
+                    onOpen={(id) => isDragging() || onOpen(id)}
+                  />
+                ) : null}
+                <BarLayer
+                  key={key}
+                  rows={drawn}
+                  heldId={held?.id}
+                  geometry={geometry}
+                  calendar={calendar}
+                />
+                {rest && !held ? (
+                  <Signposts
+                    rows={allRows}
+                    rest={rest}
+                    geometry={geometry}
+                    viewport={viewport}
+                    onReveal={reveal}
+                  />
+                ) : null}
+              </View>
+            </Animated.ScrollView>
+            <LabelLayer rows={drawn} today={today} geometry={geometry} />
+          </View>
+        </GestureDetector>
+        {isWhole ? <BarsKey rows={allRows} today={today} /> : null}
+      </ScrollView>
+      {preview ? (
+        <DragReadout
+          preview={preview}
+          calendar={calendar}
+          warningPlace={
+            isHeldLow ? { top: size.header + axisHeight(textScale) } : { bottom: space.sm }
+          }
+        />
+      ) : null}
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  tab: { flex: 1, backgroundColor: colors.panel },
+});

@@ -1,0 +1,73 @@
+import { toDay } from '@chagok/scheduler';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
+import { dotted } from '@/components/ui/Row';
+import { Text } from '@/components/ui/Text';
+import { colors, size, space } from '@/constants/theme';
+import type { Format } from '@/lib/i18n/format';
+import { useFormat } from '@/lib/i18n/useFormat';
+import type { NamedCalendar } from '@/lib/schedule/namedCalendar';
+import { riskReason } from '@/lib/schedule/wording';
+import type { PinPreview } from './pinPreview';
+
+interface Props {
+  preview: PinPreview;
+  calendar: NamedCalendar;
+  /** Where a warning goes, clear of the finger. */
+  warningPlace: { top: number } | { bottom: number };
+}
+
+function outcome({ process, moved, finishShift }: PinPreview, { t }: Format): string {
+  if (process.status === 'done') return t('bars.drag.done');
+  if (!moved) return t('bars.drag.unmoved');
+  if (finishShift === 0) return t('bars.drag.sameFinish');
+  const count = Math.abs(finishShift);
+  return t(finishShift > 0 ? 'bars.drag.later' : 'bars.drag.earlier', { count });
+}
+
+/** What letting go would do. It lies over the toolbar, so nothing shifts under the finger. */
+export function DragReadout({ preview, calendar, warningPlace }: Props): ReactNode {
+  const format = useFormat();
+  const { t } = format;
+  const { process, warnings } = preview;
+  const [warning] = warnings;
+  const offName =
+    !calendar.isWorkDay(toDay(process.start)) &&
+    (calendar.nameOf(process.start, format) ?? t('schedule.weekend'));
+
+  return (
+    <View role="status" testID="drag-readout" style={styles.layer}>
+      <View style={styles.strip}>
+        <Text variant="strong" ink="onPrimary" numberOfLines={1}>
+          {dotted(format.date(process.start), format.processName(process))}
+        </Text>
+        <Text variant="caption" ink="onPrimary" numberOfLines={1}>
+          {dotted(offName, outcome(preview, format))}
+        </Text>
+      </View>
+      {warning ? (
+        <View style={[styles.warning, warningPlace]}>
+          <Banner
+            tone="caution"
+            text={dotted(
+              riskReason(warning, format),
+              warnings.length > 1 && t('bars.drag.moreRisks', { count: warnings.length - 1 }),
+            )}
+          />
+        </View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  strip: {
+    justifyContent: 'center',
+    minHeight: size.touch + space.xs,
+    paddingHorizontal: space.lg,
+    backgroundColor: colors.active,
+  },
+  warning: { position: 'absolute', left: space.sm, right: space.sm },
+});

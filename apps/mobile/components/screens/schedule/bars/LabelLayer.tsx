@@ -1,0 +1,41 @@
+import { type IsoDate, isOverdue } from '@chagok/scheduler';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '@/lib/i18n/useFormat';
+import type { Geometry } from './geometry';
+import { RowLabel } from './RowLabel';
+import type { ChartRow } from './rows';
+
+interface Props {
+  rows: readonly ChartRow[];
+  today: IsoDate;
+  geometry: Geometry;
+}
+
+/** It lies over the chart and outside its sideways scroll, so names never leave the screen. */
+export function LabelLayer({ rows, today, geometry }: Props): ReactNode {
+  const format = useFormat();
+  return (
+    <View aria-hidden style={styles.layer}>
+      {rows.map(({ row, process, isRisky }) => (
+        <RowLabel
+          key={process.id}
+          row={row}
+          id={process.id}
+          code={process.code}
+          name={format.processName(process)}
+          date={format.date(process.start)}
+          status={process.status}
+          isPinned={process.pinnedStart !== null}
+          isRisky={isRisky}
+          isOverdue={isOverdue(process, today)}
+          geometry={geometry}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});

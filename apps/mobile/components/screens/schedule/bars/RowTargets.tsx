@@ -1,0 +1,79 @@
+import { type IsoDate, isOverdue } from '@chagok/scheduler';
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { colors } from '@/constants/theme';
+import type { Format } from '@/lib/i18n/format';
+import { useFormat } from '@/lib/i18n/useFormat';
+import { waitText } from '@/lib/schedule/wording';
+import type { ChartRow } from './rows';
+
+interface Props {
+  rows: readonly ChartRow[];
+  today: IsoDate;
+  rowHeight: number;
+  onOpen: (processId: string) => void;
+}
+
+function spokenRow({ process, saved, isRisky }: ChartRow, today: IsoDate, format: Format): string {
+  const { t } = format;
+  return [
+    format.processName(process),
+    format.range(process.start, process.end),
+    t('common.workDays', { count: process.workDays }),
+    process.status !== 'todo' && t(`common.status.${process.status}`),
+    isOverdue(process, today) && t('schedule.overdue'),
+    process.pinnedStart && t('schedule.pinned'),
+    isRisky && t('calendar.risk'),
+    process.waitDays > 0 && waitText(process, format),
+    saved && t('bars.savedAs', { range: format.range(saved.start, saved.end) }),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+interface TargetProps extends Pick<Props, 'rowHeight' | 'onOpen'> {
+  row: number;
+  id: string;
+  label: string;
+}
+
+function RowTarget({ row, id, label, rowHeight, onOpen }: TargetProps): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onOpen(id)}
+      style={({ pressed }) => [
+        styles.target,
+        { top: row * rowHeight, height: rowHeight },
+        pressed && styles.pressed,
+      ]}
+    />
+  );
+}
+
+/** A whole row opens its process, however short its bar is. */
+export function RowTargets({ rows, today, rowHeight, onOpen }: Props): ReactNode {
+  const format = useFormat();
+  return rows.map((it) => (
+    <RowTarget
+      key={it.process.id}
+      row={it.row}
+      id={it.process.id}
+      label={spokenRow(it, today, format)}
+      rowHeight={rowHeight}
+      onOpen={onOpen}
+    />
+  ));
+}
+
+const styles = StyleSheet.create({
+  target: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderBottomColor: colors.line,
+  },
+  pressed: { backgroundColor: colors.pressed },
+});

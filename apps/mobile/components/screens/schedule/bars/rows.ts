@@ -1,0 +1,59 @@
+import type { ScheduledProcess } from '@chagok/contract';
+import type { Risk } from '@chagok/scheduler';
+import type { ScheduleView } from '@/lib/schedule/scheduleView';
+import { extentOf, type Geometry, type Viewport } from './geometry';
+import type { PinPreview } from './pinPreview';
+
+export interface ChartRow {
+  row: number;
+  process: ScheduledProcess;
+  /** The process as it is stored, if its dates there are different. */
+  saved: ScheduledProcess | undefined;
+  isRisky: boolean;
+}
+
+export function rowsOf(
+  processes: readonly ScheduledProcess[],
+  risks: readonly Risk[],
+  stored: ScheduleView['stored'],
+): ChartRow[] {
+  const storedById = new Map(stored.processes.map((process) => [process.id, process]));
+  const risky = new Set(risks.filter(({ settled }) => !settled).map(({ process }) => process.id));
+  return processes.map((process, row) => {
+    const saved = storedById.get(process.id);
+    const isMoved = saved?.start !== process.start || saved.end !== process.end;
+    return { row, process, saved: isMoved ? saved : undefined, isRisky: risky.has(process.id) };
+  });
+}
+
+/** The first row on screen and the one after the last, with a row to spare on each side. */
+export function rowsInView(y: number, geometry: Geometry, viewport: Viewport): [number, number] {
+  const { rowHeight } = geometry;
+  return [
+    Math.max(0, Math.floor(y / rowHeight) - 1),
+    Math.ceil((y + viewport.height) / rowHeight) + 1,
+  ];
+}
+
+/** Only the rows on screen follow a drag, so a step costs the same with 100 processes as with 10. */
+export function withPreview(
+  rows: readonly ChartRow[],
+  preview: PinPreview,
+  stored: ScheduleView['stored'],
+  [from, to]: [number, number],
+): ChartRow[] {
+  const previewed = rowsOf(preview.processes, preview.risks, stored);
+  return rows.map((it) => (it.row >= from && it.row < to ? (previewed[it.row] ?? it) : it));
+}
+
+/** Which way a bar lies from the screen, or null if some of it is showing. */
+export function sideOf(
+  process: ScheduledProcess,
+  x: number,
+  geometry: Geometry,
+  width: number,
+): 'left' | 'right' | null {
+  const { left, right } = extentOf(geometry, process);
+  if (right <= x) return 'left';
+  return left >= x + width ? 'right' : null;
+}

@@ -1,0 +1,112 @@
+import type { ScheduledProcess } from '@chagok/contract';
+import { type IsoDate, toDate, toDay } from '@chagok/scheduler';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { PanGesture } from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
+import { pinHaptic } from '@/lib/feedback/pinHaptic';
+import type { TabProps } from '../tabProps';
+import { daysCarried, edgeSpeed } from './dragMath';
+import { extentOf, type Geometry } from './geometry';
+import { useHoldGesture } from './useHoldGesture';
+
+interface Options {
+  processes: readonly ScheduledProcess[];
+  geometry: Geometry;
+  width: number;
+  scrollX: SharedValue<number>;
+  scrollAcross: (x: number, animated: boolean) => void;
+  onPin: TabProps['onPin'];
+}
+
+interface Held {
+  id: string;
+  date: IsoDate;
+}
+
+export interface BarDrag {
+  gesture: PanGesture;
+  /** It outlasts the release until the pin is stored, so that the bars do not jump back. */
+  held: Held | null;
+  /** Also true just after a release, which a browser follows with a click. */
+  isDragging: () => boolean;
+}
+
+interface Grip {
+  process: ScheduledProcess;
+  fromX: number;
+  fromScroll: number;
+  x: number;
+  date: IsoDate;
+}
+
+const CLICK_AFTER_RELEASE_MS = 200;
+const MAX_FRAME_MS = 50;
+
+export function useBarDrag(options: Options): BarDrag {
+  const { processes, geometry, width, scrollX, scrollAcross, onPin } = options;
+  const [held, setHeld] = useState<Held | null>(null);
+  const grip = useRef<Grip | null>(null);
+  const releasedAt = useRef(-Infinity);
+
+  const pickUp = (row: number, x: number): void => {
+    const process = processes[row];
+    if (!process) return;
+    grip.current = { process, fromX: x, fromScroll: scrollX.get(), x, date: process.start };
+    setHeld({ id: process.id, date: process.start });
+    if (process.status !== 'done') pinHaptic();
+  };
+
+  const carry = (x: number): void => {
+    if (!grip.current || grip.current.process.status === 'done') return;
+    const { process, fromX, fromScroll, date: before } = grip.current;
+    const days = daysCarried(x - fromX + scrollX.get() - fromScroll, geometry.dayWidth);
+    const date = toDate(toDay(process.start) + days);
+    grip.current = { ...grip.current, x, date };
+    if (date !== before) setHeld({ id: process.id, date });
+  };
+
+  const release = async (dropped: boolean): Promise<void> => {
+    if (!grip.current) return;
+    const { process, date } = grip.current;
+    grip.current = null;
+    releasedAt.current = performance.now();
+    if (dropped && date !== process.start) await onPin(process.id, date);
+    if (!grip.current) setHeld(null);
+  };
+
+  const scrollAtEdge = useEffectEvent((elapsedMs: number) => {
+    if (!grip.current) return;
+    const { x, fromX } = grip.current;
+    const step = Math.round((edgeSpeed(x, fromX, width) * elapsedMs) / 1000);
+    if (step !== 0) scrollAcross(scrollX.get() + step, false);
+    carry(x);
+  });
+  const isHolding = held !== null;
+  useEffect(() => {
+    if (!isHolding) return;
+    let last = performance.now();
+    let frame = requestAnimationFrame(function tick() {
+      const now = performance.now();
+      scrollAtEdge(Math.min(now - last, MAX_FRAME_MS));
+      last = now;
+      frame = requestAnimationFrame(tick);
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [isHolding]);
+
+  const gesture = useHoldGesture({
+    extents: processes.map((process) => extentOf(geometry, process)),
+    rowHeight: geometry.rowHeight,
+    scrollX,
+    pickUp,
+    carry,
+    release,
+  });
+
+  return {
+    gesture,
+    held,
+    isDragging: () =>
+      grip.current !== null || performance.now() - releasedAt.current < CLICK_AFTER_RELEASE_MS,
+  };
+}

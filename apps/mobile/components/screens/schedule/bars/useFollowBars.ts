@@ -1,0 +1,45 @@
+import { type Day, toDay } from '@chagok/scheduler';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import type { Geometry, Viewport } from './geometry';
+import { type ChartRow, sideOf } from './rows';
+import type { Offset } from './useChartScroll';
+
+interface Options {
+  rows: readonly ChartRow[];
+  rest: Offset | null;
+  geometry: Geometry;
+  viewport: Viewport;
+  reveal: (day: Day) => void;
+}
+
+/** With a smaller share of its rows' bars on screen, the chart looks empty. */
+const ENOUGH_BARS = 0.3;
+
+/**
+ * Bars run down and to the right, so scrolling down loses them. This brings them back, unless the
+ * user had gone to other dates on purpose.
+ */
+export function useFollowBars({ rows, rest, geometry, viewport, reveal }: Options): void {
+  const before = useRef<Offset | null>(null);
+
+  const onRest = useEffectEvent((now: Offset) => {
+    const rowsAt = (y: number): ChartRow[] =>
+      rows.slice(
+        Math.max(0, Math.round(y / geometry.rowHeight)),
+        Math.round((y + viewport.height) / geometry.rowHeight),
+      );
+    const hasBars = ({ x, y }: Offset): boolean => {
+      const shown = rowsAt(y).filter((it) => !sideOf(it.process, x, geometry, viewport.width));
+      return shown.length >= rowsAt(y).length * ENOUGH_BARS;
+    };
+    const last = before.current;
+    before.current = now;
+    const [top] = rowsAt(now.y);
+    if (top && last && Math.abs(last.x - now.x) < 1 && hasBars(last) && !hasBars(now)) {
+      reveal(toDay(top.process.start));
+    }
+  });
+  useEffect(() => {
+    if (rest) onRest(rest);
+  }, [rest]);
+}

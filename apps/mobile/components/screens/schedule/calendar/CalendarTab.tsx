@@ -1,0 +1,57 @@
+import type { IsoDate } from '@chagok/scheduler';
+import { type ReactNode, useDeferredValue, useState } from 'react';
+import { ScrollView } from 'react-native';
+import { layout } from '@/components/ui/layout';
+import { useFormat } from '@/lib/i18n/useFormat';
+import type { TabProps } from '../tabProps';
+import { agendasOf } from './agenda';
+import { DaySheet } from './DaySheet';
+import { MonthCard } from './MonthCard';
+import { MonthLegend } from './MonthLegend';
+import { datesOf, monthOf, nearestWorkMonth } from './months';
+
+export function CalendarTab({ view, today, onOpen }: TabProps): ReactNode {
+  const format = useFormat();
+  const { processes } = view.schedule;
+  const [month, setMonth] = useState(() => nearestWorkMonth(processes, monthOf(today)));
+  const [openDate, setOpenDate] = useState<IsoDate | null>(null);
+  const agendas = agendasOf(view, datesOf(month), format);
+  // The grid answers a tap first, and the list beneath it follows a frame later.
+  const legend = useDeferredValue<ReactNode>(
+    <MonthLegend
+      month={month}
+      agendas={agendas}
+      workMonth={nearestWorkMonth(processes, month)}
+      onMonth={setMonth}
+      onOpen={onOpen}
+    />,
+    null,
+  );
+  const openDay = agendas.find(({ date }) => date === openDate);
+
+  return (
+    <>
+      <ScrollView contentContainerStyle={layout.page}>
+        <MonthCard
+          month={month}
+          agendas={agendas}
+          today={today}
+          onMonth={setMonth}
+          onDay={setOpenDate}
+        />
+        {legend}
+      </ScrollView>
+      {openDay ? (
+        <DaySheet
+          agenda={openDay}
+          risks={view.risks}
+          onClose={() => setOpenDate(null)}
+          onOpen={(processId) => {
+            setOpenDate(null);
+            onOpen(processId);
+          }}
+        />
+      ) : null}
+    </>
+  );
+}

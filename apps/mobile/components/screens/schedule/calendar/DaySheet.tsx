@@ -1,0 +1,69 @@
+import type { Risk } from '@chagok/scheduler';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
+import { Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/lib/i18n/useFormat';
+import { waitText } from '@/lib/schedule/wording';
+import type { Agenda, Numbered } from './agenda';
+import { DayWork } from './DayWork';
+import { ProcessRow } from './ProcessRow';
+
+interface Props {
+  agenda: Agenda;
+  risks: readonly Risk[];
+  onOpen: (processId: string) => void;
+  onClose: () => void;
+}
+
+export function DaySheet({ agenda, risks, onOpen, onClose }: Props): ReactNode {
+  const format = useFormat();
+  const { t } = format;
+  const { date, isOff, isMoveIn, work, waits, endedWaits, orders } = agenda;
+  const offName = agenda.offName ?? t('schedule.weekend');
+  const row = ({ process, number }: Numbered, detail: string): ReactNode => (
+    <ProcessRow
+      key={process.id}
+      process={process}
+      number={number}
+      detail={detail}
+      onOpen={onOpen}
+    />
+  );
+
+  return (
+    <Sheet title={format.date(date)} onClose={onClose}>
+      {isMoveIn ? <Banner tone="good" icon="home-outline" text={t('calendar.day.moveIn')} /> : null}
+      {isOff ? (
+        <Banner
+          tone="neutral"
+          icon="cafe-outline"
+          text={work.length > 0 ? t('calendar.day.workOnOffDay', { name: offName }) : offName}
+        />
+      ) : null}
+      {work.map((entry) => (
+        <DayWork key={entry.process.id} work={entry} risks={risks} onOpen={onOpen} />
+      ))}
+      {work.length === 0 ? <Text ink="secondary">{t('calendar.day.nothing')}</Text> : null}
+      {waits.length + endedWaits.length > 0 ? (
+        <Section title={t('calendar.day.waits')}>
+          <View>
+            {waits.map((entry) => row(entry, waitText(entry.process, format)))}
+            {endedWaits.map((entry) => row(entry, t('calendar.day.waitOver')))}
+          </View>
+        </Section>
+      ) : null}
+      {orders.length > 0 ? (
+        <Section title={t('calendar.day.orders')}>
+          <View>
+            {orders.map((entry) =>
+              row(entry, t('calendar.day.fitted', { date: format.date(entry.process.start) })),
+            )}
+          </View>
+        </Section>
+      ) : null}
+    </Sheet>
+  );
+}
