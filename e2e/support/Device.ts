@@ -33,12 +33,15 @@ export class Device {
     await expect(this.signInButton).toBeHidden();
   }
 
-  /** Opens the app signed in, with the account's data on the device. */
+  /** Opens the app signed in, without the popup, and waits for its first sync's answer. */
   async signIn({ name = DEFAULT_NAME, path = '/' } = {}) {
-    const synced = this.page.waitForResponse(/\/changes/);
-    await this.signInWithPopup(name);
-    await synced;
-    if (path !== '/') await this.page.goto(path);
+    const { session } = await this.backend.account(name);
+    await this.page.goto('/health');
+    await this.page.evaluate(
+      (json) => localStorage.setItem('session', json),
+      JSON.stringify(session),
+    );
+    await Promise.all([this.page.waitForResponse(/\/changes/), this.page.goto(path)]);
   }
 
   /** Airplane mode. It first waits for the app's files to be kept, so that a reload works. */
