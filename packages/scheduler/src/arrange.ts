@@ -95,6 +95,8 @@ export function arrange<Process extends ProcessInput>(
       : waitUntilAfter(end, process, calendar);
 
     earlier.push({ process, end, waitUntil });
-    return { ...process, start: toDate(start), end: toDate(end), waitUntil: toDate(waitUntil) };
+    const dates = { start: toDate(start), end: toDate(end), waitUntil: toDate(waitUntil) };
+    // A spread that gains new fields is several times slower in V8.
+    return Object.assign({}, process, dates);
   });
 }

@@ -24,7 +24,10 @@ export interface CatalogProcess {
   orderLeadDays: number;
   /** Direct prerequisites only; `needs` follows the chain. */
   mustFollow: string[];
+  /** Completes "Flooring needs …". */
   waitFor: Localized | null;
+  /** Says what fills the wait: "Wallpaper paste dries". */
+  whileWaiting: Localized | null;
   orderReason: Localized;
   tasks: Localized[];
 }

@@ -10,12 +10,21 @@ export interface WorkCalendar {
   addWorkDays(day: Day, count: number): Day;
 }
 
-const SATURDAY = 5;
+const FRIDAY = 4;
+const WEEKDAYS = 5;
+
+/** Counts Mondays to Fridays after `day`, a week at a time. */
+function addWeekdays(day: Day, count: number): Day {
+  const monday = day - weekdayOf(day);
+  const offset = Math.min(weekdayOf(day), FRIDAY) + count;
+  return monday + Math.floor(offset / WEEKDAYS) * 7 + (offset % WEEKDAYS);
+}
 
 /** Saturdays, Sundays and exactly these dates are off. */
 export function workCalendar(offDays: readonly IsoDate[]): WorkCalendar {
-  const off = new Set(offDays.map(toDay));
-  const isWorkDay = (day: Day): boolean => weekdayOf(day) < SATURDAY && !off.has(day);
+  const off = new Set(offDays.map(toDay).filter((day) => weekdayOf(day) <= FRIDAY));
+  const offInOrder = [...off].sort((first, second) => first - second);
+  const isWorkDay = (day: Day): boolean => weekdayOf(day) <= FRIDAY && !off.has(day);
 
   function nearestWorkDay(from: Day, step: 1 | -1): Day {
     let day = from;
@@ -28,8 +37,13 @@ export function workCalendar(offDays: readonly IsoDate[]): WorkCalendar {
     firstWorkDay: (day) => nearestWorkDay(day, 1),
     lastWorkDay: (day) => nearestWorkDay(day, -1),
     addWorkDays(from, count) {
-      let day = from;
-      for (let left = count; left > 0; left--) day = nearestWorkDay(day + 1, 1);
+      if (count === 0) return from;
+      let day = addWeekdays(from, count);
+      // Each off day that was counted has to be made up for.
+      for (const offDay of offInOrder) {
+        if (offDay > day) break;
+        if (offDay > from) day = addWeekdays(day, 1);
+      }
       return day;
     },
   };

@@ -13,6 +13,7 @@ interface Props {
   dirty: boolean;
   busy: boolean;
   onSave: () => void;
+  saveLabel?: string;
   /** Closes without saving. */
   onClose: () => void;
   /** Gives a Delete button, which asks this question. */
@@ -21,7 +22,7 @@ interface Props {
 
 /** A sheet that adds or edits one record. */
 export function FormSheet(props: Props): ReactNode {
-  const { title, children, dirty, busy, onSave, onClose, deletion } = props;
+  const { title, children, dirty, busy, onSave, saveLabel, onClose, deletion } = props;
   const { t } = useTranslation();
   const [question, setQuestion] = useState<'discard' | 'delete' | null>(null);
 
@@ -40,7 +41,12 @@ export function FormSheet(props: Props): ReactNode {
               onPress={() => setQuestion('delete')}
             />
           ) : null}
-          <Button label={t('common.save')} busy={busy} onPress={onSave} style={layout.fill} />
+          <Button
+            label={saveLabel ?? t('common.save')}
+            busy={busy}
+            onPress={onSave}
+            style={layout.fill}
+          />
         </View>
       }
     >

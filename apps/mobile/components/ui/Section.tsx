@@ -7,21 +7,22 @@ interface Props {
   title: string;
   /** A figure at the right of the title. */
   aside?: string;
+  /** For a section whose fields have grey labels of their own. */
+  prominent?: boolean;
   children?: ReactNode;
 }
 
-export function Section({ title, aside, children }: Props): ReactNode {
+export function Section({ title, aside, prominent, children }: Props): ReactNode {
+  const look = prominent
+    ? ({ variant: 'rowTitle' } as const)
+    : ({ variant: 'label', ink: 'secondary' } as const);
   return (
     <View style={layout.stack}>
       <View style={layout.row}>
-        <Text role="heading" aria-level={2} variant="label" ink="secondary" style={layout.fill}>
+        <Text role="heading" aria-level={2} {...look} style={layout.fill}>
           {title}
         </Text>
-        {aside ? (
-          <Text variant="label" ink="secondary">
-            {aside}
-          </Text>
-        ) : null}
+        {aside ? <Text {...look}>{aside}</Text> : null}
       </View>
       {children}
     </View>

@@ -1,8 +1,9 @@
 import type { ReactNode, Ref } from 'react';
-import { type TextInput as NativeInput, StyleSheet, type TextInputProps } from 'react-native';
+import { type TextInput as NativeInput, StyleSheet, type TextInputProps, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { colors, size, space } from '@/constants/theme';
 import { FieldFrame, type FieldProps } from './FieldFrame';
+import { layout } from './layout';
 
 type InputProps =
   | 'inputMode'
@@ -19,29 +20,36 @@ export interface TextFieldProps extends FieldProps, Pick<TextInputProps, InputPr
   onChange: (text: string) => void;
   onBlur?: () => void;
   onSubmit?: () => void;
+  /** Buttons beside the input. */
+  trailing?: ReactNode;
   ref?: Ref<Pick<NativeInput, 'focus'>>;
 }
 
 /** It has no `maxLength`, which would cut pasted text silently. Too long a text gets an error. */
 export function TextField(props: TextFieldProps): ReactNode {
-  const { label, hint, error, onChange, onBlur, onSubmit, ref, ...input } = props;
+  const { label, hint, error, onChange, onBlur, onSubmit, trailing, ref, ...input } = props;
   return (
     <FieldFrame label={label} hint={hint} error={error}>
-      <TextInput
-        autoComplete="off"
-        {...input}
-        ref={ref as Ref<NativeInput>}
-        mode="outlined"
-        dense
-        aria-label={label}
-        aria-invalid={error !== undefined}
-        error={error !== undefined}
-        onChangeText={onChange}
-        onBlur={() => onBlur?.()}
-        onSubmitEditing={() => onSubmit?.()}
-        style={styles.input}
-        contentStyle={input.multiline ? styles.lines : styles.line}
-      />
+      <View style={layout.row}>
+        <View style={layout.fill}>
+          <TextInput
+            autoComplete="off"
+            {...input}
+            ref={ref as Ref<NativeInput>}
+            mode="outlined"
+            dense
+            aria-label={label}
+            aria-invalid={error !== undefined}
+            error={error !== undefined}
+            onChangeText={onChange}
+            onBlur={() => onBlur?.()}
+            onSubmitEditing={() => onSubmit?.()}
+            style={styles.input}
+            contentStyle={input.multiline ? styles.lines : styles.line}
+          />
+        </View>
+        {trailing}
+      </View>
     </FieldFrame>
   );
 }

@@ -1,5 +1,5 @@
 import type { ProcessPatch } from '@chagok/contract';
-import { editSchedule, type ScheduleEdit } from '../plan/editSchedule';
+import { editSchedule, pickedProcess, type ScheduleEdit } from '../plan/editSchedule';
 import { needsReview, type Schedule } from '../plan/schedule';
 import type { WorkCalendar } from '../workCalendar';
 import {
@@ -42,10 +42,15 @@ export function stepDraft(
   calendar: WorkCalendar,
 ): ScheduleDraft {
   const current = draftedSchedule(stored, draft, calendar);
+  // A trade that is unticked and ticked again is the stored process, with all its details.
+  const withStoredId = (edit: ScheduleEdit): ScheduleEdit =>
+    edit.type === 'pick'
+      ? { ...edit, id: pickedProcess(stored.processes, edit.code)?.id ?? edit.id }
+      : edit;
   const recorded = typeof step === 'string' ? draft[step].at(-1) : undefined;
   const next = recorded
     ? applyChange(current, recorded, calendar)
-    : editSchedule(current, typeof step === 'string' ? [] : step, calendar);
+    : editSchedule(current, typeof step === 'string' ? [] : step.map(withStoredId), calendar);
   const back = changeBetween(next, current);
   if (!recorded && isEmptyChange(back)) return draft;
 

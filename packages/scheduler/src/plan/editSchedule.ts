@@ -69,6 +69,8 @@ export function pickedProcess(
 function editedFields(process: ScheduledProcess, edit: FieldEdit): Partial<ScheduledProcess> {
   switch (edit.type) {
     case 'pin':
+      // Work that began on its planned day needs no pin to stay there.
+      if (process.status !== 'todo' && edit.date === process.start) return {};
       return { pinnedStart: edit.date };
     case 'finish':
       return edit.date < process.start

@@ -1,3 +1,25 @@
 import { defineMessages } from '../defineMessages';
 
-export const estimates = defineMessages({}, {});
+export const estimates = defineMessages(
+  {
+    title: 'Estimates',
+    total: 'Estimates',
+    left: 'Budget left',
+    share: '{{percent}}% of the budget',
+    unpriced: '{{count}} processes have no price yet',
+    unpriced_one: '1 process has no price yet',
+    edit: 'Edit estimates',
+    hint: 'Type amounts as you would say them: 3,500,000 or 350만. Enter 0 for work that costs nothing.',
+    ownStage: 'Your own processes',
+  },
+  {
+    title: '견적',
+    total: '견적 합계',
+    left: '남은 예산',
+    share: '예산의 {{percent}}%',
+    unpriced: '견적이 없는 공정 {{count}}개',
+    edit: '견적 수정',
+    hint: '3,500,000이나 350만처럼 편하게 입력하세요. 돈이 들지 않는 공정은 0을 넣어 주세요.',
+    ownStage: '직접 추가한 공정',
+  },
+);

@@ -1,0 +1,1 @@
+export { PlanDock as default } from '@/components/screens/plan/PlanDock';

@@ -1,0 +1,1 @@
+export { PlanGate as default } from '@/components/screens/plan/PlanGate';

@@ -1,0 +1,1 @@
+export { EstimatesScreen as default } from '@/components/screens/estimates/EstimatesScreen';

@@ -1,0 +1,1 @@
+export { CreatePlanScreen as default } from '@/components/screens/planForm/CreatePlanScreen';

@@ -1,0 +1,102 @@
+import { budgetSums, estimateSums, groupByStage, stages } from '@chagok/scheduler';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { goBack } from '@/components/ui/Header';
+import { layout } from '@/components/ui/layout';
+import { Meter } from '@/components/ui/Meter';
+import { dotted } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { Tiles } from '@/components/ui/Tiles';
+import { AutoSaveScope } from '@/lib/forms/AutoSaveScope';
+import { useFormat } from '@/lib/i18n/useFormat';
+import { planRoute } from '@/lib/plan/planRoutes';
+import { usePlanData } from '@/lib/plan/usePlanData';
+import { useScheduleView } from '@/lib/schedule/useScheduleView';
+import { EstimateField } from '../process/EstimateField';
+
+export function EstimatesScreen(): ReactNode {
+  const { t, krw, text, processName } = useFormat();
+  const { plan, schedule } = useScheduleView();
+  const { expenses } = usePlanData();
+  const sums = budgetSums(plan.budgetKrw, schedule.processes, expenses);
+  const groups = groupByStage(schedule.processes);
+  const fieldOrder = groups.flatMap(({ processes }) => processes.map(({ id }) => id));
+  const [inputs] = useState(() => new Map<string, { focus: () => void } | null>());
+  const back = planRoute(plan.id, 'schedule');
+
+  const shareText = (amount: number): string | false =>
+    plan.budgetKrw > 0 &&
+    t('estimates.share', { percent: Math.round((amount * 100) / plan.budgetKrw) });
+
+  return (
+    <AutoSaveScope>
+      <Screen
+        title={t('estimates.title')}
+        back={back}
+        footer={
+          <>
+            <Text role="status" variant="detail" ink={sums.remainingKrw < 0 ? 'bad' : 'secondary'}>
+              {dotted(
+                `${t('estimates.left')} ${krw(sums.remainingKrw)}`,
+                sums.unpricedCount > 0 && t('estimates.unpriced', { count: sums.unpricedCount }),
+              )}
+            </Text>
+            <Button label={t('common.done')} onPress={() => goBack(back)} />
+          </>
+        }
+      >
+        <View style={layout.card}>
+          <View>
+            <Text variant="label" ink="secondary">
+              {dotted(t('estimates.total'), shareText(sums.estimatesKrw))}
+            </Text>
+            <Text variant="amount">{krw(sums.estimatesKrw)}</Text>
+          </View>
+          <Meter share={sums.estimatesKrw / Math.max(1, plan.budgetKrw)} />
+          <Tiles
+            figures={[
+              { label: t('planForm.budget'), value: krw(plan.budgetKrw) },
+              { label: t('process.paid'), value: krw(sums.paidKrw) },
+            ]}
+          />
+          <Text variant="detail" ink="secondary">
+            {t('estimates.hint')}
+          </Text>
+        </View>
+        {groups.length === 0 ? <EmptyState title={t('schedule.empty')} /> : null}
+        {groups.map(({ stage, processes }) => {
+          const name = stages.find(({ code }) => code === stage)?.name;
+          const { estimatesKrw } = estimateSums(processes);
+          return (
+            <View key={stage} style={layout.card}>
+              <Section
+                title={name ? text(name) : t('estimates.ownStage')}
+                aside={krw(estimatesKrw)}
+                prominent
+              >
+                {processes.map((process) => {
+                  const nextId = fieldOrder[fieldOrder.indexOf(process.id) + 1];
+                  return (
+                    <EstimateField
+                      key={process.id}
+                      ref={(input) => void inputs.set(process.id, input)}
+                      planId={plan.id}
+                      processId={process.id}
+                      estimateKrw={process.estimateKrw}
+                      label={processName(process)}
+                      onNext={nextId ? () => inputs.get(nextId)?.focus() : undefined}
+                    />
+                  );
+                })}
+              </Section>
+            </View>
+          );
+        })}
+      </Screen>
+    </AutoSaveScope>
+  );
+}

@@ -1,0 +1,37 @@
+import { router, Stack, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { PlanContext } from '@/lib/plan/usePlanData';
+import { planDataOf } from '@/lib/store/accountData';
+import { useAccount } from '@/lib/store/useAccount';
+import { useFirstLoad } from '@/lib/sync/useFirstLoad';
+
+/** Gives a plan's screens their plan, and stands in for them when it is not there. */
+export function PlanGate(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const data = useAccount((account) => planDataOf(account, id));
+  const firstLoad = useFirstLoad();
+
+  if (!data) {
+    return (
+      <Screen title={t('common.appName')} back="/">
+        <EmptyState title={t(firstLoad === 'done' ? 'plans.gone' : `plans.${firstLoad}`)}>
+          <Button
+            kind="outlined"
+            label={t('plans.showAll')}
+            onPress={() => router.dismissTo('/')}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return (
+    <PlanContext value={data}>
+      <Stack screenOptions={{ headerShown: false }} />
+    </PlanContext>
+  );
+}

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { Sheet } from '@/components/ui/Sheet';
+import { planRoute } from '@/lib/plan/planRoutes';
+import type { PlanData } from '@/lib/store/accountData';
+import { DeletePlanSheet } from './DeletePlanSheet';
+
+const PAGES = [
+  { page: 'edit', icon: 'create-outline' },
+  { page: 'pick', icon: 'list-outline' },
+  { page: 'estimates', icon: 'calculator-outline' },
+] as const;
+
+interface Props {
+  data: PlanData;
+  onClose: () => void;
+  onDeleting?: () => void;
+}
+
+export function PlanMenu({ data, onClose, onDeleting }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [confirming, setConfirming] = useState(false);
+  return (
+    <Sheet title={data.plan.name} onClose={onClose}>
+      <View>
+        {PAGES.map(({ page, icon }) => (
+          <Row
+            key={page}
+            title={t(`plans.menu.${page}`)}
+            leading={<Icon name={icon} ink="secondary" />}
+            onPress={() => {
+              onClose();
+              router.push(planRoute(data.plan.id, page));
+            }}
+          />
+        ))}
+        <Row
+          title={t('plans.menu.delete')}
+          leading={<Icon name="trash-outline" ink="bad" />}
+          onPress={() => setConfirming(true)}
+        />
+      </View>
+      {confirming ? (
+        <DeletePlanSheet data={data} onClose={onClose} onDeleting={onDeleting} />
+      ) : null}
+    </Sheet>
+  );
+}

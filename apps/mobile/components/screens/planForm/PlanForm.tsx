@@ -1,0 +1,93 @@
+import type { IsoDate } from '@chagok/scheduler';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type Href, router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AmountField } from '@/components/ui/AmountField';
+import { Button } from '@/components/ui/Button';
+import { DateField } from '@/components/ui/DateField';
+import { Screen } from '@/components/ui/Screen';
+import { TextField } from '@/components/ui/TextField';
+import { useField } from '@/lib/forms/useField';
+import { useLeaveGuard } from '@/lib/forms/useLeaveGuard';
+import { planRoute } from '@/lib/plan/planRoutes';
+import { AreaField } from './AreaField';
+import { type PlanFields, planFormSchema, type TypedPlan } from './planFormSchema';
+
+interface Props {
+  planId: string;
+  title: string;
+  back: Href;
+  initial: TypedPlan;
+  earliestStart?: IsoDate;
+  notice?: ReactNode;
+  disabled?: boolean;
+  onSave: (fields: PlanFields) => Promise<boolean>;
+}
+
+export function PlanForm(props: Props): ReactNode {
+  const { planId, title, back, earliestStart, notice, disabled, onSave } = props;
+  const { t } = useTranslation();
+  const [initial] = useState(props.initial);
+  const { control, handleSubmit } = useForm({
+    defaultValues: initial,
+    resolver: zodResolver(planFormSchema(t, earliestStart)),
+  });
+  const { isDirty, isSubmitting } = useFormState({ control });
+  const { guardSheet, allowLeaving } = useLeaveGuard(isDirty);
+  const start = useField(control, 'startDate');
+  const moveIn = useField(control, 'moveInDate');
+
+  const submit = handleSubmit(async (fields) => {
+    if (!(await onSave(fields))) return;
+    allowLeaving();
+    router.replace(planRoute(planId, 'pick'));
+  });
+
+  return (
+    <Screen
+      title={title}
+      back={back}
+      footer={
+        <Button
+          label={t('common.save')}
+          busy={isSubmitting}
+          disabled={disabled}
+          onPress={() => void submit()}
+        />
+      }
+    >
+      {notice}
+      <TextField
+        {...useField(control, 'name')}
+        label={t('planForm.name')}
+        hint={t('planForm.nameHint')}
+      />
+      <DateField {...start} label={t('planForm.startDate')} min={earliestStart} />
+      <AmountField
+        {...useField(control, 'budgetKrw')}
+        label={t('planForm.budget')}
+        hint={t('input.krwHint')}
+      />
+      <AreaField {...useField(control, 'areaM2')} />
+      <View>
+        <DateField
+          {...moveIn}
+          label={t('planForm.moveIn')}
+          min={start.value}
+          suggested={start.value}
+        />
+        {moveIn.value ? (
+          <Button
+            kind="text"
+            label={t('planForm.clearMoveIn')}
+            onPress={() => moveIn.onChange(null)}
+          />
+        ) : null}
+      </View>
+      {guardSheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,94 @@
+import { LIMITS } from '@chagok/contract';
+import { catalogueEntry } from '@chagok/scheduler';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { DateField } from '@/components/ui/DateField';
+import { layout } from '@/components/ui/layout';
+import { useFormat } from '@/lib/i18n/useFormat';
+import { correctDate, pinProcess, stepSchedule } from '@/lib/schedule/scheduleActions';
+import { pinNotes } from '@/lib/schedule/whyThisDate';
+import { DaysField } from './DaysField';
+import type { ProcessProps } from './processProps';
+
+function StartField({ process, view }: ProcessProps): ReactNode {
+  const format = useFormat();
+  const { t } = format;
+  const { id, start, pinnedStart } = process;
+  const planId = view.plan.id;
+  const started = process.status !== 'todo';
+  return (
+    <View style={layout.stack}>
+      <DateField
+        label={t(started ? 'process.realStart' : 'process.pin')}
+        hint={started || pinnedStart ? undefined : t('process.pinHint')}
+        value={started ? start : pinnedStart}
+        suggested={start}
+        onChange={(date) => void pinProcess(planId, id, date)}
+      />
+      {pinNotes(process, view, format).map((note) => (
+        <Banner key={note} text={note} />
+      ))}
+      {started ? null : (
+        <Button
+          kind="outlined"
+          icon={pinnedStart ? 'close' : 'pin-outline'}
+          label={
+            pinnedStart ? t('process.unpin') : t('process.pinHere', { date: format.date(start) })
+          }
+          onPress={() =>
+            void (pinnedStart
+              ? stepSchedule(planId, [{ type: 'pin', id, date: null }])
+              : pinProcess(planId, id, start))
+          }
+        />
+      )}
+    </View>
+  );
+}
+
+function LengthField({ process, view }: ProcessProps): ReactNode {
+  const { t } = useFormat();
+  const { id } = process;
+  const planId = view.plan.id;
+  const setWorkDays = (workDays: number | null): Promise<boolean> =>
+    stepSchedule(planId, [{ type: 'workDays', id, workDays }]);
+
+  if (process.status === 'done') {
+    return (
+      <DateField
+        label={t('process.realEnd')}
+        value={process.end}
+        onChange={(date) => void correctDate(planId, id, 'done', date)}
+      />
+    );
+  }
+  return (
+    <View>
+      <DaysField
+        label={t('process.workDays')}
+        days={process.workDays}
+        min={1}
+        max={LIMITS.workDays}
+        onChange={setWorkDays}
+      />
+      {process.workDaysEdited && catalogueEntry(process.code) ? (
+        <Button
+          kind="text"
+          label={t('process.typicalDays')}
+          onPress={() => void setWorkDays(null)}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+export function DateControls(props: ProcessProps): ReactNode {
+  return (
+    <>
+      <StartField {...props} />
+      <LengthField {...props} />
+    </>
+  );
+}

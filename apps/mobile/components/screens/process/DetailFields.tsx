@@ -1,0 +1,111 @@
+import { type Plan, processDetailsSchema, type ScheduledProcess } from '@chagok/contract';
+import { balanceKrw, OWN_CODE } from '@chagok/scheduler';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AmountField } from '@/components/ui/AmountField';
+import { layout } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { changeMessage } from '@/lib/crews/crewChanges';
+import { dialNumber } from '@/lib/crews/dialNumber';
+import { typedKrwOr, typedText } from '@/lib/forms/typedSchemas';
+import { useAutoSave } from '@/lib/forms/useAutoSave';
+import { useFormat } from '@/lib/i18n/useFormat';
+import { usePlanData } from '@/lib/plan/usePlanData';
+import { saveDetails } from '@/lib/schedule/scheduleActions';
+import { ContactButtons } from '../schedule/crews/ContactButtons';
+import { EstimateField } from './EstimateField';
+
+interface Props {
+  plan: Plan;
+  process: ScheduledProcess;
+}
+
+interface DetailTextProps extends Pick<TextFieldProps, 'hint' | 'inputMode' | 'multiline'> {
+  planId: string;
+  processId: string;
+  name: 'name' | 'contactName' | 'contactPhone' | 'notes';
+  stored: string;
+}
+
+function DetailText({ planId, processId, name, stored, ...input }: DetailTextProps): ReactNode {
+  const { t } = useFormat();
+  const rules = processDetailsSchema.shape[name];
+  const { field } = useAutoSave({
+    stored,
+    toText: String,
+    schema: typedText(t, name === 'name' ? rules.min(1) : rules),
+    save: (text) => saveDetails(planId, processId, { [name]: text }),
+  });
+  return <TextField {...input} {...field} label={t(`process.${name}`)} />;
+}
+
+function PaidField({
+  planId,
+  processId,
+  paidKrw,
+}: {
+  planId: string;
+  processId: string;
+  paidKrw: number;
+}): ReactNode {
+  const { t, digits } = useFormat();
+  const { field } = useAutoSave({
+    stored: paidKrw,
+    toText: (amount) => (amount === 0 ? '' : digits(amount)),
+    schema: typedKrwOr(t, 0),
+    save: (amount) => saveDetails(planId, processId, { paidKrw: amount }),
+  });
+  return <AmountField {...field} label={t('process.paid')} hint={t('process.paidHint')} />;
+}
+
+/** Everything here is stored at once, and moves no date. */
+export function DetailFields({ plan, process }: Props): ReactNode {
+  const format = useFormat();
+  const { t, krw } = format;
+  const { id, estimateKrw, paidKrw, contactPhone } = process;
+  const ids = { planId: plan.id, processId: id };
+  const balance = balanceKrw(process);
+  // A crew is asked about the stored dates, never about those that a draft is trying out.
+  const booked = usePlanData().processes.find((it) => it.id === id) ?? process;
+
+  return (
+    <>
+      {process.code === OWN_CODE ? <DetailText {...ids} name="name" stored={process.name} /> : null}
+      <EstimateField
+        {...ids}
+        estimateKrw={estimateKrw}
+        label={t('process.estimate')}
+        hint={t('input.krwHint')}
+      />
+      <View style={layout.stack}>
+        <PaidField {...ids} paidKrw={paidKrw} />
+        {paidKrw > 0 && estimateKrw !== null ? (
+          <Text variant="strong" ink={balance < 0 ? 'bad' : 'text'}>
+            {t(balance < 0 ? 'process.overpaid' : 'process.balance', {
+              amount: krw(Math.abs(balance)),
+            })}
+          </Text>
+        ) : null}
+      </View>
+      <DetailText {...ids} name="contactName" stored={process.contactName} />
+      <View style={layout.stack}>
+        <DetailText
+          {...ids}
+          name="contactPhone"
+          stored={contactPhone}
+          inputMode="tel"
+          hint={contactPhone && !dialNumber(contactPhone) ? t('process.notDialable') : undefined}
+        />
+        {contactPhone ? (
+          <ContactButtons
+            name={process.contactName || format.processName(process)}
+            typedPhone={contactPhone}
+            message={changeMessage({ kind: 'added', process: booked }, plan.name, format)}
+          />
+        ) : null}
+      </View>
+      <DetailText {...ids} name="notes" stored={process.notes} multiline />
+    </>
+  );
+}

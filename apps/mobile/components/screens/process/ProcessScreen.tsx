@@ -1,0 +1,88 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { goBack } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { useToday } from '@/lib/dates/useToday';
+import { AutoSaveScope } from '@/lib/forms/AutoSaveScope';
+import { useFormat } from '@/lib/i18n/useFormat';
+import { planRoute } from '@/lib/plan/planRoutes';
+import { draftSummary } from '@/lib/schedule/draftSummary';
+import { useScheduleView } from '@/lib/schedule/useScheduleView';
+import { DateControls } from './DateControls';
+import { DetailFields } from './DetailFields';
+import { OrderAndWaitSheet } from './OrderAndWaitSheet';
+import { ProcessRisks } from './ProcessRisks';
+import { ProcessTasks } from './ProcessTasks';
+import { StatusControl } from './StatusControl';
+import { WhyCard } from './WhyCard';
+
+export function ProcessScreen(): ReactNode {
+  const format = useFormat();
+  const { t } = format;
+  const { processId } = useLocalSearchParams<{ processId: string }>();
+  const view = useScheduleView();
+  const today = useToday();
+  const [adjusting, setAdjusting] = useState(false);
+  const back = planRoute(view.plan.id, 'schedule');
+  const process = view.schedule.processes.find(({ id }) => id === processId);
+  const summary = draftSummary(view, format);
+
+  if (!process) {
+    return (
+      <Screen title={view.plan.name} back={back}>
+        <EmptyState title={t('process.gone')} />
+      </Screen>
+    );
+  }
+
+  const props = { process, view, today };
+  return (
+    <AutoSaveScope>
+      <Screen
+        title={format.processName(process)}
+        back={back}
+        actions={
+          <IconButton
+            icon="options-outline"
+            label={t('process.adjust')}
+            onPress={() => setAdjusting(true)}
+          />
+        }
+        footer={
+          <>
+            {summary ? (
+              <Text role="status" variant="detail" ink="note">
+                {t('process.unsaved', { summary })}
+              </Text>
+            ) : null}
+            <Button label={t('process.backToSchedule')} onPress={() => goBack(back)} />
+          </>
+        }
+      >
+        <WhyCard {...props} />
+        <DateControls {...props} />
+        <ProcessRisks {...props} />
+        <StatusControl {...props} />
+        <DetailFields plan={view.plan} process={process} />
+        <ProcessTasks {...props} />
+        <Button
+          kind="outlined"
+          icon="options-outline"
+          label={t('process.adjustMore')}
+          onPress={() => setAdjusting(true)}
+        />
+        {adjusting ? (
+          <OrderAndWaitSheet
+            {...props}
+            onClose={() => setAdjusting(false)}
+            onRemoving={() => goBack(back)}
+          />
+        ) : null}
+      </Screen>
+    </AutoSaveScope>
+  );
+}

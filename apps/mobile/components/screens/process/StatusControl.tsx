@@ -1,0 +1,44 @@
+import { PROCESS_STATUSES, type ProcessStatus } from '@chagok/contract';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ChoiceField } from '@/components/ui/ChoiceField';
+import { layout } from '@/components/ui/layout';
+import { useFormat } from '@/lib/i18n/useFormat';
+import { correctDate, saveDetails } from '@/lib/schedule/scheduleActions';
+import type { ProcessProps } from './processProps';
+
+/** Stores the status at once, then offers today as the real date if the plan had another. */
+export function StatusControl({ process, view, today }: ProcessProps): ReactNode {
+  const { t, date } = useFormat();
+  const { id, status } = process;
+  const [justMarked, setJustMarked] = useState(false);
+  const planned = status === 'done' ? process.end : process.start;
+
+  const mark = (marked: ProcessStatus): void => {
+    setJustMarked(true);
+    if (marked !== status) void saveDetails(view.plan.id, id, { status: marked });
+  };
+
+  return (
+    <View style={layout.stack}>
+      <ChoiceField
+        label={t('process.status')}
+        options={PROCESS_STATUSES}
+        labelOf={(option) => t(`common.status.${option}`)}
+        value={status}
+        onChange={mark}
+      />
+      {justMarked && status !== 'todo' && planned !== today ? (
+        <Banner text={t(`process.correct.${status}`, { date: date(planned) })}>
+          <Button
+            kind="outlined"
+            label={t(`schedule.now.${status}`)}
+            onPress={() => void correctDate(view.plan.id, id, status, today)}
+          />
+        </Banner>
+      ) : null}
+    </View>
+  );
+}

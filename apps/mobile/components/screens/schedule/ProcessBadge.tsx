@@ -1,0 +1,37 @@
+import type { ScheduledProcess } from '@chagok/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text } from '@/components/ui/Text';
+import { processColor } from '@/lib/schedule/processColor';
+
+export const BADGE_SIZE = 22;
+
+interface Props {
+  process: Pick<ScheduledProcess, 'id' | 'code'>;
+  /** Its place in the order, from 1, so that colour is never the only cue. */
+  number: number;
+}
+
+export function ProcessBadge({ process, number }: Props): ReactNode {
+  return (
+    <Text
+      variant="pill"
+      ink="onPrimary"
+      allowFontScaling={false}
+      style={[styles.badge, { backgroundColor: processColor(process) }]}
+    >
+      {number}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: BADGE_SIZE,
+    lineHeight: BADGE_SIZE,
+    borderRadius: BADGE_SIZE / 2,
+    overflow: 'hidden',
+    flexShrink: 0,
+    textAlign: 'center',
+  },
+});

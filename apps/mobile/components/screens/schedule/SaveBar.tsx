@@ -1,0 +1,98 @@
+import { hasDetails, type IsoDate } from '@chagok/scheduler';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { layout } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { type CrewChange, crewChanges } from '@/lib/crews/crewChanges';
+import { useFormat } from '@/lib/i18n/useFormat';
+import { draftSummary } from '@/lib/schedule/draftSummary';
+import { discardDraft, saveSchedule, stepSchedule } from '@/lib/schedule/scheduleActions';
+import type { ScheduleView } from '@/lib/schedule/scheduleView';
+import { TellCrewsSheet } from './crews/TellCrewsSheet';
+import { WarningSheet } from './risks/WarningSheet';
+
+function DiscardSheet({ view, onClose }: { view: ScheduleView; onClose: () => void }): ReactNode {
+  const { t, processName } = useFormat();
+  const names = (view.draft.change?.added ?? []).filter(hasDetails).map(processName).join(', ');
+  return (
+    <ConfirmSheet
+      title={t('schedule.discard.title')}
+      message={names ? t('schedule.discard.withDetails', { names }) : t('schedule.discard.message')}
+      confirmLabel={t('common.discard')}
+      onClose={onClose}
+      onConfirm={() => {
+        onClose();
+        void discardDraft(view.plan.id);
+      }}
+    />
+  );
+}
+
+/** Says what is unsaved, and runs a save: warnings first, then who has to be told. */
+export function SaveBar({ view, today }: { view: ScheduleView; today: IsoDate }): ReactNode {
+  const format = useFormat();
+  const { t } = format;
+  const { plan, draft, risks, stored, schedule } = view;
+  const [sheet, setSheet] = useState<'warnings' | 'discard' | null>(null);
+  const [toTell, setToTell] = useState<CrewChange[]>([]);
+  const [saving, setSaving] = useState(false);
+  const closeSheet = (): void => setSheet(null);
+
+  const summary = draftSummary(view, format);
+  const hasNewRisks = risks.some(({ settled }) => !settled);
+  const neverSaved = plan.status === 'draft';
+  const canSave = summary !== null || hasNewRisks || (neverSaved && schedule.processes.length > 0);
+
+  const save = async (): Promise<void> => {
+    const changes = neverSaved ? [] : crewChanges(stored, schedule);
+    closeSheet();
+    setSaving(true);
+    if (await saveSchedule(plan.id)) setToTell(changes);
+    setSaving(false);
+  };
+
+  return (
+    <>
+      <Text role="status" variant="detail" ink={summary ? 'note' : 'secondary'}>
+        {summary ?? t(neverSaved ? 'schedule.neverSaved' : 'schedule.saved')}
+      </Text>
+      <View style={layout.wrap}>
+        <IconButton
+          outlined
+          icon="arrow-undo-outline"
+          label={t('schedule.undo')}
+          disabled={draft.undo.length === 0}
+          onPress={() => void stepSchedule(plan.id, 'undo')}
+        />
+        <IconButton
+          outlined
+          icon="arrow-redo-outline"
+          label={t('schedule.redo')}
+          disabled={draft.redo.length === 0}
+          onPress={() => void stepSchedule(plan.id, 'redo')}
+        />
+        {summary ? (
+          <Button kind="outlined" label={t('common.discard')} onPress={() => setSheet('discard')} />
+        ) : null}
+        <Button
+          label={t('common.save')}
+          disabled={!canSave || saving}
+          style={styles.save}
+          onPress={() => (hasNewRisks ? setSheet('warnings') : void save())}
+        />
+      </View>
+      {sheet === 'warnings' ? (
+        <WarningSheet view={view} today={today} onClose={closeSheet} onSave={() => void save()} />
+      ) : null}
+      {sheet === 'discard' ? <DiscardSheet view={view} onClose={closeSheet} /> : null}
+      {toTell.length > 0 ? (
+        <TellCrewsSheet planName={plan.name} changes={toTell} onClose={() => setToTell([])} />
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ save: { flexGrow: 1 } });

@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { layout } from '@/components/ui/layout';
+import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
+import { useToday } from '@/lib/dates/useToday';
+import { planRoute, processRoute } from '@/lib/plan/planRoutes';
+import { pinProcess } from '@/lib/schedule/scheduleActions';
+import { useScheduleView } from '@/lib/schedule/useScheduleView';
+import { PlanScreen } from '../plan/PlanScreen';
+import { BarsTab } from './bars/BarsTab';
+import { CalendarTab } from './calendar/CalendarTab';
+import { ShareScheduleSheet } from './crews/ShareScheduleSheet';
+import { SaveBar } from './SaveBar';
+import { TimelineTab } from './timeline/TimelineTab';
+
+const TABS = ['timeline', 'calendar', 'bars'] as const;
+const VIEWS = { timeline: TimelineTab, calendar: CalendarTab, bars: BarsTab };
+
+export function ScheduleScreen(): ReactNode {
+  const { t } = useTranslation();
+  const view = useScheduleView();
+  const today = useToday();
+  const [tab, setTab] = useState<(typeof TABS)[number]>('timeline');
+  const [sharing, setSharing] = useState(false);
+  const planId = view.plan.id;
+  const ActiveTab = VIEWS[tab];
+
+  return (
+    <PlanScreen
+      footer={<SaveBar view={view} today={today} />}
+      actions={
+        view.stored.processes.length > 0 ? (
+          <IconButton
+            icon="share-outline"
+            label={t('crews.share')}
+            onPress={() => setSharing(true)}
+          />
+        ) : null
+      }
+    >
+      {view.schedule.processes.length > 0 ? (
+        <>
+          <UnderlineTabs
+            tabs={TABS}
+            labelOf={(name) => t(`schedule.tab.${name}`)}
+            active={tab}
+            onChange={setTab}
+          />
+          <ActiveTab
+            view={view}
+            today={today}
+            onOpen={(id) => router.push(processRoute(planId, id))}
+            onPin={(id, date) => pinProcess(planId, id, date)}
+          />
+        </>
+      ) : (
+        <View style={layout.page}>
+          <EmptyState title={t('schedule.empty')} hint={t('schedule.emptyHint')}>
+            <Button
+              label={t('plans.menu.pick')}
+              onPress={() => router.push(planRoute(planId, 'pick'))}
+            />
+          </EmptyState>
+        </View>
+      )}
+      {sharing ? <ShareScheduleSheet view={view} onClose={() => setSharing(false)} /> : null}
+    </PlanScreen>
+  );
+}

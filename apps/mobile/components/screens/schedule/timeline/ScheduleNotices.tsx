@@ -1,0 +1,70 @@
+import { holidayYears, type IsoDate, needsReview, spanOf } from '@chagok/scheduler';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Touchable } from '@/components/ui/Touchable';
+import { reviewSchedule } from '@/lib/schedule/scheduleActions';
+import type { ScheduleView } from '@/lib/schedule/scheduleView';
+import { useIsRefusedPlan } from '@/lib/sync/useIsRefusedPlan';
+import { WarningSheet } from '../risks/WarningSheet';
+
+function HolidayNotice({ view }: { view: ScheduleView }): ReactNode {
+  const { t } = useTranslation();
+  const span = spanOf(view.schedule.processes);
+  if (!span) return null;
+  const { first, last, lastGazetted } = holidayYears;
+  const firstYear = parseInt(span.start, 10);
+  const lastYear = parseInt(span.waitUntil, 10);
+  if (lastYear > last || firstYear < first) {
+    return <Banner tone="caution" text={t('schedule.beyondHolidays', { first, last })} />;
+  }
+  return lastYear > lastGazetted ? (
+    <Banner text={t('schedule.projectedHolidays', { lastGazetted })} />
+  ) : null;
+}
+
+export function ScheduleNotices({
+  view,
+  today,
+}: {
+  view: ScheduleView;
+  today: IsoDate;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { plan, draft, stored, calendar, risks } = view;
+  const [showingRisks, setShowingRisks] = useState(false);
+  const refused = useIsRefusedPlan(plan.id);
+  const newRisks = risks.filter(({ settled }) => !settled).length;
+
+  return (
+    <>
+      {refused ? <Banner tone="caution" text={t('plans.refused')} /> : null}
+      {!draft.change && needsReview(stored, calendar) ? (
+        <Banner tone="caution" text={t('schedule.review.needed')}>
+          <Button
+            kind="outlined"
+            label={t('schedule.review.open')}
+            onPress={() => void reviewSchedule(plan.id)}
+          />
+        </Banner>
+      ) : null}
+      {risks.length > 0 ? (
+        <Touchable onPress={() => setShowingRisks(true)}>
+          <Banner
+            tone={newRisks > 0 ? 'caution' : 'neutral'}
+            text={
+              newRisks > 0
+                ? t('risks.count', { count: newRisks })
+                : t('risks.settledCount', { count: risks.length })
+            }
+          />
+        </Touchable>
+      ) : null}
+      <HolidayNotice view={view} />
+      {showingRisks ? (
+        <WarningSheet view={view} today={today} onClose={() => setShowingRisks(false)} />
+      ) : null}
+    </>
+  );
+}

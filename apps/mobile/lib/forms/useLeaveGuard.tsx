@@ -1,0 +1,40 @@
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+
+interface LeaveGuard {
+  /** Render it anywhere in the screen. */
+  guardSheet: ReactNode;
+  /** Call it before navigating away after a save. */
+  allowLeaving: () => void;
+}
+
+/** Asks before Back, a swipe or a link drops what was typed. */
+export function useLeaveGuard(dirty: boolean): LeaveGuard {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const allowed = useRef(false);
+  const [held, setHeld] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(dirty, ({ data }) => {
+    if (allowed.current) navigation.dispatch(data.action);
+    else setHeld(data.action);
+  });
+
+  return {
+    allowLeaving: () => {
+      allowed.current = true;
+    },
+    guardSheet: held && (
+      <ConfirmSheet
+        title={t('common.unsaved.title')}
+        message={t('common.unsaved.message')}
+        confirmLabel={t('common.discard')}
+        onConfirm={() => navigation.dispatch(held)}
+        onClose={() => setHeld(null)}
+      />
+    ),
+  };
+}

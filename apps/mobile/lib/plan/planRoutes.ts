@@ -1,0 +1,11 @@
+import type { Href } from 'expo-router';
+
+type PlanPage = 'schedule' | 'edit' | 'pick' | 'estimates';
+
+export function planRoute(planId: string, page: PlanPage): Href {
+  return `/plan/${planId}/${page}`;
+}
+
+export function processRoute(planId: string, processId: string): Href {
+  return `/plan/${planId}/process/${processId}`;
+}

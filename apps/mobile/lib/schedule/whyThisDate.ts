@@ -1,0 +1,77 @@
+import type { ScheduledProcess } from '@chagok/contract';
+import {
+  explainLength,
+  explainStart,
+  type IsoDate,
+  offDatesBetween,
+  toDay,
+} from '@chagok/scheduler';
+import type { Format } from '@/lib/i18n/format';
+import type { NamedCalendar } from './namedCalendar';
+import type { ScheduleView } from './scheduleView';
+import { waitSubject } from './wording';
+
+/** `Children's Day, Wed 5 May` for each named off day strictly between two dates. */
+export function holidaysBetween(
+  from: IsoDate,
+  to: IsoDate,
+  calendar: NamedCalendar,
+  format: Format,
+): string[] {
+  return offDatesBetween(from, to, calendar).flatMap((date) => {
+    const name = calendar.nameOf(date, format);
+    return name ? format.t('schedule.holiday', { name, date: format.date(date) }) : [];
+  });
+}
+
+export function whyStart(process: ScheduledProcess, view: ScheduleView, format: Format): string {
+  const { t } = format;
+  const reason = explainStart(view.schedule, process, view.calendar);
+  const start = format.date(process.start);
+  if (!('from' in reason)) return t(`process.why.${reason.cause}`, { start });
+
+  const from = format.date(reason.from);
+  const onTheDay = reason.from === process.start;
+  switch (reason.cause) {
+    case 'planStart':
+      return t(onTheDay ? 'process.why.planStart' : 'process.why.planStartOff', { from, start });
+    case 'previous': {
+      const { other } = reason;
+      const end = format.date(other.end);
+      return t('process.why.previous', { other: format.processName(other), end, start });
+    }
+    case 'wait': {
+      const subject = waitSubject(reason.other, format);
+      return t(onTheDay ? 'process.why.wait' : 'process.why.waitOff', { subject, from, start });
+    }
+  }
+}
+
+export function whyLength(process: ScheduledProcess, areaM2: number, { t }: Format): string {
+  const reason = explainLength(process, areaM2);
+  return t(`process.length.${reason.cause}`, {
+    count: process.workDays,
+    days: t('common.workDays', { count: process.workDays }),
+    typical: 'typicalDays' in reason ? t('common.days', { count: reason.typicalDays }) : '',
+    area: t('common.area', { area: areaM2 }),
+  });
+}
+
+/** What is unusual about a pin that is kept all the same. */
+export function pinNotes(
+  { pinnedStart }: ScheduledProcess,
+  { calendar, schedule }: Pick<ScheduleView, 'calendar' | 'schedule'>,
+  format: Format,
+): string[] {
+  if (!pinnedStart) return [];
+  const { t } = format;
+  const notes: string[] = [];
+  if (!calendar.isWorkDay(toDay(pinnedStart))) {
+    const day = calendar.nameOf(pinnedStart, format) ?? format.pattern(pinnedStart, 'dddd');
+    notes.push(t('schedule.pinnedOffDay', { day }));
+  }
+  if (pinnedStart < schedule.startDate) {
+    notes.push(t('schedule.pinnedBeforeStart', { date: format.date(schedule.startDate) }));
+  }
+  return notes;
+}

@@ -1,0 +1,159 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import {
+  acceptRisks,
+  addDays,
+  earliestSafeStart,
+  explainStart,
+  findRisks,
+  fixAll,
+  isFixableByPin,
+  moveInOutlook,
+  needsReview,
+  tasksByDate,
+  toDate,
+  toDay,
+  withPrerequisites,
+  workCalendar,
+  catalogueEntry,
+} from '../src';
+import {
+  anyDate,
+  anySchedule,
+  anyUnpinnedSchedule,
+  calendar,
+  edit,
+  get,
+  pin,
+  seeded,
+} from './support';
+
+const holds = (...args) => fc.assert(fc.property(...args), seeded);
+const isFree = ({ pinnedStart, status }) => !pinnedStart && status === 'todo';
+
+test('adding work days agrees with counting them one by one', () => {
+  holds(
+    anyDate,
+    fc.nat(60),
+    fc.array(anyDate, { maxLength: 40, size: 'max' }),
+    (from, count, offDays) => {
+      const isOff = (date) => [0, 6].includes(new Date(date).getUTCDay()) || offDays.includes(date);
+      let expected = from;
+      for (let left = count; left > 0; left -= isOff(expected) ? 0 : 1)
+        expected = addDays(expected, 1);
+      expect(toDate(workCalendar(offDays).addWorkDays(toDay(from), count))).toBe(expected);
+    },
+  );
+});
+
+test('no pins means no warnings', () => {
+  holds(anyUnpinnedSchedule, ({ processes }) => {
+    expect(findRisks(processes)).toEqual([]);
+  });
+});
+
+test('nothing unpinned starts inside the wait of an earlier prerequisite', () => {
+  holds(anySchedule, ({ processes }) => {
+    const inputs = withPrerequisites(processes);
+    const violations = inputs.flatMap((process, index) =>
+      inputs
+        .slice(0, index)
+        .filter((other) => other.waitDays > 0 && process.mustFollow.includes(other.id))
+        .filter((other) => !process.pinnedStart && process.start < other.waitUntil),
+    );
+    expect(violations).toEqual([]);
+  });
+});
+
+test('a pin holds, and never moves an earlier process', () => {
+  holds(anySchedule, fc.nat(), anyDate, (schedule, choice, date) => {
+    fc.pre(schedule.processes.length > 0);
+    const index = choice % schedule.processes.length;
+    const { processes } = edit(schedule, pin(schedule.processes[index].id, date));
+    expect(processes[index].start).toBe(date);
+    expect(processes.slice(0, index)).toEqual(schedule.processes.slice(0, index));
+  });
+});
+
+test('no unpinned process starts or ends on an off day', () => {
+  holds(anySchedule, ({ processes }) => {
+    const dates = processes.filter(isFree).flatMap(({ start, end }) => [start, end]);
+    expect(dates.filter((date) => !calendar.isWorkDay(toDay(date)))).toEqual([]);
+  });
+});
+
+test('marking work as started or done moves nothing', () => {
+  holds(anySchedule, (schedule) => {
+    expect(needsReview(schedule, calendar)).toBe(false);
+  });
+});
+
+test('the explanation leads to the very date that it explains', () => {
+  holds(anySchedule, (schedule) => {
+    for (const process of schedule.processes.filter(isFree)) {
+      const { from } = explainStart(schedule, process, calendar);
+      expect(toDate(calendar.firstWorkDay(toDay(from)))).toBe(process.start);
+    }
+  });
+});
+
+test('every work day shows a task, and every task is shown in order', () => {
+  holds(anyUnpinnedSchedule, ({ processes }) => {
+    for (const process of processes) {
+      const days = [...tasksByDate(process, calendar).values()];
+      expect(days.filter((tasks) => tasks.length > 0)).toHaveLength(process.workDays);
+      expect([...new Set(days.flat())]).toEqual(catalogueEntry(process.code).tasks);
+    }
+  });
+});
+
+test('the earliest safe day is safe, and the work day before it is not', () => {
+  holds(anyUnpinnedSchedule, fc.nat(), (schedule, choice) => {
+    fc.pre(schedule.processes.length > 1);
+    const { id } = schedule.processes[1 + (choice % (schedule.processes.length - 1))];
+    const risksOn = (date) => findRisks(edit(schedule, pin(id, date)).processes).length;
+    const safe = earliestSafeStart(schedule.processes, id, calendar, '2027-01-06');
+    expect(risksOn(safe)).toBe(0);
+    expect(risksOn(toDate(calendar.lastWorkDay(toDay(safe) - 1)))).toBeGreaterThan(0);
+  });
+});
+
+test('"Fix all" moves only unstarted work, only later, and leaves nothing it could clear', () => {
+  let fixedCount = 0;
+  holds(anySchedule, anyDate, (schedule, today) => {
+    const fixes = fixAll(schedule, calendar, today);
+    const fixed = edit(schedule, ...fixes.map(({ process, date }) => pin(process.id, date)));
+    fixedCount += fixes.length;
+
+    expect(findRisks(fixed.processes).filter(isFixableByPin)).toEqual([]);
+    for (const before of schedule.processes) {
+      const after = get(fixed, before.id);
+      const listed = fixes.some(({ process }) => process.id === before.id);
+      expect(after.pinnedStart !== before.pinnedStart).toBe(listed);
+      if (after.start === before.start) continue;
+      expect([before.status, after.start > before.start, after.start >= today]).toEqual([
+        'todo',
+        true,
+        true,
+      ]);
+    }
+  });
+  expect(fixedCount).toBeGreaterThan(100);
+});
+
+test('"Fix all" skips accepted warnings', () => {
+  holds(anySchedule, anyDate, (schedule, today) => {
+    const accepted = { ...schedule, processes: acceptRisks(schedule.processes) };
+    expect(fixAll(accepted, calendar, today)).toEqual([]);
+  });
+});
+
+test('the latest start makes the move-in date, and a day later does not', () => {
+  holds(anyUnpinnedSchedule, anyDate, (schedule, moveIn) => {
+    const spareFrom = (startDate) =>
+      moveInOutlook(edit(schedule, { type: 'plan', startDate }), moveIn, calendar).spareDays;
+    const { latestStart } = moveInOutlook(schedule, moveIn, calendar);
+    expect(spareFrom(latestStart)).toBeGreaterThanOrEqual(0);
+    expect(spareFrom(addDays(latestStart, 1))).toBeLessThan(0);
+  });
+});
