@@ -8,6 +8,7 @@ import {
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { removePhotoFile } from '@/lib/photos/photoFiles';
+import { type AccountData, planDataOf } from '@/lib/store/accountData';
 
 /** A defect's fields as they are typed, so not yet within the contract's rules. */
 const entrySchema = z.object({
@@ -34,7 +35,7 @@ export type DefectDraft = z.infer<typeof draftSchema>;
 
 const keyPrefix = (userId: string): string => `defect-draft/${userId}/`;
 
-export async function storedDefectDrafts(userId: string): Promise<DefectDraft[]> {
+async function storedDefectDrafts(userId: string): Promise<DefectDraft[]> {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix(userId)));
   const texts = await Promise.all(keys.map((key) => AsyncStorage.getItem(key)));
   return texts.flatMap((text) => draftSchema.safeParse(JSON.parse(text ?? 'null')).data ?? []);
@@ -57,6 +58,21 @@ export function addedPhotoIds({ initial, entry }: DefectDraft): string[] {
 export async function discardDefectDraft(userId: string, draft: DefectDraft): Promise<void> {
   await forgetDefectDraft(userId, draft);
   await Promise.all(addedPhotoIds(draft).map(removePhotoFile));
+}
+
+/** Drafts to open again. It clears those whose plan is gone, and those saved as the app ended. */
+export async function unfinishedDefectDrafts(account: AccountData): Promise<DefectDraft[]> {
+  const userId = account.user.id;
+  const unfinished: DefectDraft[] = [];
+  for (const draft of await storedDefectDrafts(userId)) {
+    const data = planDataOf(account, draft.planId);
+    const saved = data?.defects.find(({ id }) => id === draft.id)?.photoPaths.map(photoIdOf);
+    if (!data) await discardDefectDraft(userId, draft);
+    else if (addedPhotoIds(draft).some((id) => saved?.includes(id)))
+      await forgetDefectDraft(userId, draft);
+    else unfinished.push(draft);
+  }
+  return unfinished;
 }
 
 export async function eraseDefectDrafts(userId: string): Promise<void> {

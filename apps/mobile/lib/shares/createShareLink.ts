@@ -10,7 +10,7 @@ import { errorCodeOf } from '@/lib/api/errorCodeOf';
 import { syncNow } from '@/lib/sync/syncNow';
 import { waitingPhotoIds } from '@/lib/sync/waitingPhotos';
 
-export type ShareProblem = 'offline' | 'unsent' | 'photoMissing' | 'gone' | 'failed';
+export type ShareProblem = 'unsent' | 'photoMissing' | 'gone' | 'failed';
 
 const PROBLEMS: Partial<Record<ErrorCode, ShareProblem>> = {
   photo_missing: 'photoMissing',
@@ -22,16 +22,17 @@ const PROBLEMS: Partial<Record<ErrorCode, ShareProblem>> = {
 export async function createShareLink(
   defects: readonly Defect[],
 ): Promise<ShareLink | ShareProblem> {
-  if (!(await syncNow())) return 'offline';
+  const isInSync = await syncNow();
   const waiting = waitingPhotoIds();
   const photoPaths = defects.flatMap((defect) => defect.photoPaths);
   if (photoPaths.some((path) => waiting.has(photoIdOf(path)))) return 'unsent';
+  if (!isInSync) return 'failed';
   try {
     const { data } = await api.post('/shares', { defectIds: defects.map(({ id }) => id) });
     return shareLinkSchema.parse(data);
   } catch (error) {
     const code = errorCodeOf(error);
-    return code ? (PROBLEMS[code] ?? 'failed') : 'offline';
+    return (code && PROBLEMS[code]) ?? 'failed';
   } finally {
     // Lists the link, even if its reply was lost, so that it can be revoked.
     void syncNow();

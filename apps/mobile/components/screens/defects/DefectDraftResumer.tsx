@@ -1,15 +1,11 @@
 import { router, usePathname } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
-import { discardDefectDraft, storedDefectDrafts } from '@/lib/defects/defectDrafts';
-import { planDataOf } from '@/lib/store/accountData';
+import { unfinishedDefectDrafts } from '@/lib/defects/defectDrafts';
 import { currentAccount } from '@/lib/store/useAccount';
 
 async function resume(): Promise<void> {
-  const account = currentAccount();
-  for (const draft of await storedDefectDrafts(account.user.id)) {
-    if (planDataOf(account, draft.planId)) return router.push(`/plan/${draft.planId}/defects`);
-    await discardDefectDraft(account.user.id, draft);
-  }
+  const [draft] = await unfinishedDefectDrafts(currentAccount());
+  if (draft) router.push(`/plan/${draft.planId}/defects`);
 }
 
 /** Leads back to a defect that was being written when the app was ended. */

@@ -5,7 +5,6 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { showToast } from '@/lib/feedback/toast';
 import { deleteAccount } from '@/lib/session/deleteAccount';
 import { useIsOnline } from '@/lib/sync/useIsOnline';
 
@@ -19,8 +18,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
 
   const confirm = async (): Promise<void> => {
     setPhase('deleting');
-    if (await deleteAccount()) showToast(t('settings.deletion.done'));
-    else setPhase('failed');
+    if (!(await deleteAccount())) setPhase('failed');
   };
 
   return (

@@ -45,7 +45,6 @@ export const settings = defineMessages(
       confirm: 'Delete for good',
       offline: 'Connect to delete your account.',
       failed: 'The deletion could not be confirmed. Check your connection and try again.',
-      done: 'Your account and data were deleted',
     },
   },
   {
@@ -91,7 +90,6 @@ export const settings = defineMessages(
       confirm: '영구 삭제',
       offline: '계정을 삭제하려면 인터넷에 연결해 주세요.',
       failed: '삭제됐는지 확인하지 못했어요. 연결을 확인하고 다시 시도해 주세요.',
-      done: '계정과 데이터를 삭제했어요',
     },
   },
 );

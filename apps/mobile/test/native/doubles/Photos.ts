@@ -16,8 +16,15 @@ export class Photos {
   /** How many photos the user chooses next in the library. With 0, either source is cancelled. */
   chosenCount = 1;
   private isCameraGranted = false;
+  private endApp?: () => void;
+  private pendingResult: unknown = null;
 
   constructor(private readonly disk: Disk) {}
+
+  /** The next pick is never answered: `kill` runs instead, and Android keeps the result. */
+  interruptNextPick(kill: () => void) {
+    return new Promise<void>((resolve) => (this.endApp = resolve)).then(kill);
+  }
 
   nativeModules() {
     const cameraStatus = async () => {
@@ -26,7 +33,13 @@ export class Photos {
     };
     return {
       ExponentImagePicker: {
-        getPendingResultAsync: async () => null,
+        ...(process.env.EXPO_OS === 'android' && {
+          getPendingResultAsync: async () => {
+            const result = this.pendingResult;
+            this.pendingResult = null;
+            return result;
+          },
+        }),
         getCameraPermissionsAsync: cameraStatus,
         requestCameraPermissionsAsync: () => {
           this.isCameraGranted = this.allowsCamera;
@@ -52,7 +65,13 @@ export class Photos {
     const assets = await Promise.all(
       Array.from({ length: Math.min(limit, this.chosenCount) }, shoot),
     );
-    return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
+    const result =
+      assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
+    if (!this.endApp) return result;
+    this.pendingResult = result;
+    this.endApp();
+    this.endApp = undefined;
+    return new Promise(() => {});
   }
 
   private manipulate(uri: string) {

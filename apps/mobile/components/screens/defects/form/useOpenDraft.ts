@@ -1,8 +1,12 @@
 import type { Defect } from '@chagok/contract';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
-import { type DefectDraft, type DefectEntry, storedDefectDrafts } from '@/lib/defects/defectDrafts';
-import { useAccount } from '@/lib/store/useAccount';
+import {
+  type DefectDraft,
+  type DefectEntry,
+  unfinishedDefectDrafts,
+} from '@/lib/defects/defectDrafts';
+import { currentAccount } from '@/lib/store/useAccount';
 
 const BLANK: DefectEntry = {
   type: 'crack',
@@ -21,15 +25,14 @@ interface OpenDraft {
 
 /** What the defect form is open on. A form that was cut short opens again by itself. */
 export function useOpenDraft(planId: string): OpenDraft {
-  const userId = useAccount(({ user }) => user.id);
   const [draft, setDraft] = useState<DefectDraft | null>(null);
 
   useEffect(() => {
-    void storedDefectDrafts(userId).then((drafts) => {
+    void unfinishedDefectDrafts(currentAccount()).then((drafts) => {
       const stored = drafts.find((one) => one.planId === planId);
       if (stored) setDraft((open) => open ?? stored);
     });
-  }, [userId, planId]);
+  }, [planId]);
 
   return {
     draft,
