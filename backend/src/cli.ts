@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import { version } from '../../package.json';
@@ -70,9 +70,14 @@ async function main(): Promise<void> {
 
   const [command, ...rest] = words;
   if (flags.demo && command) misuse(`--demo does not go with "${command}".`);
+  if (command === 'backup' || command === 'restore') {
+    const [folder, extra] = rest;
+    if (!folder || extra) misuse(`"${command}" takes one folder.`);
+    return (await import('./commands/backup'))[command](readSettings(process.env), resolve(folder));
+  }
   if (command === undefined) {
     const settings = withWebDir(readSettings(process.env));
-    return (await import('./commands/serve')).serve(settings);
+    return (await import('./commands/serve'))[flags.demo ? 'serveDemo' : 'serve'](settings);
   }
   if (command === 'stand-in' && rest.length === 0) {
     return (await import('./commands/serve')).serveStandIn(withWebDir(readSettings(process.env)));

@@ -1,5 +1,6 @@
 import { buildServer } from '../buildServer';
 import { migrate } from '../database/migrate';
+import { createDemo } from '../demo/createDemo';
 import { failWith, PlainError } from '../PlainError';
 import { publicSetting, type Settings } from '../settings';
 import { createStandIn } from '../standIn';
@@ -37,6 +38,15 @@ export async function serve(settings: Settings): Promise<void> {
   else if (!settings.kakao.adminKey) {
     api.log.warn('KAKAO_ADMIN_KEY is not set: deleted accounts stay linked to Kakao until it is');
   }
+}
+
+export async function serveDemo(settings: Settings): Promise<void> {
+  const exposedBy = publicSetting(settings);
+  if (exposedBy) throw new PlainError(`The demo serves this machine only, so unset ${exposedBy}.`);
+  const { publicUrl, webDir, logLevel = 'warn' } = settings;
+  const api = await createDemo({ publicUrl, webDir, log: { level: logLevel } });
+  console.log(`Chagok's demo is running at ${await listen(api, settings)}`);
+  console.log('It opens on a sample plan, and stores nothing.');
 }
 
 export async function serveStandIn(settings: Settings): Promise<void> {

@@ -9,8 +9,17 @@ const MIGRATIONS: Record<string, Migration> = {
 
 export const MIGRATION_NAMES = Object.keys(MIGRATIONS);
 
+function migratorOf(db: Database): Migrator {
+  return new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+}
+
+/** The name of the last migration that the database has had, if any. */
+export async function lastMigration(db: Database): Promise<string | undefined> {
+  return (await migratorOf(db).getMigrations()).findLast(({ executedAt }) => executedAt)?.name;
+}
+
 async function run(db: Database, target: string | undefined): Promise<void> {
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+  const migrator = migratorOf(db);
   const { error } = await (target ? migrator.migrateTo(target) : migrator.migrateToLatest());
   if (error) throw error;
 }

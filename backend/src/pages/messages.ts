@@ -75,13 +75,13 @@ const ko: Messages = {
     types: {
       crack: '균열',
       stain: '얼룩',
-      gap: '틈',
-      scratch: '흠집',
+      gap: '틈새',
+      scratch: '긁힘',
       leak: '누수',
       uneven: '단차',
       other: '기타',
     },
-    statuses: { open: '보수 전', fixed: '보수 완료' },
+    statuses: { open: '미해결', fixed: '보수 완료' },
   },
   notices: {
     linkExpired: { title: '만료된 링크예요', text: '보낸 분에게 새 링크를 요청해 주세요.' },

@@ -1,0 +1,18 @@
+import { fileURLToPath } from 'node:url';
+import { Program } from './Program';
+
+export type Environment = Record<string, string>;
+
+const CLI = fileURLToPath(new URL('../src/cli.ts', import.meta.url));
+
+/** Starts the command from its sources. The caller's own settings never reach it. */
+export function chagok(args: string[], settings: Environment = {}): Program {
+  const env = { PATH: process.env.PATH, PORT: '0', ...settings };
+  const cwd = fileURLToPath(new URL('..', import.meta.url));
+  return new Program(process.execPath, ['--import', 'tsx', CLI, ...args], { env, cwd });
+}
+
+/** Waits until a server has printed its address, and gives that. */
+export function addressOf(server: Program): Promise<string> {
+  return server.waitFor(() => /running at .*?(http:\/\/127\.0\.0\.1:\d+)/.exec(server.output)?.[1]);
+}
