@@ -10,8 +10,9 @@ const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
 export interface Postgres {
   url: string;
-  /** Ends the server with no checkpoint, as a crash would, and starts it again. */
-  crashAndRestart(): Promise<void>;
+  /** Ends the server with no checkpoint, as a crash would. */
+  crash(): Promise<unknown>;
+  restart(): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -72,8 +73,8 @@ export async function startPostgres(): Promise<Postgres> {
   let server = await start();
   return {
     url,
-    async crashAndRestart() {
-      await server.stop('SIGQUIT');
+    crash: () => server.stop('SIGQUIT'),
+    async restart() {
       server = await start();
     },
     async stop() {
