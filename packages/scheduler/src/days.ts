@@ -42,6 +42,10 @@ export function weekdayOf(day: Day): number {
   return (day + 3) % 7;
 }
 
+export function isWeekend(day: Day): boolean {
+  return weekdayOf(day) >= 5;
+}
+
 export function addDays(date: IsoDate, count: number): IsoDate {
   return toDate(toDay(date) + count);
 }

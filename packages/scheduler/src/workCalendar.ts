@@ -1,4 +1,4 @@
-import { type Day, type IsoDate, toDay, weekdayOf } from './days';
+import { type Day, type IsoDate, isWeekend, toDay, weekdayOf } from './days';
 
 export interface WorkCalendar {
   isWorkDay(day: Day): boolean;
@@ -22,9 +22,9 @@ function addWeekdays(day: Day, count: number): Day {
 
 /** Saturdays, Sundays and exactly these dates are off. */
 export function workCalendar(offDays: readonly IsoDate[]): WorkCalendar {
-  const off = new Set(offDays.map(toDay).filter((day) => weekdayOf(day) <= FRIDAY));
+  const off = new Set(offDays.map(toDay).filter((day) => !isWeekend(day)));
   const offInOrder = [...off].sort((first, second) => first - second);
-  const isWorkDay = (day: Day): boolean => weekdayOf(day) <= FRIDAY && !off.has(day);
+  const isWorkDay = (day: Day): boolean => !isWeekend(day) && !off.has(day);
 
   function nearestWorkDay(from: Day, step: 1 | -1): Day {
     let day = from;

@@ -7,6 +7,7 @@ import {
   composeChanges,
   draftedSchedule,
   EMPTY_DRAFT,
+  NO_CHANGE,
   stepDraft,
   withDraftedDetails,
   withRefusedChanges,
@@ -145,6 +146,13 @@ describe('on top of another device’s save', () => {
       changeBetween(first, second),
     ]);
     expect(shown(base, draft)).toEqual(shown(second, open));
+  });
+
+  test('a change that is itself composed keeps the pin on what it adds', () => {
+    const picked = edit(base, pick('lighting'));
+    const pinned = edit(picked, pin('lighting', '2027-04-05'));
+    const composed = composeChanges(changeBetween(base, picked), changeBetween(picked, pinned));
+    expect(applyChange(base, composeChanges(NO_CHANGE, composed), calendar)).toEqual(pinned);
   });
 
   test('composing two changes has the effect of both', () => {

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space } from '@/constants/theme';
+import { useSheetLayer } from '@/lib/feedback/sheetLayers';
 import { useReducedMotion } from '@/lib/feedback/useReducedMotion';
 import { IconButton } from './IconButton';
 import { layout } from './layout';
@@ -30,6 +31,7 @@ export function Sheet({ title, onClose, children, footer, busy, scroll = true }:
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const slideMs = useReducedMotion() ? 1 : SLIDE_MS;
+  const onTop = useSheetLayer();
   const close = (): void => {
     if (!busy) onClose();
   };
@@ -38,6 +40,7 @@ export function Sheet({ title, onClose, children, footer, busy, scroll = true }:
     <Modal
       isVisible
       aria-label={title}
+      aria-hidden={!onTop}
       onBackButtonPress={close}
       onBackdropPress={close}
       backdropColor={colors.scrim}
@@ -48,7 +51,10 @@ export function Sheet({ title, onClose, children, footer, busy, scroll = true }:
       style={styles.modal}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardLayer}>
-        <View aria-modal style={[styles.sheet, { paddingBottom: Math.max(bottom, space.md) }]}>
+        <View
+          accessibilityViewIsModal
+          style={[styles.sheet, { paddingBottom: Math.max(bottom, space.md) }]}
+        >
           <View style={styles.handle} />
           <View style={styles.titleRow}>
             <Text role="heading" variant="sheetTitle" style={layout.fill}>
@@ -66,7 +72,7 @@ export function Sheet({ title, onClose, children, footer, busy, scroll = true }:
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
-      <ToastHost />
+      {onTop ? <ToastHost inSheet /> : null}
     </Modal>
   );
 }

@@ -1,20 +1,20 @@
-import { type ReactNode, useEffect, useId } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space, tones } from '@/constants/theme';
-import { dismissToast, registerToastHost, useToast } from '@/lib/feedback/toast';
+import { useIsSheetOpen } from '@/lib/feedback/sheetLayers';
+import { dismissToast, useToast } from '@/lib/feedback/toast';
 
 const SHOWN_MS = { done: 2500, failed: 8000 };
 
-/** One is at the root and one in each sheet, as a sheet covers the root. The newest one shows. */
-export function ToastHost(): ReactNode {
-  const hostId = useId();
+/** One is at the root. A sheet covers that one, so the top sheet has its own. */
+export function ToastHost({ inSheet = false }: { inSheet?: boolean }): ReactNode {
+  const covered = useIsSheetOpen() && !inSheet;
   const { top } = useSafeAreaInsets();
-  const toast = useToast((state) => (state.hosts.at(-1) === hostId ? state.toast : null));
-  useEffect(() => registerToastHost(hostId), [hostId]);
+  const toast = useToast((state) => state.toast);
 
-  if (!toast) return null;
+  if (!toast || covered) return null;
   return (
     <Snackbar
       key={toast.key}

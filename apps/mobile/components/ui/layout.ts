@@ -4,6 +4,7 @@ import { colors, radius, space } from '@/constants/theme';
 /** The few arrangements that every screen repeats. */
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
   shrink: { flexShrink: 1 },
   /** A scroll view's or list's content: page margins and the gap between sections. */
   page: { padding: space.lg, gap: space.lg },

@@ -8,3 +8,5 @@ export const longList = {
   keyboardShouldPersistTaps: 'handled',
   contentContainerStyle: { padding: space.lg },
 } as const;
+
+export const longListHeader = { gap: space.lg, paddingBottom: space.sm };

@@ -13,7 +13,8 @@ export function scheduleCalendar(
   format: Format,
   now: Date,
 ): string {
-  const calendar = ical({ name: plan.name, prodId: '//Chagok//Schedule//EN' });
+  // The calendar gets no name, as ical-generator would write the user's text unescaped there.
+  const calendar = ical({ prodId: '//Chagok//Schedule//EN' });
   for (const process of processes) {
     const tasks = catalogueEntry(process.code)?.tasks.map(format.text) ?? [];
     const wait = process.waitDays > 0 ? [waitText(process, format)] : [];

@@ -6,9 +6,8 @@ interface Toast {
   outcome: 'done' | 'failed';
 }
 
-export const useToast = create<{ toast: Toast | null; hosts: string[] }>(() => ({
+export const useToast = create<{ toast: Toast | null }>(() => ({
   toast: null,
-  hosts: [],
 }));
 
 let nextKey = 0;
@@ -19,9 +18,4 @@ export function showToast(text: string, outcome: Toast['outcome'] = 'done'): voi
 
 export function dismissToast(): void {
   useToast.setState({ toast: null });
-}
-
-export function registerToastHost(id: string): () => void {
-  useToast.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
-  return () => useToast.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
 }

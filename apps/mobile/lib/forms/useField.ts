@@ -6,7 +6,7 @@ import {
   useController,
 } from 'react-hook-form';
 
-interface Field<Value> {
+export interface Field<Value> {
   value: Value;
   onChange: (value: Value) => void;
   error: string | undefined;

@@ -3,6 +3,7 @@ import {
   explainLength,
   explainStart,
   type IsoDate,
+  isWeekend,
   offDatesBetween,
   toDay,
 } from '@chagok/scheduler';
@@ -11,7 +12,7 @@ import type { NamedCalendar } from './namedCalendar';
 import type { ScheduleView } from './scheduleView';
 import { waitSubject } from './wording';
 
-/** `Children's Day, Wed 5 May` for each named off day strictly between two dates. */
+/** `Children's Day, Wed 5 May` for each weekday that is off, strictly between two dates. */
 export function holidaysBetween(
   from: IsoDate,
   to: IsoDate,
@@ -19,7 +20,7 @@ export function holidaysBetween(
   format: Format,
 ): string[] {
   return offDatesBetween(from, to, calendar).flatMap((date) => {
-    const name = calendar.nameOf(date, format);
+    const name = !isWeekend(toDay(date)) && calendar.nameOf(date, format);
     return name ? format.t('schedule.holiday', { name, date: format.date(date) }) : [];
   });
 }

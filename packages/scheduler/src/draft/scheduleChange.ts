@@ -68,10 +68,10 @@ export function changeBetween(from: Schedule, to: Schedule): ScheduleChange {
 export function composeChanges(first: ScheduleChange, second: ScheduleChange): ScheduleChange {
   const readded = new Set(second.added.map(({ id }) => id));
   const changed = { ...first.changed };
+  for (const id of [...readded, ...second.removed]) delete changed[id];
   for (const [id, fields] of Object.entries(second.changed)) {
     changed[id] = { ...changed[id], ...fields };
   }
-  for (const id of [...readded, ...second.removed]) delete changed[id];
   const kept = first.added.filter(({ id }) => !second.removed.includes(id) && !readded.has(id));
   return {
     plan: { ...first.plan, ...second.plan },

@@ -24,7 +24,7 @@ export type ScheduleEdit =
   /** The real last day of done work. */
   | { type: 'finish'; id: string; date: IsoDate }
   | { type: 'workDays'; id: string; workDays: number | null }
-  | { type: 'wait'; id: string; wait: Wait | null }
+  | { type: 'wait'; id: string; wait: Partial<Wait> | null }
   | { type: 'move'; id: string; by: -1 | 1 }
   | { type: 'restoreOrder'; id: string }
   | { type: 'plan'; startDate?: IsoDate; areaM2?: number };
@@ -82,7 +82,10 @@ function editedFields(process: ScheduledProcess, edit: FieldEdit): Partial<Sched
         workDaysEdited: edit.workDays !== null,
       };
     case 'wait': {
-      const { waitDays, waitIsCalendar } = edit.wait ?? catalogueEntry(process.code) ?? process;
+      const { waitDays, waitIsCalendar } = {
+        ...process,
+        ...(edit.wait ?? catalogueEntry(process.code)),
+      };
       return { waitDays, waitIsCalendar, waitEdited: edit.wait !== null };
     }
     case 'restoreOrder':

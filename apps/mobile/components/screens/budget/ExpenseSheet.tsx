@@ -11,6 +11,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useToday } from '@/lib/dates/useToday';
 import { changedFields } from '@/lib/forms/changedFields';
 import { typedKrw, typedText } from '@/lib/forms/typedSchemas';
+import { useDateField } from '@/lib/forms/useDateField';
 import { useField } from '@/lib/forms/useField';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { commit } from '@/lib/store/commit';
@@ -79,7 +80,7 @@ export function ExpenseSheet({ planId, expense, onClose }: Props): ReactNode {
         options={EXPENSE_CATEGORIES}
         labelOf={(category) => t(`budget.categories.${category}`)}
       />
-      <DateField {...useField(control, 'date')} label={t('budget.date')} />
+      <DateField {...useDateField(control, 'date')} label={t('budget.date')} />
       <TextField {...useField(control, 'memo')} label={t('budget.memo')} onSubmit={save} />
     </FormSheet>
   );

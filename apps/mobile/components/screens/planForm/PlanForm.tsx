@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
+import { useDateField } from '@/lib/forms/useDateField';
 import { useField } from '@/lib/forms/useField';
 import { useLeaveGuard } from '@/lib/forms/useLeaveGuard';
 import { planRoute } from '@/lib/plan/planRoutes';
@@ -37,8 +38,8 @@ export function PlanForm(props: Props): ReactNode {
   });
   const { isDirty, isSubmitting } = useFormState({ control });
   const { guardSheet, allowLeaving } = useLeaveGuard(isDirty);
-  const start = useField(control, 'startDate');
-  const moveIn = useField(control, 'moveInDate');
+  const start = useDateField(control, 'startDate');
+  const moveIn = useDateField(control, 'moveInDate');
 
   const submit = handleSubmit(async (fields) => {
     if (!(await onSave(fields))) return;
@@ -79,7 +80,7 @@ export function PlanForm(props: Props): ReactNode {
           min={start.value}
           suggested={start.value}
         />
-        {moveIn.value ? (
+        {moveIn.value !== null ? (
           <Button
             kind="text"
             label={t('planForm.clearMoveIn')}

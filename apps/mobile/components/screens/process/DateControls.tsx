@@ -11,6 +11,7 @@ import { correctDate, pinProcess, stepSchedule } from '@/lib/schedule/scheduleAc
 import { pinNotes } from '@/lib/schedule/whyThisDate';
 import { DaysField } from './DaysField';
 import type { ProcessProps } from './processProps';
+import { ProcessRisks } from './ProcessRisks';
 
 function StartField({ process, view }: ProcessProps): ReactNode {
   const format = useFormat();
@@ -88,6 +89,7 @@ export function DateControls(props: ProcessProps): ReactNode {
   return (
     <>
       <StartField {...props} />
+      <ProcessRisks {...props} />
       <LengthField {...props} />
     </>
   );

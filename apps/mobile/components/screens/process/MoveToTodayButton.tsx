@@ -1,6 +1,7 @@
 import { isOverdue, toDate, toDay } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
+import { layout } from '@/components/ui/layout';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { pinProcess } from '@/lib/schedule/scheduleActions';
 import type { ProcessProps } from './processProps';
@@ -13,6 +14,7 @@ export function MoveToTodayButton({ process, view, today }: ProcessProps): React
   return (
     <Button
       kind="outlined"
+      style={layout.grow}
       label={
         target === today ? t('process.moveToToday') : t('process.moveTo', { date: date(target) })
       }

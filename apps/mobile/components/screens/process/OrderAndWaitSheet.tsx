@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ChoiceField } from '@/components/ui/ChoiceField';
+import { layout } from '@/components/ui/layout';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -21,17 +22,17 @@ function WaitControls({ process, view }: ProcessProps): ReactNode {
   const { t } = format;
   const { id, waitDays, waitIsCalendar } = process;
   const typical = catalogueEntry(process.code);
-  const setWait = (wait: Wait | null): Promise<boolean> =>
+  const setWait = (wait: Partial<Wait> | null): Promise<boolean> =>
     stepSchedule(view.plan.id, [{ type: 'wait', id, wait }]);
   return (
-    <View>
+    <View style={layout.stack}>
       <DaysField
         label={t('process.wait.days')}
         hint={waitDays > 0 ? waitText(process, format) : t('process.wait.none')}
         days={waitDays}
         min={0}
         max={LIMITS.waitDays}
-        onChange={(days) => setWait({ waitDays: days, waitIsCalendar })}
+        onChange={(days) => setWait({ waitDays: days })}
       />
       {process.waitEdited && typical ? (
         <Button
@@ -46,9 +47,7 @@ function WaitControls({ process, view }: ProcessProps): ReactNode {
           options={COUNTINGS}
           labelOf={(counting) => t(`process.wait.${counting}`)}
           value={waitIsCalendar ? 'calendar' : 'work'}
-          onChange={(counting) =>
-            void setWait({ waitDays, waitIsCalendar: counting === 'calendar' })
-          }
+          onChange={(counting) => void setWait({ waitIsCalendar: counting === 'calendar' })}
         />
       ) : null}
     </View>

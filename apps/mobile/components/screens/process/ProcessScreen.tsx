@@ -15,7 +15,6 @@ import { useScheduleView } from '@/lib/schedule/useScheduleView';
 import { DateControls } from './DateControls';
 import { DetailFields } from './DetailFields';
 import { OrderAndWaitSheet } from './OrderAndWaitSheet';
-import { ProcessRisks } from './ProcessRisks';
 import { ProcessTasks } from './ProcessTasks';
 import { StatusControl } from './StatusControl';
 import { WhyCard } from './WhyCard';
@@ -65,7 +64,6 @@ export function ProcessScreen(): ReactNode {
       >
         <WhyCard {...props} />
         <DateControls {...props} />
-        <ProcessRisks {...props} />
         <StatusControl {...props} />
         <DetailFields plan={view.plan} process={process} />
         <ProcessTasks {...props} />

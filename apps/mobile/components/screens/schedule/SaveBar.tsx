@@ -1,6 +1,6 @@
 import { hasDetails, type IsoDate } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
@@ -80,7 +80,7 @@ export function SaveBar({ view, today }: { view: ScheduleView; today: IsoDate })
         <Button
           label={t('common.save')}
           disabled={!canSave || saving}
-          style={styles.save}
+          style={layout.grow}
           onPress={() => (hasNewRisks ? setSheet('warnings') : void save())}
         />
       </View>
@@ -94,5 +94,3 @@ export function SaveBar({ view, today }: { view: ScheduleView; today: IsoDate })
     </>
   );
 }
-
-const styles = StyleSheet.create({ save: { flexGrow: 1 } });

@@ -10,6 +10,7 @@ import { DateField } from '@/components/ui/DateField';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { TextField } from '@/components/ui/TextField';
 import { typedText } from '@/lib/forms/typedSchemas';
+import { useDateField } from '@/lib/forms/useDateField';
 import { useField } from '@/lib/forms/useField';
 import { commit } from '@/lib/store/commit';
 
@@ -55,7 +56,7 @@ export function OffDaySheet({ calendar, onClose }: Props): ReactNode {
       onSave={save}
       onClose={onClose}
     >
-      <DateField {...useField(control, 'date')} label={t('settings.offDays.date')} />
+      <DateField {...useDateField(control, 'date')} label={t('settings.offDays.date')} />
       <TextField
         {...useField(control, 'label')}
         label={t('settings.offDays.label')}

@@ -9,18 +9,30 @@ import type { DateFieldProps } from './types';
 
 /** The browser's date input lies unseen over the face, and shows itself to keyboard users. */
 export function DateField(props: DateFieldProps): ReactNode {
-  const { label, hint, error, value, suggested, min = LIMITS.firstDate, onChange } = props;
+  const {
+    label,
+    hint,
+    error,
+    value,
+    suggested,
+    min = LIMITS.firstDate,
+    onChange,
+    onFalseDate,
+  } = props;
   const { t } = useTranslation();
   // Typing passes through dates that nobody means, so it counts only on Enter or on leaving.
   const [typed, setTyped] = useState<string | null>(null);
   const [byKeyboard, setByKeyboard] = useState(false);
-  const [refused, setRefused] = useState(false);
+  // The error stays until the value next changes, whoever changes it.
+  const [refusedAt, setRefusedAt] = useState<{ value: string | null } | null>(null);
+  const refused = value === '' || refusedAt?.value === value;
 
   const accept = (date: string): void => {
     const isDate = dateSchema.safeParse(date).success;
-    setRefused(!isDate);
+    setRefusedAt(isDate ? null : { value });
     setTyped(null);
-    if (isDate && date !== value) onChange(date);
+    if (!isDate) onFalseDate?.();
+    else if (date !== value) onChange(date);
   };
 
   return (
@@ -42,9 +54,9 @@ export function DateField(props: DateFieldProps): ReactNode {
             typed === null ? accept(target.value) : setTyped(target.value)
           }
           onKeyUp={() => setByKeyboard(true)}
-          onBlur={() => {
+          onBlur={({ target }) => {
             setByKeyboard(false);
-            if (typed !== null) accept(typed);
+            if (typed !== null) accept(target.value);
           }}
           style={{ ...INPUT_STYLE, opacity: byKeyboard || typed !== null ? 1 : 0 }}
         />

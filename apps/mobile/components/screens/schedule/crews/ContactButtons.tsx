@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
 import { dialNumber } from '@/lib/crews/dialNumber';
@@ -24,7 +24,7 @@ export function ContactButtons({ name, typedPhone, message }: Props): ReactNode 
       kind="outlined"
       label={t(`crews.${action}`)}
       accessibilityLabel={`${t(`crews.${action}`)}: ${name}`}
-      style={styles.button}
+      style={layout.grow}
       onPress={() => void onPress()}
     />
   );
@@ -36,5 +36,3 @@ export function ContactButtons({ name, typedPhone, message }: Props): ReactNode 
     </View>
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -54,13 +54,16 @@ function CurrentProcess({
         ) : null}
       </Touchable>
       {due ? (
-        <Button
-          kind="outlined"
-          label={t(`schedule.now.${nextStatus}`)}
-          onPress={() => void recordToday()}
-        />
+        <View style={layout.wrap}>
+          <Button
+            kind="outlined"
+            label={t(`schedule.now.${nextStatus}`)}
+            style={layout.grow}
+            onPress={() => void recordToday()}
+          />
+          <MoveToTodayButton process={process} view={view} today={today} />
+        </View>
       ) : null}
-      <MoveToTodayButton process={process} view={view} today={today} />
     </View>
   );
 }

@@ -56,7 +56,7 @@ export const TimelineRow = memo(function TimelineRow(
           </View>
           <Text>{dotted(dates, t('common.workDays', { count: workDays }))}</Text>
           {was ? <Detail text={was} ink="note" /> : null}
-          {tasks ? <Detail text={tasks} ink="secondary" /> : null}
+          {tasks && status !== 'done' ? <Detail text={tasks} ink="secondary" /> : null}
           <View style={layout.wrap}>
             <Pill tone={STATUS_TONES[status]} label={t(`common.status.${status}`)} />
             {overdue ? (

@@ -34,19 +34,29 @@ export interface TimelineItem {
   gap: string;
 }
 
-function gapText(
-  process: ScheduledProcess,
-  next: ScheduledProcess,
-  view: ScheduleView,
-  format: Format,
-): string {
-  const { calendar } = view;
-  const holidays = holidaysBetween(process.end, next.start, calendar, format);
-  const offDays = offDatesBetween(process.waitUntil, next.start, calendar).length;
-  const freeDays = daysBetween(process.waitUntil, next.start) - 1 - offDays;
-  if (freeDays > 0)
-    return [...holidays, format.t('schedule.freeDays', { count: freeDays })].join('\n');
-  return holidays.length === 0 && offDays > 0 ? format.t('schedule.weekend') : holidays.join('\n');
+// In a longer pause, a holiday more or less explains nothing.
+const MOST_FREE_DAYS_WITH_HOLIDAYS = 10;
+
+/** What fills the days between a process and the next, apart from its own wait. */
+function gapLines(index: number, { calendar, schedule }: ScheduleView, format: Format): string[] {
+  const process = schedule.processes[index];
+  const next = schedule.processes[index + 1];
+  if (!process || !next || daysBetween(process.end, next.start) <= 1) return [];
+
+  // After an early pin, an older process can be what the next one is waiting for.
+  const holder = schedule.processes
+    .slice(0, index)
+    .reduce((latest, it) => (it.waitUntil > latest.waitUntil ? it : latest), process);
+  const offDays = offDatesBetween(holder.waitUntil, next.start, calendar).length;
+  const freeDays = daysBetween(holder.waitUntil, next.start) - 1 - offDays;
+  const lines = [
+    ...(holder !== process && holder.waitDays > 0 ? [waitText(holder, format)] : []),
+    ...(freeDays > MOST_FREE_DAYS_WITH_HOLIDAYS
+      ? []
+      : holidaysBetween(process.end, next.start, calendar, format)),
+    ...(freeDays > 0 ? [format.t('schedule.freeDays', { count: freeDays })] : []),
+  ];
+  return lines.length === 0 && offDays > 0 ? [format.t('schedule.weekend')] : lines;
 }
 
 export function timelineItem(
@@ -58,7 +68,6 @@ export function timelineItem(
 ): TimelineItem {
   const { t } = format;
   const { id, code, start, end, workDays, status, estimateKrw } = process;
-  const next = view.schedule.processes[index + 1];
   const stored = view.stored.processes.find((it) => it.id === id);
   const moved = stored && (stored.start !== start || stored.end !== end);
   const risks = view.risks.filter((risk) => risk.process.id === id);
@@ -86,6 +95,6 @@ export function timelineItem(
     risk: risk ? riskReason(risk, format) : '',
     riskSettled: risk?.settled ?? false,
     wait: process.waitDays > 0 ? waitText(process, format) : '',
-    gap: next ? gapText(process, next, view, format) : '',
+    gap: gapLines(index, view, format).join('\n'),
   };
 }
