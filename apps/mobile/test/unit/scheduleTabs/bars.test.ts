@@ -43,7 +43,11 @@ describe('geometry', () => {
     fc.assert(
       fc.property(plans, ({ days, rows, width, textScale }) => {
         const range = { first: APRIL_26, last: APRIL_26 + days - 1 };
-        const geometry = fittedGeometry(range, rows, { width, height: 500, textScale });
+        const geometry = fittedGeometry(range, Array(rows).fill('Tiling'), {
+          width,
+          height: 500,
+          textScale,
+        });
         expect(xOf(geometry, range.last + 1)).toBeLessThanOrEqual(width);
         expect(dayAt(geometry, xOf(geometry, range.last + 0.5))).toBe(range.last);
         if (rows * 15 * textScale <= 450)

@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { Text } from '@/components/ui/Text';
-import { colors, radius, space } from '@/constants/theme';
+import { colors } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
 import type { BackdropProps } from './Backdrop';
 import { xOf } from './geometry';
 import { markersIn } from './markers';
-import { LABEL_WIDTH, ticksIn, type TickUnit } from './ticks';
+import { Tick } from './Tick';
+import { LABEL_WIDTH, ticksIn } from './ticks';
 
 interface Props extends BackdropProps {
   /** Where the held bar would start. */
@@ -17,66 +18,38 @@ interface Props extends BackdropProps {
   contentWidth: number;
 }
 
-const FLAG = { width: 52, height: 16 };
-const TICK_HEIGHT = 32;
+const HEIGHT = 48;
+const FLAG_WIDTH = 48;
 
 export function axisHeight(textScale: number): number {
-  return Math.round((FLAG.height + TICK_HEIGHT) * textScale);
-}
-
-interface TickProps extends Pick<Props, 'geometry' | 'calendar'> {
-  day: Day;
-  unit: TickUnit;
-  fill: string | undefined;
-}
-
-function Tick({ day, unit, fill, geometry, calendar }: TickProps): ReactNode {
-  const { t, pattern } = useFormat();
-  const date = toDate(day);
-  const left = xOf(geometry, day);
-  if (unit !== 'day') {
-    return (
-      <Text ink="secondary" style={[styles.tick, styles.coarse, { left }]}>
-        {pattern(date, t(`bars.pattern.${unit}`))}
-      </Text>
-    );
-  }
-  const isOff = !calendar.isWorkDay(day);
-  const dayOfMonth = Number(date.slice(8));
-  const above = pattern(date, t(dayOfMonth === 1 ? 'bars.pattern.month' : 'bars.pattern.weekday'));
-  return (
-    <Text
-      ink={fill ? 'onPrimary' : isOff ? 'secondary' : 'text'}
-      style={[
-        styles.tick,
-        styles.day,
-        isOff && styles.off,
-        dayOfMonth === 1 && styles.monthStart,
-        fill ? [styles.filled, { backgroundColor: fill }] : null,
-        { left, width: geometry.dayWidth },
-      ]}
-    >
-      {`${above}\n${dayOfMonth}`}
-    </Text>
-  );
+  return Math.round(HEIGHT * textScale);
 }
 
 /** It sits above the rows' scroll view, and follows their sideways scroll on the UI thread. */
 export function Axis(props: Props): ReactNode {
   const { days, today, moveIn, heldDay, scrollX, contentWidth, geometry, calendar } = props;
-  const { t } = useFormat();
+  const { t, pattern } = useFormat();
   const { textScale } = geometry;
   const following = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
   const { unit, days: ticks } = ticksIn(days, geometry);
-  const lastTickAt = contentWidth - (unit === 'day' ? 0 : LABEL_WIDTH * textScale);
+  const isDaily = unit === 'day';
+  const lastTickAt = contentWidth - (isDaily ? 0 : LABEL_WIDTH * textScale);
 
+  // Each flag is centred on its line, as far as the edges and the other flag allow.
   const markers = markersIn(days, today, moveIn);
-  const flagWidth = FLAG.width * textScale;
-  const flags = markers.map(({ day }, index) => {
-    const centred = xOf(geometry, day + 0.5) - flagWidth / 2;
+  const flagWidth = FLAG_WIDTH * textScale;
+  const wanted = markers.map(({ day }, index) => {
     const latest = contentWidth - (markers.length - index) * flagWidth;
-    return Math.max(0, Math.min(centred, latest));
+    return Math.max(0, Math.min(xOf(geometry, day + 0.5) - flagWidth / 2, latest));
   });
+  const lefts = wanted.map((left, index) =>
+    Math.max(left, (wanted[index - 1] ?? -Infinity) + flagWidth),
+  );
+  const monthStarts = (isDaily ? ticks : []).filter(
+    (day) =>
+      toDate(day).endsWith('-01') &&
+      lefts.every((left) => Math.abs(left - xOf(geometry, day)) > flagWidth),
+  );
 
   return (
     <View aria-hidden style={[styles.axis, { height: axisHeight(textScale) }]}>
@@ -87,23 +60,30 @@ export function Axis(props: Props): ReactNode {
               key={day}
               day={day}
               unit={unit}
+              isOff={!calendar.isWorkDay(day)}
               fill={day === heldDay ? colors.active : markers.find((it) => it.day === day)?.color}
               geometry={geometry}
-              calendar={calendar}
             />
           ),
         )}
+        {monthStarts.map((day) => (
+          <Text
+            key={day}
+            variant="pill"
+            style={[styles.flag, { left: xOf(geometry, day), width: flagWidth }]}
+          >
+            {pattern(toDate(day), t('bars.pattern.month'))}
+          </Text>
+        ))}
         {markers.map(({ label, color }, index) => (
           <Text
             key={label}
             variant="pill"
             style={[
               styles.flag,
-              {
-                color,
-                width: flagWidth,
-                left: Math.max(flags[index] ?? 0, (flags[index - 1] ?? -Infinity) + flagWidth),
-              },
+              styles.centred,
+              !isDaily && styles.low,
+              { color, width: flagWidth, left: lefts[index] },
             ]}
           >
             {t(label)}
@@ -117,16 +97,7 @@ export function Axis(props: Props): ReactNode {
 const styles = StyleSheet.create({
   axis: { overflow: 'hidden', borderBottomWidth: 1, borderBottomColor: colors.line },
   track: { height: '100%' },
-  tick: { position: 'absolute', bottom: 0, fontSize: 11, lineHeight: 14 },
-  day: { paddingVertical: space.xxs, textAlign: 'center', letterSpacing: -0.3 },
-  off: { backgroundColor: colors.recessed },
-  monthStart: { fontWeight: '700' },
-  filled: { borderRadius: radius.xs, overflow: 'hidden', fontWeight: '700' },
-  coarse: {
-    paddingLeft: 3,
-    paddingBottom: space.xs,
-    borderLeftWidth: 1,
-    borderLeftColor: colors.outline,
-  },
-  flag: { position: 'absolute', top: 0, textAlign: 'center' },
+  flag: { position: 'absolute' },
+  centred: { textAlign: 'center' },
+  low: { bottom: 1 },
 });

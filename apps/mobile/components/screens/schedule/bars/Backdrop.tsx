@@ -16,8 +16,8 @@ export interface BackdropProps {
 }
 
 /** Narrower than this, shaded weekends would be a blur, and lines at the axis's marks stand in. */
-const MIN_SHADED_DAY_WIDTH = 1.5;
-const MARKER_WIDTH = 1.5;
+const MIN_SHADED_DAY_WIDTH = 2;
+const MARKER_WIDTH = 2;
 
 export function Backdrop({ days, today, moveIn, geometry, calendar }: BackdropProps): ReactNode {
   const { dayWidth } = geometry;
@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
   column: { position: 'absolute', top: 0, bottom: 0 },
   off: { backgroundColor: colors.recessed },
   rule: { backgroundColor: colors.line },
-  marker: { width: MARKER_WIDTH, opacity: 0.55 },
+  marker: { width: MARKER_WIDTH, opacity: 0.4 },
 });

@@ -26,7 +26,7 @@ interface Props {
 /** Narrower than this, a bar is one piece and does not thin out over its off days. */
 const MIN_SPLIT_DAY_WIDTH = 2;
 const MIN_WIDTH = 3;
-const LENGTH_WIDTH = 22;
+const LETTER_WIDTH = 9;
 const RING = 3;
 
 export function Bar(props: Props): ReactNode {
@@ -42,7 +42,10 @@ export function Bar(props: Props): ReactNode {
     left: (first - range.first) * dayWidth,
     width: Math.max(MIN_WIDTH, (last - first + 1) * dayWidth),
   }));
-  const labelled = compact ? -1 : pieces.findIndex((it) => it.width >= LENGTH_WIDTH * textScale);
+  const length = t('bars.length', { count: worked.size });
+  const labelled = compact
+    ? -1
+    : pieces.findIndex((it) => it.width >= length.length * LETTER_WIDTH * textScale);
   const width = Math.max(MIN_WIDTH, (range.last - range.first + 1) * dayWidth);
   const wait = waitWidth(end, waitUntil, dayWidth);
   const borderRadius = Math.min(5, barHeight / 4, dayWidth / 2);
@@ -79,7 +82,7 @@ export function Bar(props: Props): ReactNode {
         >
           {index === labelled && !isDone ? (
             <Text variant="pill" ink="onPrimary" style={styles.length}>
-              {t('bars.length', { count: worked.size })}
+              {length}
             </Text>
           ) : null}
         </View>
@@ -101,7 +104,7 @@ export function Bar(props: Props): ReactNode {
 
 const styles = StyleSheet.create({
   piece: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
-  length: { textAlign: 'center', letterSpacing: -0.3 },
+  length: { fontSize: 10, textAlign: 'center', letterSpacing: -0.3 },
   link: { position: 'absolute', left: 0, right: 0, top: '42%', bottom: '42%', opacity: 0.4 },
   wait: { position: 'absolute', top: 0 },
   faded: { opacity: 0.45 },

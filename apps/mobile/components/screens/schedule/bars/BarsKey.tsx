@@ -21,7 +21,7 @@ export function BarsKey({ rows, today }: { rows: readonly ChartRow[]; today: Iso
         ) : null}
         {rows.some(({ process }) => process.pinnedStart) ? (
           <KeyEntry label={t('schedule.pinned')}>
-            <Icon name="pin" size={14} ink="neutral" />
+            <Icon name="pin" size={14} ink="note" />
           </KeyEntry>
         ) : null}
         {rows.some(({ process }) => isOverdue(process, today)) ? (

@@ -31,7 +31,7 @@ export function DragReadout({ preview, calendar, warningPlace }: Props): ReactNo
   const format = useFormat();
   const { t } = format;
   const { process, warnings } = preview;
-  const [warning] = warnings;
+  const reason = warnings[0] && riskReason(warnings[0], format);
   const offName =
     !calendar.isWorkDay(toDay(process.start)) &&
     (calendar.nameOf(process.start, format) ?? t('schedule.weekend'));
@@ -46,14 +46,15 @@ export function DragReadout({ preview, calendar, warningPlace }: Props): ReactNo
           {dotted(offName, outcome(preview, format))}
         </Text>
       </View>
-      {warning ? (
+      {reason ? (
         <View style={[styles.warning, warningPlace]}>
           <Banner
             tone="caution"
-            text={dotted(
-              riskReason(warning, format),
-              warnings.length > 1 && t('bars.drag.moreRisks', { count: warnings.length - 1 }),
-            )}
+            text={
+              warnings.length > 1
+                ? t('bars.drag.moreRisks', { reason, count: warnings.length - 1 })
+                : reason
+            }
           />
         </View>
       ) : null}

@@ -2,6 +2,7 @@ import { type IsoDate, isOverdue } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/lib/i18n/useFormat';
+import { processColor } from '@/lib/schedule/processColor';
 import type { Geometry } from './geometry';
 import { RowLabel } from './RowLabel';
 import type { ChartRow } from './rows';
@@ -21,10 +22,9 @@ export function LabelLayer({ rows, today, geometry }: Props): ReactNode {
         <RowLabel
           key={process.id}
           row={row}
-          id={process.id}
-          code={process.code}
+          color={processColor(process)}
           name={format.processName(process)}
-          date={format.date(process.start)}
+          date={geometry.compact ? '' : format.date(process.start)}
           status={process.status}
           isPinned={process.pinnedStart !== null}
           isRisky={isRisky}

@@ -2,19 +2,16 @@ import type { ProcessStatus } from '@chagok/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
-import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
-import { processColor } from '@/lib/schedule/processColor';
-import { ProcessBadge } from '../ProcessBadge';
 import type { Geometry } from './geometry';
 
 /** Plain values, so that a label which an edit leaves alone is not drawn again. */
 interface Props {
   row: number;
-  id: string;
-  code: string;
+  color: string;
   name: string;
+  /** Empty in the name column, which has no room for it. */
   date: string;
   status: ProcessStatus;
   isPinned: boolean;
@@ -23,45 +20,36 @@ interface Props {
   geometry: Geometry;
 }
 
+/** Past this, enlarged text leaves room for the name only; the axis still has the date. */
+const MAX_SCALE_WITH_DATE = 1.5;
+
+/** The number is in the bar's colour but has no disc, which would pass for a one-day bar. */
 export function RowLabel(props: Props): ReactNode {
-  const { row, id, code, name, date, status, isPinned, isRisky, isOverdue, geometry } = props;
+  const { row, color, name, date, status, isPinned, isRisky, isOverdue, geometry } = props;
   const { rowHeight, barTop, inset, textScale, compact } = geometry;
   const top = row * rowHeight;
-  const iconSize = compact ? 11 : 14;
-  const marks = (
-    <>
-      {status === 'done' ? <Icon name="checkmark-circle" size={iconSize} ink="good" /> : null}
-      {isPinned ? <Icon name="pin" size={iconSize} ink="neutral" /> : null}
-      {isRisky ? <Icon name="warning" size={iconSize} ink="caution" /> : null}
-      {isOverdue ? <Icon name="alert-circle" size={iconSize} ink="bad" /> : null}
-    </>
-  );
+  const variant = compact ? 'pill' : 'label';
+  const iconSize = Math.round((compact ? 11 : 14) * Math.sqrt(textScale));
 
-  if (compact) {
-    return (
-      <View style={[styles.compact, { top, height: rowHeight, width: inset }]}>
-        <Text
-          variant="pill"
-          style={[styles.number, { color: processColor({ id, code }), minWidth: 14 * textScale }]}
-        >
-          {row + 1}
-        </Text>
-        <Text variant="pill" numberOfLines={1} style={styles.compactName}>
-          {name}
-        </Text>
-        {marks}
-      </View>
-    );
-  }
   return (
-    <View style={[styles.line, { top, height: barTop }]}>
-      <ProcessBadge process={{ id, code }} number={row + 1} />
-      <Text variant="label" numberOfLines={1} style={layout.shrink}>
+    <View
+      style={
+        compact
+          ? [styles.label, styles.beside, { top, height: rowHeight, width: inset }]
+          : [styles.label, styles.above, { top, height: barTop }]
+      }
+    >
+      <Text variant={variant} style={[styles.number, { color, minWidth: 15 * textScale }]}>
+        {row + 1}
+      </Text>
+      <Text variant={variant} numberOfLines={1} style={styles.name}>
         {name}
       </Text>
-      {marks}
-      {/* Enlarged text leaves room for the name only; the axis still has the date. */}
-      {textScale > 1.5 ? null : (
+      {status === 'done' ? <Icon name="checkmark-circle" size={iconSize} ink="good" /> : null}
+      {isPinned ? <Icon name="pin" size={iconSize} ink="note" /> : null}
+      {isRisky ? <Icon name="warning" size={iconSize} ink="caution" /> : null}
+      {isOverdue ? <Icon name="alert-circle" size={iconSize} ink="bad" /> : null}
+      {!date || textScale > MAX_SCALE_WITH_DATE ? null : (
         <Text variant="caption" ink={isOverdue ? 'bad' : 'secondary'} style={styles.date}>
           {date}
         </Text>
@@ -71,23 +59,10 @@ export function RowLabel(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  line: {
-    position: 'absolute',
-    left: space.lg,
-    right: space.lg,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-  },
-  date: { marginLeft: 'auto', flexShrink: 0 },
-  compact: {
-    position: 'absolute',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    paddingLeft: space.sm,
-    paddingRight: space.xs,
-  },
-  number: { textAlign: 'right', flexShrink: 0 },
-  compactName: { flexShrink: 1, fontWeight: '400' },
+  label: { position: 'absolute', flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  above: { left: space.lg, right: space.lg },
+  beside: { paddingLeft: space.sm, paddingRight: space.xs },
+  number: { flexShrink: 0, fontWeight: '700', textAlign: 'center' },
+  name: { flexShrink: 1, fontWeight: '500' },
+  date: { flexShrink: 0, marginLeft: 'auto' },
 });

@@ -30,13 +30,15 @@ export interface Geometry {
   compact: boolean;
 }
 
-const DAY_WIDTH = 24;
+const DAY_WIDTH = 20;
 const MAX_DAY_WIDTH = 48;
-const LABEL_LINE = 22;
+const LABEL_LINE = 19;
 const BAR_HEIGHT = 18;
 const ROW_PADDING = 5;
 const MIN_COMPACT_ROW = 15;
-const NAME_COLUMN_SHARE = 0.36;
+const MAX_NAME_SHARE = 0.36;
+/** For a number, its marks and the gaps around a name. */
+const NAME_TRIMMINGS = 58;
 /** A wait that ends on the very next morning covers no whole day, but should still show. */
 const MIN_WAIT_WIDTH = 5;
 
@@ -87,12 +89,23 @@ export function scrollingGeometry(firstDay: Day, textScale: number): Geometry {
   };
 }
 
+/** Roughly, at the name column's size. A Korean name needs about half the room of an English one. */
+function nameWidth(name: string): number {
+  return [...name].reduce((sum, letter) => sum + (letter > '\u1100' ? 11 : 6), NAME_TRIMMINGS);
+}
+
 /** Every day across the screen, and every row down it for as long as names stay legible. */
-export function fittedGeometry(range: DayRange, rowCount: number, viewport: Viewport): Geometry {
+export function fittedGeometry(
+  range: DayRange,
+  names: readonly string[],
+  viewport: Viewport,
+): Geometry {
   const { width, height, textScale } = viewport;
   const roomy = scrollingGeometry(range.first, textScale);
+  const rowCount = names.length;
   const compact = rowCount * roomy.rowHeight > height;
-  const inset = compact ? Math.round(width * NAME_COLUMN_SHARE) : space.lg;
+  const column = Math.max(...names.map(nameWidth)) * textScale;
+  const inset = compact ? Math.round(Math.min(column, width * MAX_NAME_SHARE)) : space.lg;
   const days = range.last - range.first + 1;
   const dayWidth = Math.min(MAX_DAY_WIDTH * textScale, (width - inset - space.lg) / days);
   if (!compact) return { ...roomy, inset, dayWidth };

@@ -1,6 +1,7 @@
 import { LIMITS } from '@chagok/contract';
 import { currentWork, type IsoDate, toDay } from '@chagok/scheduler';
 import { useState } from 'react';
+import { useFormat } from '@/lib/i18n/useFormat';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import {
   type DayRange,
@@ -33,6 +34,7 @@ export function useChartFrame(
   viewport: Viewport,
   isFitted: boolean,
 ): ChartFrame {
+  const { processName } = useFormat();
   const { processes } = view.schedule;
   const { first, last } = planRange(view);
 
@@ -44,7 +46,7 @@ export function useChartFrame(
 
   const scrolling = scrollingGeometry(firstDay, viewport.textScale);
   if (isFitted) {
-    const geometry = fittedGeometry({ first, last }, processes.length, viewport);
+    const geometry = fittedGeometry({ first, last }, processes.map(processName), viewport);
     return { key: 'fitted', geometry, range: { first, last }, home: ORIGIN };
   }
 

@@ -28,16 +28,14 @@ export function useFollowBars({ rows, rest, geometry, viewport, reveal }: Option
         Math.max(0, Math.round(y / geometry.rowHeight)),
         Math.round((y + viewport.height) / geometry.rowHeight),
       );
-    const hasBars = ({ x, y }: Offset): boolean => {
-      const shown = rowsAt(y).filter((it) => !sideOf(it.process, x, geometry, viewport.width));
-      return shown.length >= rowsAt(y).length * ENOUGH_BARS;
-    };
+    const shareShown = ({ x, y }: Offset): number =>
+      rowsAt(y).filter((it) => !sideOf(it.process, x, geometry, viewport.width)).length /
+      rowsAt(y).length;
     const last = before.current;
     before.current = now;
     const [top] = rowsAt(now.y);
-    if (top && last && Math.abs(last.x - now.x) < 1 && hasBars(last) && !hasBars(now)) {
-      reveal(toDay(top.process.start));
-    }
+    if (!top || !last || last.y === now.y || Math.abs(last.x - now.x) >= 1) return;
+    if (shareShown(last) > 0 && shareShown(now) < ENOUGH_BARS) reveal(toDay(top.process.start));
   });
   useEffect(() => {
     if (rest) onRest(rest);

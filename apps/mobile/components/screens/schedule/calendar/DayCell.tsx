@@ -18,8 +18,8 @@ interface Props {
 
 const MAX_DOTS = 4;
 const DOT = 17;
-const WAIT = { width: 80, height: 7 };
-/** Seven columns leave no room for more; the day's sheet has it all at full size. */
+const WAIT = { width: 80, height: 6 };
+/** Seven columns leave little room to grow. The legend and the day's sheet enlarge in full. */
 const MAX_FONT_SCALE = 1.4;
 
 export function DayCell({ agenda, isToday, onPress }: Props): ReactNode {
@@ -48,14 +48,14 @@ export function DayCell({ agenda, isToday, onPress }: Props): ReactNode {
             <Text
               key={process.id}
               ink="onPrimary"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              allowFontScaling={false}
               style={[styles.dot, { backgroundColor: processColor(process) }]}
             >
               {number}
             </Text>
           ))}
           {dots.length < work.length ? (
-            <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={styles.dot}>
+            <Text allowFontScaling={false} style={styles.dot}>
               +{work.length - dots.length}
             </Text>
           ) : null}
@@ -67,7 +67,7 @@ export function DayCell({ agenda, isToday, onPress }: Props): ReactNode {
         <Text
           ink={isMoveIn ? 'good' : 'neutral'}
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          allowFontScaling={false}
           style={styles.caption}
         >
           {caption}
@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     gap: 1,
     minWidth: 0,
     minHeight: 54,
-    paddingTop: 3,
+    paddingTop: space.xxs,
     paddingBottom: WAIT.height,
     borderWidth: 1,
     borderColor: colors.panel,

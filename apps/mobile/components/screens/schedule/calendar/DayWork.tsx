@@ -2,14 +2,16 @@ import type { Risk } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
+import { Icon } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
 import { dotted } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { riskReason } from '@/lib/schedule/wording';
+import { BADGE_SIZE, ProcessBadge } from '../ProcessBadge';
 import type { DayOfWork } from './agenda';
-import { ProcessRow } from './ProcessRow';
 
 interface Props {
   work: DayOfWork;
@@ -30,22 +32,36 @@ export function DayWork({ work, risks, onOpen }: Props): ReactNode {
   );
 
   return (
-    <View style={layout.stack}>
-      <ProcessRow process={process} number={number} detail={detail} onOpen={onOpen} />
-      {tasks.map((task) => (
-        <View key={task.en} style={styles.task}>
-          <Text aria-hidden ink="secondary" style={styles.bullet}>
-            •
+    <Touchable onPress={() => onOpen(process.id)} style={[styles.work, layout.hairline]}>
+      <View style={styles.title}>
+        <ProcessBadge process={process} number={number} />
+        <View style={[layout.fill, layout.tight]}>
+          <Text variant="rowTitle">{format.processName(process)}</Text>
+          <Text variant="detail" ink="secondary">
+            {detail}
           </Text>
-          <Text style={layout.fill}>{format.text(task)}</Text>
         </View>
-      ))}
+        <Icon name="chevron-forward" size={16} ink="secondary" />
+      </View>
+      {/* The one task of the user's own process is only its name again. */}
+      {tasks
+        .filter(({ en }) => en !== process.name)
+        .map((task) => (
+          <View key={task.en} style={styles.task}>
+            <Text aria-hidden ink="secondary" style={styles.bullet}>
+              •
+            </Text>
+            <Text style={layout.fill}>{format.text(task)}</Text>
+          </View>
+        ))}
       {risk && nth === 1 ? <Banner tone="caution" text={riskReason(risk, format)} /> : null}
-    </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  work: { gap: 6, paddingBottom: space.md },
+  title: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   task: { flexDirection: 'row', gap: space.md },
-  bullet: { width: space.xxl, textAlign: 'center' },
+  bullet: { width: BADGE_SIZE, textAlign: 'center' },
 });

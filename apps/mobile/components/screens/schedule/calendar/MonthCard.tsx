@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { size, space } from '@/constants/theme';
+import { colors, size, space } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { ChartKey, KeyEntry } from '../ChartKey';
 import type { Agenda } from './agenda';
@@ -89,7 +89,7 @@ export function MonthCard({ month, agendas, today, onMonth, onDay }: Props): Rea
         ))}
       </View>
       {weeksOf(agendas).map((week, row) => (
-        <View key={row} style={styles.week}>
+        <View key={row} style={[styles.week, styles.ruled]}>
           {week.map((agenda, column) =>
             agenda ? (
               <DayCell
@@ -125,6 +125,7 @@ const styles = StyleSheet.create({
   controls: { flexDirection: 'row', marginLeft: 'auto' },
   link: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.sm },
   week: { flexDirection: 'row' },
+  ruled: { paddingVertical: 1, borderTopWidth: 1, borderTopColor: colors.recessed },
   weekday: { flex: 1, paddingBottom: space.xs, textAlign: 'center' },
   // The same edge as a day has, so that both get the same share of the row.
   blank: { flex: 1, paddingHorizontal: 1 },
