@@ -7,6 +7,8 @@ export class SignInBrowser {
   /** `cancel` presses the page's own Cancel, and `close` closes the browser. */
   action: 'signIn' | 'cancel' | 'close' = 'signIn';
   name = DEFAULT_NAME;
+  /** How many times the user has been to the pages and back. */
+  visits = 0;
 
   nativeModule(isIos: boolean, system: EventEmitter) {
     if (isIos) {
@@ -30,7 +32,11 @@ export class SignInBrowser {
     };
   }
 
-  private async visit(url: string) {
+  private visit(url: string) {
+    return this.returnAddress(url).finally(() => this.visits++);
+  }
+
+  private async returnAddress(url: string) {
     if (this.action === 'close') return undefined;
     if (this.action === 'signIn') return passLocalPage(url, url, this.name);
     const redirectOf = async (from: string) => (await send(url, from)).headers.get('location')!;

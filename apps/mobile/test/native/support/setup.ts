@@ -27,7 +27,14 @@ for (const name of [
 const ACT_WARNING = /\bact\(/;
 const errors: string[] = [];
 
+// react-native-modal sets this off at every launch.
+const MODAL_WARNING = /InteractionManager has been deprecated/;
+const { warn } = console;
+
 beforeEach(() => {
+  console.warn = (...args) => {
+    if (!MODAL_WARNING.test(format(...args))) warn(...args);
+  };
   console.error = (...args) => {
     if (!ACT_WARNING.test(format(...args))) errors.push(format(...args));
   };
