@@ -16,6 +16,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts', testIgnore: '**/package/**' },
     { name: 'package', testDir: 'e2e/package', timeout: 30 * 60_000 },
+    { name: 'docs', testDir: 'e2e/docs', testMatch: '*.shots.ts' },
     { name: 'bench', testDir: 'e2e/bench', testMatch: '*.bench.ts', timeout: 15 * 60_000 },
   ],
 });

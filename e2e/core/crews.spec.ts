@@ -15,7 +15,7 @@ test('a save that moves dates lists who to tell, old date → new', async ({
   await app.pin('Wallpaper', '2027-03-22');
   await app.button('Save').click();
   await expect(app.sheet).toContainText(
-    /2 processes.*Wed 17 Mar – Thu 18 Mar → Mon 22 Mar – Tue 23 Mar.*Mon 22 Mar → Thu 25 Mar/,
+    /2 processes.*Wed 17 Mar – Thu 18 Mar\s→ Mon 22 Mar – Tue 23 Mar.*Mon 22 Mar\s→ Thu 25 Mar/,
   );
   await expect(app.sheetButton(/^Call/)).toHaveAccessibleName('Call: Flooring');
   await expect(app.sheetButton(/^Text/)).toHaveCount(2);

@@ -63,7 +63,12 @@ export function Sheet({ title, onClose, children, footer, busy, scroll = true }:
             <IconButton icon="close" label={t('common.close')} onPress={close} ink="secondary" />
           </View>
           {scroll ? (
-            <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
+            // Focusable, so that a keyboard can scroll a body that is only text.
+            <ScrollView
+              tabIndex={0}
+              contentContainerStyle={styles.body}
+              keyboardShouldPersistTaps="handled"
+            >
               {children}
             </ScrollView>
           ) : (

@@ -59,6 +59,7 @@ function createFormat(language: Language): Format {
     return text;
   };
   const datePattern = t('common.pattern.date');
+  const rangeMark = t('common.rangeMark');
   const date = (day: IsoDate): string => pattern(day, datePattern);
   const krw = (amount: number): string =>
     (amount < 0 ? '-' : '') + t('common.krw', { amount: digits(Math.abs(amount)) });
@@ -71,7 +72,8 @@ function createFormat(language: Language): Format {
     digits,
     krw,
     dateWithYear: (day) => pattern(day, t('common.pattern.dateWithYear')),
-    range: (start, end) => (start === end ? date(start) : `${date(start)} – ${date(end)}`),
+    range: (start, end) =>
+      start === end ? date(start) : `${date(start)} ${rangeMark} ${date(end)}`,
     instant: (instant) => dayjs(instant).locale(language).format(t('common.pattern.instant')),
     krwSpelled: (amount) =>
       amount < 1e4

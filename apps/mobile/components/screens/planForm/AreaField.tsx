@@ -27,7 +27,7 @@ export function AreaField(field: Omit<TextFieldProps, 'label'>): ReactNode {
   const inM2 = (area: number): string => t('common.area', { area });
 
   return (
-    <View style={layout.tight}>
+    <View style={layout.stack}>
       <TextField
         {...field}
         label={t('planForm.area')}
@@ -35,16 +35,6 @@ export function AreaField(field: Omit<TextFieldProps, 'label'>): ReactNode {
         autoCorrect={false}
         hint={value === null ? t('planForm.areaHint') : `= ${inM2(value)}`}
       />
-      <View style={chipRow}>
-        {COMMON_FLATS.map(({ areaM2 }) => (
-          <Chip
-            key={areaM2}
-            label={inM2(areaM2)}
-            selected={value === areaM2}
-            onPress={() => field.onChange(String(areaM2))}
-          />
-        ))}
-      </View>
       {usual && pyeong ? (
         <Banner text={t('planForm.pyeongNote', { pyeong, area: inM2(usual.areaM2) })}>
           <Button
@@ -53,7 +43,18 @@ export function AreaField(field: Omit<TextFieldProps, 'label'>): ReactNode {
             onPress={() => field.onChange(String(usual.areaM2))}
           />
         </Banner>
-      ) : null}
+      ) : (
+        <View style={chipRow}>
+          {COMMON_FLATS.map(({ areaM2 }) => (
+            <Chip
+              key={areaM2}
+              label={inM2(areaM2)}
+              selected={value === areaM2}
+              onPress={() => field.onChange(String(areaM2))}
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 }

@@ -44,7 +44,7 @@ export function WhyCard({ process, view, today }: ProcessProps): ReactNode {
         />
       ) : null}
       {orderBy ? (
-        <Fact icon="cube-outline" text={t('schedule.orderBy', { date: format.date(orderBy) })} />
+        <Fact icon="cart-outline" text={t('schedule.orderBy', { date: format.date(orderBy) })} />
       ) : null}
       <MoveToTodayButton process={process} view={view} today={today} />
     </View>

@@ -10,7 +10,7 @@ export const crews = defineMessages(
     sms: 'Text',
     copy: 'Copy',
     line: {
-      moved: '{{old}} → {{dates}}',
+      moved: '{{old}}\n→ {{dates}}',
       added: 'New: {{dates}}',
       removed: 'Cancelled: {{old}}',
     },
@@ -37,7 +37,7 @@ export const crews = defineMessages(
     sms: '문자',
     copy: '복사',
     line: {
-      moved: '{{old}} → {{dates}}',
+      moved: '{{old}}\n→ {{dates}}',
       added: '새 일정 {{dates}}',
       removed: '취소 {{old}}',
     },

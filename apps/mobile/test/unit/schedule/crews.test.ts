@@ -28,7 +28,7 @@ test('crews that are moved, new or dropped are told, soonest first', () => {
     pin('wallpaper', '2027-03-11'),
   ).schedule;
   expect(crewChanges(before, after).map((change) => changeLine(change, en))).toEqual([
-    'Wed 10 Mar – Thu 11 Mar → Thu 11 Mar – Fri 12 Mar',
+    'Wed 10 Mar – Thu 11 Mar\n→ Thu 11 Mar – Fri 12 Mar',
     'New: Mon 15 Mar',
     'Cancelled: Mon 15 Mar',
   ]);
@@ -40,10 +40,10 @@ test('the text for a chat says when dates are not final', () => {
     scheduleText({ name: '우리 집', status: 'draft' }, schedule, calendar, ko).split('\n'),
   ).toEqual([
     '우리 집 (확정 전)',
-    '2027년 3월 8일(월) – 2027년 3월 11일(목)',
+    '2027년 3월 8일(월) ~ 2027년 3월 11일(목)',
     '',
-    '1. 철거: 3월 8일(월) – 3월 9일(화)',
-    '2. 도배: 3월 10일(수) – 3월 11일(목)',
+    '1. 철거: 3월 8일(월) ~ 3월 9일(화)',
+    '2. 도배: 3월 10일(수) ~ 3월 11일(목)',
     '   도배 풀 건조 2일, 3월 13일(토)까지',
     '',
     '소음이 나는 날: 3월 8일(월), 3월 9일(화)',

@@ -70,7 +70,7 @@ export const TimelineRow = memo(function TimelineRow(
                 label={t(riskSettled ? 'schedule.riskAccepted' : 'schedule.risk')}
               />
             ) : null}
-            {orderBy ? <Pill icon="cube-outline" label={orderBy} /> : null}
+            {orderBy ? <Pill icon="cart-outline" label={orderBy} /> : null}
           </View>
           {risk && !riskSettled ? <Detail text={risk} ink="caution" /> : null}
           {notes ? <Detail text={notes} ink="neutral" /> : null}
