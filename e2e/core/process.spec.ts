@@ -39,7 +39,7 @@ test('dates beyond the holiday table get a notice, and those past 2099 are refus
     await app.field('Pinned start date').fill('2099-12-31');
     await expect(app.text('The schedule cannot run past 2099-12-31')).toBeVisible();
   });
-  await expect(app.row('Flooring')).toContainText('Thu 1 Jan');
+  await expect(app.text('Mon 8 Mar 2027 – Thu 1 Jan 2032')).toBeVisible();
 });
 
 test('a wait can be edited, counted in work days and reset', async ({ app, openPlan, page }) => {
@@ -150,6 +150,16 @@ test.describe('on Thursday 11 March', () => {
     await app.button('Move to today').click();
     await expect(app.row('Electrical wiring')).toContainText(/Thu 11 Mar – Fri 12 Mar ·.*To do/);
     await expect(app.text('Overdue')).toBeHidden();
+  });
+
+  test('work that runs over is extended to today, which holds the next crew back', async ({
+    app,
+    openPlan,
+  }) => {
+    await openPlan({ details: { demolition: { status: 'doing' } } });
+    await app.button('Still working today').click();
+    await expect(app.row('Demolition')).toContainText('Mon 8 Mar – Thu 11 Mar · 4 work days');
+    await expect(app.row('Electrical wiring')).toContainText('Fri 12 Mar – Mon 15 Mar ·');
   });
 
   test('marking work done offers today as its real end', async ({ app, openPlan, page }) => {

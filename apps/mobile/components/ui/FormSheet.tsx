@@ -1,7 +1,7 @@
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useBrowserBack } from '@/lib/forms/useBrowserBack';
 import { Button } from './Button';
 import { ConfirmSheet } from './ConfirmSheet';
 import { layout } from './layout';
@@ -26,8 +26,7 @@ export function FormSheet(props: Props): ReactNode {
   const { title, children, dirty, busy, onSave, saveLabel, onClose, deletion } = props;
   const { t } = useTranslation();
   const [question, setQuestion] = useState<'discard' | 'delete' | null>(null);
-  // A browser's Back would take the screen away, and the sheet with it.
-  usePreventRemove(dirty, () => setQuestion('discard'));
+  useBrowserBack(dirty, () => setQuestion('discard'));
 
   return (
     <Sheet

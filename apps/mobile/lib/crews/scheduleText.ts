@@ -15,9 +15,7 @@ export function scheduleText(
   const noisy = noisyDates(processes, calendar).map(format.date);
   const heading = [
     plan.status === 'draft' ? t('crews.text.provisional', { name: plan.name }) : plan.name,
-    span
-      ? `${format.dateWithYear(span.start)} ${t('common.rangeMark')} ${format.dateWithYear(span.end)}`
-      : [],
+    span ? format.span(span.start, span.end) : [],
   ].flat();
   const steps = processes.flatMap((process, index) => [
     `${index + 1}. ${format.processName(process)}: ${format.range(process.start, process.end)}`,

@@ -7,8 +7,6 @@ interface Options<Value> {
   toText: (value: Value) => string;
   schema: Typed<Value>;
   save: (value: Value) => Promise<boolean>;
-  /** Turn off where each stored value is an undo step, or moves dates. */
-  whileTyping?: boolean;
 }
 
 interface AutoSaved<Value> {
@@ -34,7 +32,7 @@ const PAUSE_MS = 700;
 
 /** A text field with no Save button: it stores itself on a pause, on leaving it and on closing. */
 export function useAutoSave<Value>(options: Options<Value>): AutoSaved<Value> {
-  const { stored, toText, schema, save, whileTyping = true } = options;
+  const { stored, toText, schema, save } = options;
   const [typing, setTyping] = useState<Typing<Value> | null>(null);
   const parsed = typing && schema.safeParse(typing.text);
 
@@ -51,10 +49,10 @@ export function useAutoSave<Value>(options: Options<Value>): AutoSaved<Value> {
 
   const storeLatest = useEffectEvent(store);
   useEffect(() => {
-    if (!whileTyping || typing?.state !== 'typing') return;
+    if (typing?.state !== 'typing') return;
     const timer = setTimeout(() => void storeLatest(false), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [typing, whileTyping]);
+  }, [typing]);
   useEffect(() => () => void storeLatest(true), []);
 
   const holdScreen = use(HoldScreenContext);

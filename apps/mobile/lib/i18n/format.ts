@@ -17,6 +17,8 @@ export interface Format {
   dateWithYear(date: IsoDate): string;
   /** `Thu 11 Mar – Fri 12 Mar`, or one date if they are the same. */
   range(start: IsoDate, end: IsoDate): string;
+  /** A plan's range, with years unless it all falls in this one. */
+  span(start: IsoDate, end: IsoDate, today?: IsoDate): string;
   /** A date in a dayjs pattern, which comes from the message catalogues. */
   pattern(date: IsoDate, pattern: string): string;
   /** An ISO instant on the device's clock. */
@@ -61,6 +63,9 @@ function createFormat(language: Language): Format {
   const datePattern = t('common.pattern.date');
   const rangeMark = t('common.rangeMark');
   const date = (day: IsoDate): string => pattern(day, datePattern);
+  const dateWithYear = (day: IsoDate): string => pattern(day, t('common.pattern.dateWithYear'));
+  const range = (start: IsoDate, end: IsoDate, write = date): string =>
+    start === end ? write(start) : `${write(start)} ${rangeMark} ${write(end)}`;
   const krw = (amount: number): string =>
     (amount < 0 ? '-' : '') + t('common.krw', { amount: digits(Math.abs(amount)) });
 
@@ -71,7 +76,7 @@ function createFormat(language: Language): Format {
     pattern,
     digits,
     krw,
-    dateWithYear: (day) => pattern(day, t('common.pattern.dateWithYear')),
+    dateWithYear,
     range: (start, end) =>
       start === end ? date(start) : `${date(start)} ${rangeMark} ${date(end)}`,
     instant: (instant) => dayjs(instant).locale(language).format(t('common.pattern.instant')),

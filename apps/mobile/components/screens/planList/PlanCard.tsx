@@ -1,4 +1,11 @@
-import { budgetSums, isOverdue, needsReview, progressPercent, spanOf } from '@chagok/scheduler';
+import {
+  budgetSums,
+  type IsoDate,
+  isOverdue,
+  needsReview,
+  progressPercent,
+  spanOf,
+} from '@chagok/scheduler';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,9 +29,8 @@ import { DeletePlanSheet } from '../plan/DeletePlanSheet';
 import { PlanMenu } from '../plan/PlanMenu';
 import { SwipeToDelete } from './SwipeToDelete';
 
-function PlanFlags({ data }: { data: PlanData }): ReactNode {
+function PlanFlags({ data, today }: { data: PlanData; today: IsoDate }): ReactNode {
   const { t } = useFormat();
-  const today = useToday();
   const calendar = calendarOf(useAccount((account) => account.offDays));
   const { plan, processes, draft } = data;
   const overdue = processes.filter((process) => isOverdue(process, today)).length;
@@ -45,6 +51,7 @@ export function PlanCard({ data }: { data: PlanData }): ReactNode {
   const { t } = format;
   const { plan, processes, expenses } = data;
   const [sheet, setSheet] = useState<'menu' | 'delete' | null>(null);
+  const today = useToday();
   const refused = useIsRefusedPlan(plan.id);
   const span = spanOf(processes);
   const percent = progressPercent(processes);
@@ -58,11 +65,11 @@ export function PlanCard({ data }: { data: PlanData }): ReactNode {
             <Text variant="sheetTitle">{plan.name}</Text>
             <Text ink="secondary">
               {span
-                ? format.range(span.start, span.end)
-                : t('plans.startsOn', { date: format.date(plan.startDate) })}
+                ? format.span(span.start, span.end, today)
+                : t('plans.startsOn', { date: format.span(plan.startDate, plan.startDate, today) })}
             </Text>
           </View>
-          <PlanFlags data={data} />
+          <PlanFlags data={data} today={today} />
           <Tiles
             figures={[
               { label: t('plans.progress'), value: `${percent}%` },

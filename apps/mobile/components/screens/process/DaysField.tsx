@@ -22,7 +22,6 @@ export function DaysField({ label, hint, days, min, max, onChange }: Props): Rea
     toText: String,
     schema,
     save: onChange,
-    whileTyping: false,
   });
   const shown = schema.safeParse(field.value).data ?? days;
   return (

@@ -11,7 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { correctDate, saveDetails } from '@/lib/schedule/scheduleActions';
 import { waitText } from '@/lib/schedule/wording';
-import { MoveToTodayButton } from '../../process/MoveToTodayButton';
+import { CatchUpButton } from '../../process/CatchUpButton';
 import type { TabProps } from '../tabProps';
 
 type Props = Omit<TabProps, 'onPin'>;
@@ -61,7 +61,7 @@ function CurrentProcess({
             style={layout.grow}
             onPress={() => void recordToday()}
           />
-          <MoveToTodayButton process={process} view={view} today={today} />
+          <CatchUpButton process={process} view={view} today={today} />
         </View>
       ) : null}
     </View>

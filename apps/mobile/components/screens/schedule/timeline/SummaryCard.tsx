@@ -56,7 +56,8 @@ function MoveIn({ view: { plan, schedule, calendar }, today }: Props): ReactNode
 }
 
 export function SummaryCard({ view, today }: Props): ReactNode {
-  const { t, date, range, krw } = useFormat();
+  const format = useFormat();
+  const { t, date, krw } = format;
   const { plan, calendar } = view;
   const { processes } = view.schedule;
   const { expenses } = usePlanData();
@@ -71,7 +72,7 @@ export function SummaryCard({ view, today }: Props): ReactNode {
   return (
     <View style={layout.card}>
       <View style={layout.tight}>
-        <Text variant="sheetTitle">{span && range(span.start, span.end)}</Text>
+        <Text variant="sheetTitle">{span && format.span(span.start, span.end, today)}</Text>
         <Text variant="detail" ink="secondary">
           {dotted(
             t('common.processes', { count: processes.length }),
