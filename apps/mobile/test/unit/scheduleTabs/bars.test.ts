@@ -11,7 +11,7 @@ import {
   xOf,
 } from '@/components/screens/schedule/bars/geometry';
 import { previewPin } from '@/components/screens/schedule/bars/pinPreview';
-import { rowsOf, withPreview } from '@/components/screens/schedule/bars/rows';
+import { freshInView, rowsOf } from '@/components/screens/schedule/bars/rows';
 import { ticksIn } from '@/components/screens/schedule/bars/ticks';
 import { viewOf } from './viewOf';
 
@@ -43,11 +43,15 @@ describe('geometry', () => {
     fc.assert(
       fc.property(plans, ({ days, rows, width, textScale }) => {
         const range = { first: APRIL_26, last: APRIL_26 + days - 1 };
-        const geometry = fittedGeometry(range, Array(rows).fill('Tiling'), {
-          width,
-          height: 500,
-          textScale,
-        });
+        const geometry = fittedGeometry(
+          range,
+          { rowCount: rows, widestName: 140 },
+          {
+            width,
+            height: 500,
+            textScale,
+          },
+        );
         expect(xOf(geometry, range.last + 1)).toBeLessThanOrEqual(width);
         expect(dayAt(geometry, xOf(geometry, range.last + 0.5))).toBe(range.last);
         if (rows * 15 * textScale <= 450)
@@ -122,12 +126,8 @@ describe('a drag', () => {
   test('shows saved dates behind the moved rows that are on screen', () => {
     const view = viewOf();
     const rows = rowsOf(view.schedule.processes, view.risks, view.stored);
-    const drawn = withPreview(
-      rows,
-      previewPin(view, 'wallpaper', '2027-05-17')!,
-      view.stored,
-      [0, 5],
-    );
+    const { processes, risks } = previewPin(view, 'wallpaper', '2027-05-17')!;
+    const drawn = freshInView(rowsOf(processes, risks, view.stored), rows, [0, 5]);
     expect(drawn.map(({ saved }) => saved?.start)).toEqual([
       undefined,
       undefined,

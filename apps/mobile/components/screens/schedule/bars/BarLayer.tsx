@@ -10,6 +10,8 @@ import { SavedBar } from './SavedBar';
 
 interface Props {
   rows: readonly ChartRow[];
+  /** Bars outside these rows jump, as nobody would see them glide. */
+  inView: [number, number];
   heldId: string | undefined;
   geometry: Geometry;
   calendar: WorkCalendar;
@@ -20,7 +22,13 @@ const GLIDE_MS = 220;
 const HELD_GLIDE_MS = 60;
 
 /** The drawing alone. Taps and screen readers are answered by the rows beneath it. */
-export function BarLayer({ rows, heldId, geometry, calendar }: Props): ReactNode {
+export function BarLayer({
+  rows,
+  inView: [from, to],
+  heldId,
+  geometry,
+  calendar,
+}: Props): ReactNode {
   const isStill = useReducedMotion();
   return (
     <View aria-hidden style={styles.layer}>
@@ -46,7 +54,13 @@ export function BarLayer({ rows, heldId, geometry, calendar }: Props): ReactNode
           isDone={process.status === 'done'}
           isRisky={isRisky}
           isHeld={process.id === heldId}
-          glideMs={isStill ? 0 : process.id === heldId ? HELD_GLIDE_MS : GLIDE_MS}
+          glideMs={
+            isStill || row < from || row >= to
+              ? 0
+              : process.id === heldId
+                ? HELD_GLIDE_MS
+                : GLIDE_MS
+          }
           geometry={geometry}
           calendar={calendar}
         />

@@ -1,5 +1,5 @@
-import { type Day, spanOf, toDate, toDay } from '@chagok/scheduler';
-import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
+import { type Day, toDate, toDay } from '@chagok/scheduler';
+import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -15,20 +15,21 @@ import { BarsKey } from './BarsKey';
 import { DragReadout } from './DragReadout';
 import { dayAt, xOf } from './geometry';
 import { LabelLayer } from './LabelLayer';
-import { previewPin } from './pinPreview';
-import { rowsInView, rowsOf, withPreview } from './rows';
+
+import { rowsInView } from './rows';
 import { RowTargets } from './RowTargets';
 import { Signposts } from './Signposts';
 import { Toolbar } from './Toolbar';
 import { useBarDrag } from './useBarDrag';
 import { useChartFrame } from './useChartFrame';
+import { useChartRows } from './useChartRows';
 import { useChartScroll } from './useChartScroll';
 import { useFollowBars } from './useFollowBars';
 import { useScrollLock } from './useScrollLock';
 import { useVisibleDays } from './useVisibleDays';
 
-/** About what the header, tabs, toolbar, axis and dock take, until the chart has been measured. */
-const CHROME_HEIGHT = 260;
+/** About what the header, tabs, toolbar, axis, footer and dock take, until the chart has been measured. */
+const CHROME_HEIGHT = 345;
 
 function monthsTitle(first: Day, last: Day, { t, pattern }: Format): string {
   const [from, to] = [toDate(first), toDate(last)];
@@ -42,13 +43,13 @@ export function BarsTab({ view, today, onOpen, onPin }: TabProps): ReactNode {
   const format = useFormat();
   const isStill = useReducedMotion();
   const window = useWindowDimensions();
-  const [width, setWidth] = useState(Math.min(window.width, size.column));
+  const [width, setWidth] = useState(() => Math.min(window.width, size.column));
   const [height, setHeight] = useState(window.height - CHROME_HEIGHT);
   const [textScale, setTextScale] = useState(window.fontScale);
   const [isFitted, setFitted] = useState(false);
   const viewport = { width, height, textScale };
 
-  const { calendar, schedule, stored } = view;
+  const { calendar, schedule } = view;
   const { key, geometry, range, home } = useChartFrame(view, today, viewport, isFitted);
   const { acrossRef, downRef, onAcross, onDown, x, near, rest, scrollAcross } = useChartScroll(
     home,
@@ -66,21 +67,15 @@ export function BarsTab({ view, today, onOpen, onPin }: TabProps): ReactNode {
   });
   const area = useRef<View>(null);
   useScrollLock(area, isDragging);
-  const preview = held && previewPin(view, held.id, held.date);
 
-  // The rows on screen are painted first, and the others a frame later.
-  const isWhole = useDeferredValue(true, false);
-  const allRows = rowsOf(schedule.processes, view.risks, stored);
-  const inView = rowsInView(near.y, geometry, viewport);
-  const rows = isWhole ? allRows : allRows.slice(...inView);
-  const drawn = preview ? withPreview(rows, preview, stored, inView) : rows;
-  useFollowBars({ rows: allRows, rest, geometry, viewport, reveal });
+  const inView = rowsInView(near.y, geometry.rowHeight, height);
+  const { rows, drawn, preview } = useChartRows(view, held, inView);
+  useFollowBars({ rows, rest, geometry, viewport, reveal });
 
   // A screen's width after the last day, so that there is always room to drag further.
-  const previewEnd = spanOf(preview?.processes ?? [])?.waitUntil;
-  const lastDay = Math.max(range.last, previewEnd ? toDay(previewEnd) : range.last);
+  const lastDay = held && toDay(held.date) > range.last ? toDay(held.date) : range.last;
   const contentWidth = isFitted ? width : xOf(geometry, lastDay) + width;
-  const scrolledDays = useVisibleDays(near.x, width, geometry, isWhole);
+  const scrolledDays = useVisibleDays(near.x, width, geometry, rows.length > 0);
   const days = isFitted ? range : scrolledDays;
   const chart = { days, geometry, calendar, today, moveIn: view.plan.moveInDate };
   const isHeldLow = preview && preview.row * geometry.rowHeight - near.y > height * 0.6;
@@ -126,26 +121,30 @@ export function BarsTab({ view, today, onOpen, onPin }: TabProps): ReactNode {
               onScroll={onAcross}
               scrollEventThrottle={1}
             >
-              <View style={{ width: contentWidth, height: allRows.length * geometry.rowHeight }}>
+              <View
+                style={{
+                  width: contentWidth,
+                  height: schedule.processes.length * geometry.rowHeight,
+                }}
+              >
                 <Backdrop {...chart} />
-                {isWhole ? (
-                  <RowTargets
-                    rows={rows}
-                    today={today}
-                    rowHeight={geometry.rowHeight}
-                    onOpen={(id) => isDragging() || onOpen(id)}
-                  />
-                ) : null}
+                <RowTargets
+                  rows={rows}
+                  today={today}
+                  rowHeight={geometry.rowHeight}
+                  onOpen={(id) => isDragging() || onOpen(id)}
+                />
                 <BarLayer
                   key={key}
                   rows={drawn}
+                  inView={inView}
                   heldId={held?.id}
                   geometry={geometry}
                   calendar={calendar}
                 />
                 {rest && !held ? (
                   <Signposts
-                    rows={allRows}
+                    rows={rows}
                     rest={rest}
                     geometry={geometry}
                     viewport={viewport}
@@ -157,7 +156,7 @@ export function BarsTab({ view, today, onOpen, onPin }: TabProps): ReactNode {
             <LabelLayer rows={drawn} today={today} geometry={geometry} />
           </View>
         </GestureDetector>
-        {isWhole ? <BarsKey rows={allRows} today={today} /> : null}
+        {rows.length > 0 ? <BarsKey rows={rows} today={today} /> : null}
       </ScrollView>
       {preview ? (
         <DragReadout

@@ -23,7 +23,7 @@ const ARROW = 16;
 export function Signposts({ rows, rest, geometry, viewport, onReveal }: Props): ReactNode {
   const format = useFormat();
   const { rowHeight, barTop, barHeight } = geometry;
-  return rows.slice(...rowsInView(rest.y, geometry, viewport)).map(({ row, process }) => {
+  return rows.slice(...rowsInView(rest.y, rowHeight, viewport.height)).map(({ row, process }) => {
     const side = sideOf(process, rest.x, geometry, viewport.width);
     if (!side) return null;
     const place = {

@@ -90,21 +90,21 @@ export function scrollingGeometry(firstDay: Day, textScale: number): Geometry {
 }
 
 /** Roughly, at the name column's size. A Korean name needs about half the room of an English one. */
-function nameWidth(name: string): number {
+export function nameWidth(name: string): number {
   return [...name].reduce((sum, letter) => sum + (letter > '\u1100' ? 11 : 6), NAME_TRIMMINGS);
 }
 
 /** Every day across the screen, and every row down it for as long as names stay legible. */
 export function fittedGeometry(
   range: DayRange,
-  names: readonly string[],
+  { rowCount, widestName }: { rowCount: number; widestName: number },
   viewport: Viewport,
 ): Geometry {
   const { width, height, textScale } = viewport;
   const roomy = scrollingGeometry(range.first, textScale);
-  const rowCount = names.length;
+
   const compact = rowCount * roomy.rowHeight > height;
-  const column = Math.max(...names.map(nameWidth)) * textScale;
+  const column = widestName * textScale;
   const inset = compact ? Math.round(Math.min(column, width * MAX_NAME_SHARE)) : space.lg;
   const days = range.last - range.first + 1;
   const dayWidth = Math.min(MAX_DAY_WIDTH * textScale, (width - inset - space.lg) / days);

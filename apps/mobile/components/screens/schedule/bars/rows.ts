@@ -1,8 +1,7 @@
 import type { ScheduledProcess } from '@chagok/contract';
 import type { Risk } from '@chagok/scheduler';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
-import { extentOf, type Geometry, type Viewport } from './geometry';
-import type { PinPreview } from './pinPreview';
+import { extentOf, type Geometry } from './geometry';
 
 export interface ChartRow {
   row: number;
@@ -27,23 +26,20 @@ export function rowsOf(
 }
 
 /** The first row on screen and the one after the last, with a row to spare on each side. */
-export function rowsInView(y: number, geometry: Geometry, viewport: Viewport): [number, number] {
-  const { rowHeight } = geometry;
-  return [
-    Math.max(0, Math.floor(y / rowHeight) - 1),
-    Math.ceil((y + viewport.height) / rowHeight) + 1,
-  ];
+export function rowsInView(y: number, rowHeight: number, height: number): [number, number] {
+  return [Math.max(0, Math.floor(y / rowHeight) - 1), Math.ceil((y + height) / rowHeight) + 1];
 }
 
-/** Only the rows on screen follow a drag, so a step costs the same with 100 processes as with 10. */
-export function withPreview(
-  rows: readonly ChartRow[],
-  preview: PinPreview,
-  stored: ScheduleView['stored'],
+/** The fresh rows that are on screen, and the others as they were last drawn, if they were. */
+export function freshInView(
+  fresh: readonly ChartRow[],
+  stale: readonly ChartRow[],
   [from, to]: [number, number],
 ): ChartRow[] {
-  const previewed = rowsOf(preview.processes, preview.risks, stored);
-  return rows.map((it) => (it.row >= from && it.row < to ? (previewed[it.row] ?? it) : it));
+  const staleById = new Map(stale.map((it) => [it.process.id, it]));
+  return fresh.flatMap((it) =>
+    it.row >= from && it.row < to ? it : (staleById.get(it.process.id) ?? []),
+  );
 }
 
 /** Which way a bar lies from the screen, or null if some of it is showing. */

@@ -1,6 +1,6 @@
 import type { ScheduledProcess } from '@chagok/contract';
 import { type IsoDate, toDate, toDay } from '@chagok/scheduler';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { startTransition, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { PanGesture } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { pinHaptic } from '@/lib/feedback/pinHaptic';
@@ -18,7 +18,7 @@ interface Options {
   onPin: TabProps['onPin'];
 }
 
-interface Held {
+export interface Held {
   id: string;
   date: IsoDate;
 }
@@ -62,7 +62,8 @@ export function useBarDrag(options: Options): BarDrag {
     const days = daysCarried(x - fromX + scrollX.get() - fromScroll, geometry.dayWidth);
     const date = toDate(toDay(process.start) + days);
     grip.current = { ...grip.current, x, date };
-    if (date !== before) setHeld({ id: process.id, date });
+    // As a transition, the redraw yields to frames on a slow phone.
+    if (date !== before) startTransition(() => setHeld({ id: process.id, date }));
   };
 
   const release = async (dropped: boolean): Promise<void> => {
@@ -85,12 +86,14 @@ export function useBarDrag(options: Options): BarDrag {
   useEffect(() => {
     if (!isHolding) return;
     let last = performance.now();
-    let frame = requestAnimationFrame(function tick() {
+    let frame = 0;
+    const tick = (): void => {
       const now = performance.now();
       scrollAtEdge(Math.min(now - last, MAX_FRAME_MS));
       last = now;
       frame = requestAnimationFrame(tick);
-    });
+    };
+    frame = requestAnimationFrame(tick);
     return () => cancelAnimationFrame(frame);
   }, [isHolding]);
 

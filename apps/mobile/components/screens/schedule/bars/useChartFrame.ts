@@ -1,12 +1,13 @@
 import { LIMITS } from '@chagok/contract';
 import { currentWork, type IsoDate, toDay } from '@chagok/scheduler';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useFormat } from '@/lib/i18n/useFormat';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import {
   type DayRange,
   fittedGeometry,
   type Geometry,
+  nameWidth,
   planRange,
   scrollingGeometry,
   type Viewport,
@@ -44,20 +45,25 @@ export function useChartFrame(
   const [firstDay, setFirstDay] = useState(wanted);
   if (firstDay - wanted > LEAD_DAYS / 2 || firstDay > earliest) setFirstDay(wanted);
 
-  const scrolling = scrollingGeometry(firstDay, viewport.textScale);
-  if (isFitted) {
-    const geometry = fittedGeometry({ first, last }, processes.map(processName), viewport);
-    return { key: 'fitted', geometry, range: { first, last }, home: ORIGIN };
-  }
+  // Every bar and label is redrawn when the geometry's identity changes, so it rests on numbers.
+  const rowCount = processes.length;
+  const widestName = Math.max(...processes.map(processName).map(nameWidth));
+  const { textScale } = viewport;
+  const scrolling = useMemo(() => scrollingGeometry(firstDay, textScale), [firstDay, textScale]);
+  const fitted = useMemo(
+    () => fittedGeometry({ first, last }, { rowCount, widestName }, viewport),
+    [first, last, rowCount, widestName, viewport],
+  );
+  if (isFitted) return { key: 'fitted', geometry: fitted, range: { first, last }, home: ORIGIN };
 
-  const current = currentWork(processes, today)[0] ?? processes[processes.length - 1];
-  const lastY = processes.length * scrolling.rowHeight - viewport.height;
+  const current = currentWork(processes, today)[0] ?? processes[rowCount - 1];
+  const lastY = rowCount * scrolling.rowHeight - viewport.height;
   const home = current && {
     x: xOf(scrolling, toDay(current.start) - 1),
     y: Math.max(0, Math.min(lastY, (processes.indexOf(current) - 1) * scrolling.rowHeight)),
   };
   return {
-    key: `${firstDay} ${viewport.textScale}`,
+    key: `${firstDay} ${textScale}`,
     geometry: scrolling,
     range: { first: firstDay, last: Math.max(last, toDay(today)) },
     home: home ?? ORIGIN,

@@ -1,5 +1,6 @@
 import {
   type RefObject,
+  startTransition,
   useEffect,
   useEffectEvent,
   useLayoutEffect,
@@ -54,13 +55,16 @@ export function useChartScroll(home: Offset, frame: string): ChartScroll {
 
   const moved = (offset: Partial<Offset>): void => {
     exact.current = { ...exact.current, ...offset };
-    setNearX(nearestStep(exact.current.x));
-    setNearY(nearestStep(exact.current.y));
+    startTransition(() => {
+      setNearX(nearestStep(exact.current.x));
+      setNearY(nearestStep(exact.current.y));
+    });
     setRest(null);
     clearTimeout(restTimer.current);
     restTimer.current = setTimeout(() => setRest(exact.current), REST_AFTER_MS);
   };
   const onAcross = useAnimatedScrollHandler(({ contentOffset }) => {
+    'worklet';
     x.set(contentOffset.x);
     scheduleOnRN(moved, { x: contentOffset.x });
   });

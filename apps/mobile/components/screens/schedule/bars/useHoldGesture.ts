@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -22,31 +23,35 @@ export function useHoldGesture(options: Options): PanGesture {
   const { extents, rowHeight, scrollX, pickUp, carry, release } = options;
   const touchedRow = useSharedValue(-1);
 
-  return Gesture.Pan()
-    .withTestId('bar-drag')
-    .activateAfterLongPress(HOLD_MS)
-    .minDistance(NEVER)
-    .maxPointers(1)
-    .onTouchesDown(({ allTouches: [touch] }, gesture) => {
-      'worklet';
-      if (!touch) return;
-      const row = Math.floor(touch.y / rowHeight);
-      const bar = extents[row];
-      const x = touch.x + scrollX.get();
-      const reach = size.touch / 2;
-      if (bar && x > bar.left - reach && x < bar.right + reach) touchedRow.set(row);
-      else gesture.fail();
-    })
-    .onStart(({ x }) => {
-      'worklet';
-      scheduleOnRN(pickUp, touchedRow.get(), x);
-    })
-    .onUpdate(({ x }) => {
-      'worklet';
-      scheduleOnRN(carry, x);
-    })
-    .onEnd((_, dropped) => {
-      'worklet';
-      scheduleOnRN(release, dropped);
-    });
+  return useMemo(
+    () =>
+      Gesture.Pan()
+        .withTestId('bar-drag')
+        .activateAfterLongPress(HOLD_MS)
+        .minDistance(NEVER)
+        .maxPointers(1)
+        .onTouchesDown(({ allTouches: [touch] }, gesture) => {
+          'worklet';
+          if (!touch) return;
+          const row = Math.floor(touch.y / rowHeight);
+          const bar = extents[row];
+          const x = touch.x + scrollX.get();
+          const reach = size.touch / 2;
+          if (bar && x > bar.left - reach && x < bar.right + reach) touchedRow.set(row);
+          else gesture.fail();
+        })
+        .onStart(({ x }) => {
+          'worklet';
+          scheduleOnRN(pickUp, touchedRow.get(), x);
+        })
+        .onUpdate(({ x }) => {
+          'worklet';
+          scheduleOnRN(carry, x);
+        })
+        .onEnd((_, dropped) => {
+          'worklet';
+          scheduleOnRN(release, dropped);
+        }),
+    [extents, rowHeight, scrollX, touchedRow, pickUp, carry, release],
+  );
 }

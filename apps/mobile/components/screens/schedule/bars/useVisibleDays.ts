@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { dayAt, type DayRange, type Geometry } from './geometry';
 
 const WEEK = 7;
@@ -16,5 +17,5 @@ export function useVisibleDays(
   const reach = ahead ? width : geometry.dayWidth;
   const first = Math.floor(dayAt(geometry, x - reach) / step) * step;
   const last = Math.ceil(dayAt(geometry, x + width + reach) / step) * step;
-  return { first, last };
+  return useMemo(() => ({ first, last }), [first, last]);
 }

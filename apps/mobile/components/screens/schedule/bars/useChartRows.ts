@@ -1,0 +1,38 @@
+import { useDeferredValue, useMemo } from 'react';
+import type { ScheduleView } from '@/lib/schedule/scheduleView';
+import { type PinPreview, previewPin } from './pinPreview';
+import { type ChartRow, freshInView, rowsOf } from './rows';
+import type { Held } from './useBarDrag';
+
+interface ChartRows {
+  /** Every row as the draft has it, a moment after an edit. There are none in the first frame. */
+  rows: ChartRow[];
+  /** What to draw now. */
+  drawn: ChartRow[];
+  preview: PinPreview | null;
+}
+
+const NO_ROWS: ChartRow[] = [];
+
+/**
+ * Only the rows on screen answer an edit at once or follow a drag, so either costs much the same
+ * with 100 processes as with 10.
+ */
+export function useChartRows(
+  view: ScheduleView,
+  held: Held | null,
+  [from, to]: [number, number],
+): ChartRows {
+  const { schedule, risks, stored } = view;
+  const current = useMemo(
+    () => rowsOf(schedule.processes, risks, stored),
+    [schedule, risks, stored],
+  );
+  const rows = useDeferredValue(current, NO_ROWS);
+  const preview = useMemo(() => held && previewPin(view, held.id, held.date), [view, held]);
+  const drawn = useMemo(() => {
+    const fresh = preview ? rowsOf(preview.processes, preview.risks, stored) : current;
+    return fresh === rows ? rows : freshInView(fresh, rows, [from, to]);
+  }, [current, rows, preview, stored, from, to]);
+  return { rows, drawn, preview };
+}
