@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { button } from './defects/defectActions';
 import { expect, expectAccessible, test } from './support';
 
 const PLAN = {
@@ -7,8 +8,6 @@ const PLAN = {
   details: { demolition: { estimateKrw: 2_000_000 }, tiling: { estimateKrw: 4_000_000 } },
 };
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).last();
 const field = (page: Page, name: string) => page.getByRole('textbox', { name });
 const figure = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 
@@ -60,7 +59,7 @@ test('overspending is red, and deleting the expense gives the money back', async
     'color',
     'rgb(185, 28, 28)',
   );
-  await expect(page.getByText('Over budget')).toBeVisible();
+  await expect(page.getByText('Over budget by ₩500,000')).toBeVisible();
   await expectAccessible(page);
 
   await button(page, /₩4,500,000/).click();
@@ -131,4 +130,26 @@ test('the expense form names bad input, and asks before dropping typed text', as
   await button(page, 'Discard').click();
   await expect(page.getByText('No expenses yet')).toBeVisible();
   expect(await account.expenses(plan.id)).toEqual([]);
+});
+
+test('the browser’s Back asks before dropping a typed expense', async ({
+  page,
+  device,
+  account,
+}) => {
+  await account.seedPlan(PLAN);
+  await device.signIn();
+  await button(page, /^Our flat/).click();
+  await page.getByRole('tab', { name: 'Budget' }).click();
+  await button(page, 'Add expense').click();
+  await field(page, 'Amount').fill('12,000');
+  // As the toolbar button does. `page.goBack` would wait for a navigation that never happens.
+  const session = await page.context().newCDPSession(page);
+  const { entries, currentIndex } = await session.send('Page.getNavigationHistory');
+  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  await button(page, 'Cancel').click();
+  await button(page, 'Save').click();
+  await expect(figure(page, 'Remaining ₩3,988,000')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, /^Our flat/)).toBeVisible();
 });

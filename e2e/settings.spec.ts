@@ -38,7 +38,6 @@ test('a non-work day asks for review of the plans it touches, and moves nothing'
 
   await button(page, 'Open plan Our flat').click();
   await expect(page.getByRole('tab', { name: 'Timeline' })).toBeVisible();
-  await button(page, 'Back').click();
   await page.goto('/settings');
   await button(page, 'Remove Tue 27 Apr 2027').click();
   await expect(page.getByText(/need review/)).toBeHidden();

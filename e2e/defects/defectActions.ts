@@ -7,7 +7,7 @@ export interface ChosenFile {
   buffer: Buffer;
 }
 
-/** The topmost one, as a question's buttons lie over the form's. */
+/** The topmost one, as a sheet's buttons lie over the screen's. */
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).last();
 

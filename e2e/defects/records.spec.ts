@@ -9,8 +9,8 @@ import {
   storedPhotos,
 } from './defectActions';
 
-async function uploadedPhoto({ url, session }: Account, path: string) {
-  const response = await fetch(url + path, {
+async function uploadedPhoto(url: string, { session }: Account) {
+  const response = await fetch(url, {
     headers: { authorization: `Bearer ${session.token}` },
   });
   return sharp(Buffer.from(await response.arrayBuffer()));
@@ -107,6 +107,7 @@ test('a half-written defect survives a restart, and discarding it leaves no file
 });
 
 test('rotated, transparent and WebP photos arrive small, upright and without EXIF', async ({
+  backend,
   page,
   device,
   account,
@@ -137,7 +138,7 @@ test('rotated, transparent and WebP photos arrive small, upright and without EXI
 
   const [{ photoPaths }] = await account.defects(plan.id);
   const [upright, png, webp] = await Promise.all(
-    photoPaths.map((path) => uploadedPhoto(account, path)),
+    photoPaths.map((path) => uploadedPhoto(backend.url + path, account)),
   );
   expect(await upright.metadata()).toMatchObject({ format: 'jpeg', width: 1536, height: 2048 });
   expect((await upright.metadata()).exif).toBeUndefined();

@@ -1,5 +1,4 @@
 import sharp from 'sharp';
-import { node } from '../../../../e2e/support/node';
 import { newPhone } from './support/Phone';
 
 async function openDefectForm() {
@@ -8,7 +7,7 @@ async function openDefectForm() {
   const plan = await account.seedPlan({ codes: ['tiling'] });
   const app = phone.launch();
   await app.signIn();
-  await app.press(/Our flat/);
+  await app.press(/^Our flat/);
   await app.press('Defects', 'tab');
   await app.press('Add defect');
   return { phone, account, plan, app };
@@ -32,9 +31,9 @@ test('with the camera denied the library still works, and the link goes out by t
   const [scheme, body] = phone.openedUrls[0].split('body=');
   expect(scheme).toBe(phone.isIos ? 'sms:&' : 'sms:?');
   const url = /^Please check the defects at Our flat: (\S+)$/.exec(decodeURIComponent(body))![1];
-  const shared = await (await node.fetch(url, { headers: { accept: 'application/json' } })).json();
+  const shared = await (await fetch(url, { headers: { accept: 'application/json' } })).json();
   expect(shared.defects[0].photoPaths).toHaveLength(2);
-  const photo = await node.fetch(phone.backend.url + shared.defects[0].photoPaths[0]);
+  const photo = await fetch(phone.backend.url + shared.defects[0].photoPaths[0]);
   expect(await sharp(Buffer.from(await photo.arrayBuffer())).metadata()).toMatchObject({
     width: 2048,
     height: 1536,

@@ -5,10 +5,9 @@ import { PlanScreen } from '@/components/screens/plan/PlanScreen';
 import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { longList } from '@/components/ui/longList';
+import { longList, longListHeader } from '@/components/ui/longList';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { space } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { usePlanData } from '@/lib/plan/usePlanData';
 import { BudgetSummary } from './BudgetSummary';
@@ -47,7 +46,7 @@ export function BudgetScreen(): ReactNode {
         renderItem={({ item }) => <ExpenseRow expense={item} onPress={edit} />}
         refreshControl={<SyncRefreshControl />}
         ListHeaderComponent={
-          <View style={{ gap: space.lg, paddingBottom: space.sm }}>
+          <View style={longListHeader}>
             <BudgetSummary data={data} />
             <Section
               title={t('budget.expenses')}

@@ -2,9 +2,9 @@ import { budgetSums } from '@chagok/scheduler';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Banner } from '@/components/ui/Banner';
 import { Icon } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
-import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Tiles } from '@/components/ui/Tiles';
@@ -13,6 +13,7 @@ import { calendarOf } from '@/lib/schedule/namedCalendar';
 import { scheduleViewOf } from '@/lib/schedule/scheduleView';
 import type { PlanData } from '@/lib/store/accountData';
 import { useAccount } from '@/lib/store/useAccount';
+import { LargeAmount } from './LargeAmount';
 
 export function BudgetSummary({ data }: { data: PlanData }): ReactNode {
   const { t, krw } = useFormat();
@@ -24,27 +25,21 @@ export function BudgetSummary({ data }: { data: PlanData }): ReactNode {
   const isOver = sums.remainingKrw < 0;
 
   return (
-    <View>
+    <View style={layout.stack}>
       <View style={layout.card}>
         <View style={layout.wrap}>
-          <View
-            accessible
-            role="group"
-            aria-label={`${t('budget.remaining')} ${krw(sums.remainingKrw)}`}
-            style={[layout.shrink, { flexGrow: 1 }]}
-          >
-            <Text variant="label" ink="secondary">
-              {t('budget.remaining')}
-            </Text>
-            <Text variant="amount" ink={isOver ? 'bad' : 'text'}>
-              {krw(sums.remainingKrw)}
-            </Text>
-          </View>
-          {isOver ? <Pill tone="bad" label={t('budget.overBudget')} /> : null}
+          <LargeAmount
+            label={t('budget.remaining')}
+            value={krw(sums.remainingKrw)}
+            ink={isOver ? 'bad' : 'text'}
+          />
+          <LargeAmount label={t('budget.total')} value={krw(plan.budgetKrw)} ink="secondary" />
         </View>
+        {isOver ? (
+          <Banner tone="bad" text={t('budget.overBudget', { amount: krw(-sums.remainingKrw) })} />
+        ) : null}
         <Tiles
           figures={[
-            { label: t('budget.total'), value: krw(plan.budgetKrw) },
             { label: t('budget.estimates'), value: krw(sums.estimatesKrw) },
             { label: t('budget.expenses'), value: krw(sums.expensesKrw) },
           ]}

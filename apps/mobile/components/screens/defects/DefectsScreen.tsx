@@ -6,10 +6,9 @@ import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { layout } from '@/components/ui/layout';
-import { longList } from '@/components/ui/longList';
+import { longList, longListHeader } from '@/components/ui/longList';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { space } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { usePlanData } from '@/lib/plan/usePlanData';
 import { useWaitingPhotoIds } from '@/lib/sync/waitingPhotos';
@@ -17,7 +16,6 @@ import { DefectRow } from './DefectRow';
 import { DefectSheet } from './form/DefectSheet';
 import { useOpenDraft } from './form/useOpenDraft';
 import { ActiveLinks } from './share/ActiveLinks';
-import { LinkSheet } from './share/LinkSheet';
 import { ShareSheet } from './share/ShareSheet';
 
 export function DefectsScreen(): ReactNode {
@@ -25,11 +23,9 @@ export function DefectsScreen(): ReactNode {
   const { plan, defects } = usePlanData();
   const waiting = useWaitingPhotoIds();
   const form = useOpenDraft(plan.id);
-  const [sharing, setSharing] = useState<ShareLink | 'choosing' | null>(null);
+  const [sharing, setSharing] = useState<{ link?: ShareLink } | null>(null);
   const isFull = defects.length >= LIMITS.defectsPerPlan;
   const fixed = defects.filter(({ status }) => status === 'fixed').length;
-  // The sheet may be closed during a slow upload. The link then only joins the list.
-  const showCreated = (link: ShareLink): void => setSharing((open) => open && link);
 
   return (
     <PlanScreen
@@ -46,7 +42,7 @@ export function DefectsScreen(): ReactNode {
                 kind="outlined"
                 icon="share-outline"
                 label={t('defects.share.open')}
-                onPress={() => setSharing('choosing')}
+                onPress={() => setSharing({})}
                 style={styles.share}
               />
             ) : null}
@@ -73,8 +69,8 @@ export function DefectsScreen(): ReactNode {
         )}
         refreshControl={<SyncRefreshControl />}
         ListHeaderComponent={
-          <View style={styles.header}>
-            <ActiveLinks onOpen={setSharing} />
+          <View style={longListHeader}>
+            <ActiveLinks onOpen={(link) => setSharing({ link })} />
             <Section
               title={t('defects.title')}
               aside={
@@ -88,17 +84,12 @@ export function DefectsScreen(): ReactNode {
         ListEmptyComponent={<EmptyState title={t('defects.empty')} hint={t('defects.emptyHint')} />}
       />
       {form.draft ? <DefectSheet draft={form.draft} onClose={form.close} /> : null}
-      {sharing === 'choosing' ? (
-        <ShareSheet onCreated={showCreated} onClose={() => setSharing(null)} />
-      ) : (
-        sharing && <LinkSheet link={sharing} onClose={() => setSharing(null)} />
-      )}
+      {sharing ? <ShareSheet activeLink={sharing.link} onClose={() => setSharing(null)} /> : null}
     </PlanScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.lg, paddingBottom: space.sm },
   share: { flexGrow: 1 },
   add: { flexGrow: 3 },
 });

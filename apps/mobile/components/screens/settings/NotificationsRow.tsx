@@ -1,11 +1,12 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
 import { Row } from '@/components/ui/Row';
+import { Touchable } from '@/components/ui/Touchable';
 import { requestNotifyPermission, useNotifyPermission } from '@/lib/reminders/deviceReminders';
 import { commit } from '@/lib/store/commit';
 import { useAccount } from '@/lib/store/useAccount';
@@ -31,25 +32,25 @@ export function NotificationsRow(): ReactNode {
     return <Row title={title} detail={t('settings.notifications.unsupported')} />;
   }
 
-  const toggle = async (turnOn: boolean): Promise<void> => {
-    if (turnOn && (await requestNotifyPermission()) !== 'granted') setRefused(true);
-    else await storeChoice(turnOn);
+  const isOn = isWanted && isGranted;
+  const toggle = async (): Promise<void> => {
+    if (!isOn && (await requestNotifyPermission()) !== 'granted') setRefused(true);
+    else await storeChoice(!isOn);
   };
 
   return (
     <View style={layout.stack}>
-      <Row
-        title={title}
-        detail={t('settings.notifications.detail')}
-        trailing={
-          <Switch
-            aria-label={title}
-            value={isWanted && isGranted}
-            onValueChange={toggle}
-            hitSlop={8}
-          />
-        }
-      />
+      <Touchable role="switch" aria-checked={isOn} onPress={toggle}>
+        <Row
+          title={title}
+          detail={t('settings.notifications.detail')}
+          trailing={
+            <View aria-hidden style={styles.picture}>
+              <Switch value={isOn} />
+            </View>
+          }
+        />
+      </Touchable>
       {(wasRefused && !isGranted) || (isWanted && permission === 'blocked') ? (
         <Banner tone="caution" text={t('settings.notifications.refused')}>
           <Button
@@ -62,3 +63,6 @@ export function NotificationsRow(): ReactNode {
     </View>
   );
 }
+
+// The whole row is the control, as the system's switch is smaller than a thumb.
+const styles = StyleSheet.create({ picture: { pointerEvents: 'none' } });

@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const budget = defineMessages(
   {
     remaining: 'Remaining',
-    overBudget: 'Over budget',
+    overBudget: 'Over budget by {{amount}}',
     total: 'Total budget',
     estimates: 'Estimates',
     expenses: 'Expenses',
@@ -35,7 +35,7 @@ export const budget = defineMessages(
   },
   {
     remaining: '남은 예산',
-    overBudget: '예산 초과',
+    overBudget: '예산을 {{amount}} 넘었어요',
     total: '총예산',
     estimates: '견적 합계',
     expenses: '기타 지출',

@@ -22,6 +22,6 @@ export class Disk {
   purgeCache() {
     const cache = new this.nativeModule.FileSystemDirectory(this.nativeModule.cacheDirectory);
     cache.delete();
-    cache.create();
+    cache.create({ intermediates: true });
   }
 }

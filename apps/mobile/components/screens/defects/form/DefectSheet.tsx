@@ -1,6 +1,6 @@
 import { DEFECT_STATUSES, DEFECT_TYPES, defectFieldsSchema, photoIdOf } from '@chagok/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/ui/ChoiceField';
@@ -46,13 +46,16 @@ export function DefectSheet({ draft, onClose }: Props): ReactNode {
   const photos = useField(control, 'photoPaths');
   const status = useField(control, 'status');
   const { planId, id, isNew, initial } = draft;
+  const isDirty = changedFields(initial, { ...initial, ...typed }) !== null;
 
-  useEffect(() => {
+  const keepDraft = (): void => {
     // This copy is only a safety net. If storage is failing, Save says so.
-    storeDefectDraft(userId, { ...draft, entry: { ...draft.entry, ...typed } }).catch(
-      () => undefined,
-    );
-  }, [userId, draft, typed]);
+    storeDefectDraft(userId, { ...draft, entry: getValues() }).catch(() => undefined);
+  };
+  const followTyping = useEffectEvent(() =>
+    isDirty ? keepDraft() : forgetDefectDraft(userId, draft),
+  );
+  useEffect(() => void followTyping(), [typed]);
 
   const discard = (): void => {
     void discardDefectDraft(userId, { ...draft, entry: getValues() });
@@ -74,7 +77,7 @@ export function DefectSheet({ draft, onClose }: Props): ReactNode {
   return (
     <FormSheet
       title={t(isNew ? 'defects.add' : 'defects.edit')}
-      dirty={changedFields(initial, { ...initial, ...typed }) !== null}
+      dirty={isDirty}
       busy={isSubmitting || isPreparing}
       onSave={save}
       onClose={discard}
@@ -92,6 +95,7 @@ export function DefectSheet({ draft, onClose }: Props): ReactNode {
         paths={photos.value}
         error={photos.error && t('defects.photos.required')}
         isPreparing={isPreparing}
+        onLeave={keepDraft}
         onPreparing={setPreparing}
         onAdd={(paths) => photos.onChange([...getValues('photoPaths'), ...paths])}
         onRemove={removePhoto}
@@ -113,7 +117,7 @@ export function DefectSheet({ draft, onClose }: Props): ReactNode {
       <TextField
         {...useField(control, 'location')}
         label={t('defects.location')}
-        hint={t('defects.locationHint')}
+        hint={typed.location ? undefined : t('defects.locationHint')}
       />
       <TextField {...useField(control, 'notes')} label={t('defects.notes')} multiline />
     </FormSheet>

@@ -24,13 +24,15 @@ interface Props {
   paths: string[];
   error?: string;
   isPreparing: boolean;
+  /** The camera or the library is about to cover the app. */
+  onLeave: () => void;
   onPreparing: (isPreparing: boolean) => void;
   onAdd: (paths: string[]) => void;
   onRemove: (path: string) => void;
 }
 
 export function PhotosField(props: Props): ReactNode {
-  const { paths, error, isPreparing, onPreparing, onAdd, onRemove } = props;
+  const { paths, error, isPreparing, onLeave, onPreparing, onAdd, onRemove } = props;
   const { t } = useTranslation();
   const [problems, setProblems] = useState<PhotoProblem[]>([]);
   const room = LIMITS.photosPerDefect - paths.length;
@@ -64,7 +66,10 @@ export function PhotosField(props: Props): ReactNode {
                 icon={source === 'camera' ? 'camera-outline' : 'images-outline'}
                 label={t(`defects.photos.${source}`)}
                 disabled={isPreparing}
-                onPress={() => pick(source)}
+                onPress={() => {
+                  onLeave();
+                  void pick(source);
+                }}
                 style={styles.source}
               />
             ))}

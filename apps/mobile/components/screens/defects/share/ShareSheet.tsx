@@ -1,54 +1,62 @@
-import { type Defect, LIMITS, type ShareLink } from '@chagok/contract';
+import type { ShareLink } from '@chagok/contract';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { CheckMark } from '@/components/ui/CheckMark';
-import { longList } from '@/components/ui/longList';
-import { Row } from '@/components/ui/Row';
+import { layout } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { API_URL } from '@/lib/api/apiUrl';
+import { useFormat } from '@/lib/i18n/useFormat';
 import { usePlanData } from '@/lib/plan/usePlanData';
 import { createShareLink, type ShareProblem } from '@/lib/shares/createShareLink';
 import { useIsOnline } from '@/lib/sync/useIsOnline';
-import { DefectRow } from '../DefectRow';
+import { DefectChoices } from './DefectChoices';
+import { SendButtons } from './SendButtons';
 
 interface Props {
-  onCreated: (link: ShareLink) => void;
+  /** Skips the choosing, to send this one again. */
+  activeLink?: ShareLink;
   onClose: () => void;
 }
 
-/** Chooses the defects for a new link. */
-export function ShareSheet({ onCreated, onClose }: Props): ReactNode {
-  const { t } = useTranslation();
-  const { defects } = usePlanData();
+/** Chooses defects, then sends their link. It is one sheet, as iOS cannot swap two at once. */
+export function ShareSheet({ activeLink, onClose }: Props): ReactNode {
+  const { t, instant } = useFormat();
+  const { plan, defects } = usePlanData();
   const isOnline = useIsOnline();
+  const [link, setLink] = useState(activeLink);
   const [ticked, setTicked] = useState<ReadonlySet<string>>(
     new Set(defects.length === 1 ? defects.map(({ id }) => id) : []),
   );
   const [isCreating, setCreating] = useState(false);
   const [failure, setFailure] = useState<ShareProblem | null>(null);
 
-  const chosen = defects.filter(({ id }) => ticked.has(id));
-  const open = defects.filter(({ status }) => status === 'open');
-  const hasAllOpen = open.every(({ id }) => ticked.has(id));
-  const problem = isOnline ? failure : 'offline';
+  if (link) {
+    const url = `${API_URL}/s/${link.token}`;
+    return (
+      <Sheet
+        title={t('defects.share.linkTitle')}
+        onClose={onClose}
+        footer={<SendButtons url={url} planName={plan.name} />}
+      >
+        <View style={layout.card}>
+          <Text selectable>{url}</Text>
+        </View>
+        <Text ink="secondary">{t('defects.share.expires', { time: instant(link.expiresAt) })}</Text>
+      </Sheet>
+    );
+  }
 
-  const toggle = (group: readonly Defect[]): void =>
-    setTicked((before) => {
-      const ids = group.map(({ id }) => id);
-      const hadAll = ids.every((id) => before.has(id));
-      return new Set(hadAll ? [...before].filter((id) => !ids.includes(id)) : [...before, ...ids]);
-    });
-  const toggleOne = (defect: Defect): void => toggle([defect]);
+  const chosen = defects.filter(({ id }) => ticked.has(id));
+  const problem = isOnline ? failure : 'offline';
   const create = async (): Promise<void> => {
     setFailure(null);
     setCreating(true);
     const outcome = await createShareLink(chosen);
     setCreating(false);
     if (typeof outcome === 'string') setFailure(outcome);
-    else onCreated(outcome);
+    else setLink(outcome);
   };
 
   return (
@@ -73,27 +81,7 @@ export function ShareSheet({ onCreated, onClose }: Props): ReactNode {
         </>
       }
     >
-      <FlatList
-        {...longList}
-        contentContainerStyle={undefined}
-        data={defects}
-        renderItem={({ item }) => (
-          <DefectRow defect={item} checked={ticked.has(item.id)} onPress={toggleOne} />
-        )}
-        ListHeaderComponent={
-          <>
-            <Text ink="secondary">{t('defects.share.hint', { days: LIMITS.shareDays })}</Text>
-            {open.length > 1 ? (
-              <Row
-                title={t('defects.share.allOpen')}
-                leading={<CheckMark checked={hasAllOpen} />}
-                checked={hasAllOpen}
-                onPress={() => toggle(open)}
-              />
-            ) : null}
-          </>
-        }
-      />
+      <DefectChoices defects={defects} ticked={ticked} onChange={setTicked} />
     </Sheet>
   );
 }
