@@ -28,7 +28,7 @@ async function close(end?: SessionEnd): Promise<void> {
   opened = undefined;
   for (const stop of stops) stop();
   // What the server has can be fetched again, so it need not stay on a device that may be shared.
-  if (end === 'signedOut') {
+  if (end) {
     await store
       .update(({ state }) => (state.queue.length === 0 ? withoutServerCopy(state) : state))
       .catch(console.warn);

@@ -1,15 +1,14 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Banner } from '@/components/ui/Banner';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
-import { space } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
 import { useSession } from '@/lib/session/session';
 import { newAttempt, signIn, type SignInAttempt, useSignIn } from '@/lib/session/signIn';
 import { KakaoButton } from './KakaoButton';
-import { SampleSchedule } from './SampleSchedule';
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
@@ -30,13 +29,13 @@ export function SignInScreen(): ReactNode {
     <SafeAreaView style={layout.fill}>
       <ScrollView contentContainerStyle={styles.page}>
         <View style={styles.introduction}>
+          <Image source={require('@/assets/icon.png')} aria-hidden style={styles.mark} />
           <Text role="heading" style={styles.wordmark}>
             {t('common.appName')}
           </Text>
           <Text variant="heading" ink="secondary" style={styles.tagline}>
             {t('signIn.tagline')}
           </Text>
-          <SampleSchedule />
         </View>
         {hasFailed ? <Banner tone="bad" text={t('signIn.failed')} /> : null}
         {!hasFailed && end && end !== 'signedOut' ? <Banner text={t(`signIn.${end}`)} /> : null}
@@ -57,6 +56,7 @@ const styles = StyleSheet.create({
     gap: space.sm,
     paddingVertical: space.xxl,
   },
+  mark: { width: 64, height: 64, marginBottom: space.sm, borderRadius: radius.xl },
   wordmark: { fontSize: 36, lineHeight: 44, fontWeight: '700' },
   tagline: { fontWeight: '400' },
   disclaimer: { textAlign: 'center' },

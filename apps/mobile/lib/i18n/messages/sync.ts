@@ -37,7 +37,7 @@ export const sync = defineMessages(
     notice: {
       savedElsewhere: 'Another device saved the schedule of “{{name}}”. You are seeing its dates.',
       offeredAsDraft:
-        'Another device saved “{{name}}” first. Your changes are on top of its schedule as a draft: review and save them.',
+        'Another device saved “{{name}}” first. Your changes are now a draft on top of it, to review and save.',
     },
     dependents: '{{count}} later edits wait with it.',
     dependents_one: '1 later edit waits with it.',

@@ -1,0 +1,9 @@
+import { AppState } from 'react-native';
+
+/** Gives the function that unsubscribes. */
+export function onForeground(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') listener();
+  });
+  return () => subscription.remove();
+}

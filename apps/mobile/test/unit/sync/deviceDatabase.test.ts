@@ -1,0 +1,122 @@
+import fs from 'node:fs';
+import type { User } from '@chagok/contract';
+import Database from 'better-sqlite3';
+import { describe, expect, test } from 'vitest';
+import { DeviceDatabase, NewerDatabaseError } from '@/lib/store/DeviceDatabase';
+import { MIGRATIONS } from '@/lib/store/migrations';
+import { uploadIdsOf } from '@/lib/store/queuedWrite';
+import { Device } from './support/Device';
+import { Disk } from './support/Disk';
+import { newExpense, PHOTO, scheduleOn, useHouseholds } from './support/household';
+import { settle } from './support/Wire';
+
+const newHousehold = useHouseholds();
+
+// Each release adds a database to releases/. Never make an old one again: phones still have it.
+describe('the database that 0.1.0 left on a phone', () => {
+  const user = { id: '8caa499a-1980-45ef-97ae-68e1f94ef4ed' } as User;
+
+  async function oldPhone() {
+    const household = await newHousehold();
+    const disk = new Disk(
+      new Database(fs.readFileSync(new URL('releases/0.1.0.db', import.meta.url))),
+    );
+    const phone = new Device(household.wire, undefined, disk);
+    phone.session = { token: household.phone.session.token, user };
+    return { ...household, phone: await phone.restart() };
+  }
+
+  test('opens whole', async () => {
+    const { phone } = await oldPhone();
+    const named = (name: string) => phone.data.plans.find(({ plan }) => plan.name === name)!;
+    const synced = named('Our flat');
+    expect(synced).toMatchObject({
+      plan: { status: 'saved', budgetKrw: 10_000_000 },
+      processes: [{ estimateKrw: 6_000_000 }, { start: '2027-05-10' }, { pinnedStart: null }],
+      expenses: [{ memo: '간식' }, { memo: 'Refused' }],
+      defects: [{ location: 'Hall' }],
+      shares: [{ revoked: false }],
+    });
+    expect(scheduleOn(phone, synced.plan.id).shown('flooring').start).toBe('2027-06-01');
+    expect(synced.draft.undo).toHaveLength(1);
+    expect(named('부모님 댁').processes).toMatchObject([{ contactName: '김 반장' }]);
+    expect(phone.data.offDays).toMatchObject([{ label: '엘리베이터 점검' }]);
+    expect(phone.rejected).toMatchObject([{ rejection: { code: 'invalid', field: 'date' } }]);
+    expect([...phone.state.notices.values()]).toEqual(['savedElsewhere']);
+  });
+
+  test('holds a queue that the backend still takes', async () => {
+    const { phone, tablet, server } = await oldPhone();
+    for (const id of uploadIdsOf(phone.state.queue)) phone.photoFiles.set(id, PHOTO);
+    await phone.sync();
+    await tablet.sync();
+    const uploaded = tablet.data.plans[1];
+    expect(uploaded).toMatchObject({
+      plan: { name: '부모님 댁', status: 'saved' },
+      processes: [{ code: 'tiling', estimateKrw: 1_200_000 }],
+      expenses: [{ amountKrw: 500_000 }],
+    });
+    expect((await server.call('GET', uploaded.defects[0].photoPaths[0])).status).toBe(200);
+  });
+});
+
+describe('migrations', () => {
+  test('run once each, and one that fails leaves no trace', async () => {
+    const disk = new Disk();
+    const next = [...MIGRATIONS, 'CREATE TABLE later (id)'];
+    await DeviceDatabase.open(disk.connect());
+    await expect(
+      DeviceDatabase.open(disk.connect(), [...MIGRATIONS, 'CREATE TABLE later (id); nonsense']),
+    ).rejects.toThrow();
+    await DeviceDatabase.open(disk.connect(), next);
+    await DeviceDatabase.open(disk.connect(), next);
+    expect(disk.sqlite.pragma('user_version', { simple: true })).toBe(next.length);
+  });
+
+  test('of a later release are not undone', async () => {
+    const disk = new Disk();
+    await DeviceDatabase.open(disk.connect(), [...MIGRATIONS, 'CREATE TABLE later (id)']);
+    await expect(DeviceDatabase.open(disk.connect())).rejects.toBeInstanceOf(NewerDatabaseError);
+  });
+});
+
+test.each([1, 2, 3, 4])(
+  'a Save killed at statement %i leaves the draft or the queued save, never neither',
+  async (statement) => {
+    const { phone, tablet, planId } = await newHousehold();
+    const schedule = scheduleOn(phone, planId);
+    await schedule.pin('flooring', '2027-06-01');
+    // The notice makes the Save remove a row too, which takes a transaction.
+    await scheduleOn(tablet, planId).save();
+    await tablet.sync();
+    await phone.sync();
+
+    phone.disk.crashAfter = statement;
+    void schedule.save();
+    await settle();
+    expect(phone.disk.hasCrashed).toBe(true);
+    await phone.restart();
+    expect(schedule.shown('flooring').start).toBe('2027-06-01');
+    expect(phone.state.queue.length).toBe(phone.plan(planId).draft.change ? 0 : 1);
+  },
+);
+
+test('text is stored as typed', async () => {
+  const { phone, planId } = await newHousehold();
+  const memo = `'); DROP TABLE entries; -- "따옴표" \\u0041 \\ \n 🧱`;
+  await phone.write(newExpense(planId, { memo, amountKrw: 10_000_000_000 }));
+  expect((await phone.restart()).plan(planId).expenses).toMatchObject([
+    { memo, amountKrw: 10_000_000_000 },
+  ]);
+});
+
+test('an erased account leaves no bytes, and the others stay', async () => {
+  const { phone } = await newHousehold();
+  const owner = phone.session.user;
+  await (await phone.signIn('A neighbour')).sync();
+  const database = await DeviceDatabase.open(phone.disk.connect());
+  expect(phone.disk.sqlite.serialize().includes('Our flat')).toBe(true);
+  await database.erase(owner.id);
+  expect(phone.disk.sqlite.serialize().includes('Our flat')).toBe(false);
+  expect((await database.load(phone.session.user)).cursor).not.toBeNull();
+});

@@ -1,0 +1,96 @@
+import { randomUUID } from 'node:crypto';
+import { signIn } from '@chagok/backend/testing';
+import type { Session } from '@chagok/contract';
+import { createTransport } from '@/lib/api/transport';
+import { type AccountData, planDataOf } from '@/lib/store/accountData';
+import { AccountStore } from '@/lib/store/AccountStore';
+import { DeviceDatabase } from '@/lib/store/DeviceDatabase';
+import type { Commit, Write } from '@/lib/store/write';
+import type { Stall } from '@/lib/sync/rules/verdict';
+import { SyncEngine } from '@/lib/sync/SyncEngine';
+import { Disk } from './Disk';
+import { settle, type Wire } from './Wire';
+
+/** The app's real store, queue and transport, on a disk, a network and timers that a test runs. */
+export class Device {
+  readonly photoFiles = new Map<string, Uint8Array>();
+  readonly timers = new Set<{ delayMs: number; callback: () => void }>();
+  session!: Session;
+  engine!: SyncEngine;
+  stall: Stall | null = null;
+  private ticks = 0;
+
+  constructor(
+    readonly wire: Wire,
+    readonly newId: () => string = randomUUID,
+    readonly disk = new Disk(),
+  ) {}
+
+  get state() {
+    return this.engine.store.snapshot.state;
+  }
+
+  get data() {
+    return this.engine.store.snapshot.data;
+  }
+
+  get rejected() {
+    return this.state.queue.filter(({ rejection }) => rejection);
+  }
+
+  plan(id: string) {
+    return planDataOf(this.data, id)!;
+  }
+
+  async signIn(name: string) {
+    this.session = await signIn(this.wire.api, name);
+    return this.restart();
+  }
+
+  /** Kills the app and starts it again. */
+  async restart() {
+    this.engine?.stop();
+    this.stall = null;
+    const store = await AccountStore.open(
+      await DeviceDatabase.open(this.disk.connect()),
+      this.session.user,
+    );
+    const photoPart = async (id: string) =>
+      this.photoFiles.has(id) ? new Blob([this.photoFiles.get(id)!]) : null;
+    this.engine = new SyncEngine(store, {
+      transport: createTransport(this.wire.http, this.session.token, photoPart),
+      newId: this.newId,
+      now: () => new Date(Date.UTC(2027, 0, 6) + this.ticks++),
+      random: () => 0,
+      removePhotoFile: async (id) => void this.photoFiles.delete(id),
+      onPass: (_lane, stall) => (this.stall = stall),
+      after: (delayMs, callback) => {
+        const timer = { delayMs, callback };
+        this.timers.add(timer);
+        return () => this.timers.delete(timer);
+      },
+    });
+    return this;
+  }
+
+  fireTimers() {
+    const due = [...this.timers];
+    this.timers.clear();
+    for (const { callback } of due) callback();
+  }
+
+  async commit(change: (data: AccountData) => Commit) {
+    await this.engine.commit(change);
+    await settle();
+  }
+
+  write(...writes: Write[]) {
+    return this.commit(() => ({ writes }));
+  }
+
+  /** Syncs over a network that works. */
+  async sync() {
+    const [isSynced] = await Promise.all([this.engine.sync(), this.wire.drain()]);
+    return isSynced;
+  }
+}
