@@ -76,7 +76,7 @@ export async function buildServer(options: ServerOptions): Promise<Api> {
     frameworkErrors: sendError,
     // Requests on open connections are served while closing, and not refused in another format.
     return503OnClosing: false,
-    routerOptions: { maxParamLength: 1000 },
+    routerOptions: { maxParamLength: 1000, ignoreTrailingSlash: true },
   }).withTypeProvider<ZodTypeProvider>();
 
   const client = kakao ? kakaoClient(kakao) : localKakaoClient(api);
@@ -97,7 +97,7 @@ export async function buildServer(options: ServerOptions): Promise<Api> {
   // Rows were checked on their way in, and services pick their columns by name.
   api.setSerializerCompiler(() => (data) => JSON.stringify(data));
   api.setErrorHandler(sendError);
-  await securityHeaders(api, publicUrl?.startsWith('https:') === true);
+  securityHeaders(api, publicUrl?.startsWith('https:') === true);
   if (!options.isStandIn && !(kakao && publicUrl)) requireLoopbackHost(api);
   await api.register(accepts);
   await openApi(api);

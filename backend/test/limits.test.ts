@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { LIMITS } from '@chagok/contract';
 import { describe, expect, test } from 'vitest';
 import {
@@ -74,6 +76,10 @@ test('oversized input is refused over the wire by a server with a 128 MB heap, w
   const tooMany = await user.upload(vast);
   expect(tooMany).toMatchObject(refusal(413, 'photo_too_large', 'photo'));
   expect(tooMany.body.message).toContain('60 megapixels');
+  const strip = await plainImage(LIMITS.photoSidePixels + 1, 1)
+    .png()
+    .toBuffer();
+  expect(await user.upload(strip)).toMatchObject(refusal(413, 'photo_too_large', 'photo'));
   for (const size of [LIMITS.photoBytes + 1, 3 * LIMITS.photoBytes]) {
     const tooHeavy = await user.upload(await padded(size));
     expect(tooHeavy).toMatchObject(refusal(413, 'photo_too_large', 'photo'));
@@ -100,6 +106,25 @@ test('oversized input is refused over the wire by a server with a 128 MB heap, w
   expect(await user.ok('PUT', `/plans/${id}/processes`, largest)).toHaveLength(
     LIMITS.processesPerPlan,
   );
+});
+
+test('a client that reads nothing until it has sent an oversized photo gets its refusal', async () => {
+  const { api, user } = await startBackend();
+  const { token } = await user();
+  const { port } = new URL(await api.listen({ host: '127.0.0.1', port: 0 }));
+  const part = '--B\r\ncontent-disposition: form-data; name="photo"; filename="a.jpg"\r\n\r\n';
+  const body = Buffer.concat([Buffer.from(part)], 3 * LIMITS.photoBytes);
+  const socket = connect(Number(port), '127.0.0.1');
+  socket.write(
+    `POST /photos HTTP/1.1\r\nhost: localhost\r\nauthorization: Bearer ${token}\r\n` +
+      `content-type: multipart/form-data; boundary=B\r\ncontent-length: ${body.length}\r\n\r\n`,
+  );
+
+  await new Promise((resolve) => socket.write(body, resolve));
+  const [answer] = await once(socket, 'data');
+  socket.destroy();
+
+  expect(`${answer}`).toMatch(/^HTTP\/1.1 413/);
 });
 
 describe('rate limits', () => {

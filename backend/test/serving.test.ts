@@ -99,7 +99,7 @@ test('logs are JSON, name each route, and hold no token or personal text, also o
   await db.schema
     .createIndex('breaks')
     .on('processes')
-    .columns(['code', 'notes'])
+    .columns(['planId', 'rank'])
     .unique()
     .execute();
   const twins = [

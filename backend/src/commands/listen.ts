@@ -1,5 +1,4 @@
-import type { AddressInfo } from 'node:net';
-import { isIPv6 } from 'node:net';
+import { isIPv6, type AddressInfo } from 'node:net';
 import type { Api } from '../http/Api';
 import { failWith, PlainError } from '../PlainError';
 import type { Settings } from '../settings';

@@ -25,7 +25,7 @@ export async function serve(settings: Settings): Promise<void> {
   requireSafeSignIn(settings);
   const storage = await openStorage(settings);
   await migrate(storage.db).catch(
-    failWith('The database cannot be brought to this version. Was it used by a newer Chagok?'),
+    failWith('The database cannot be migrated (a newer Chagok may have used it)'),
   );
   const api = await buildServer({
     ...settings,

@@ -28,10 +28,13 @@ export interface UserRow {
   epoch: string;
 }
 
-type ProcessFlag = 'secondVisit' | 'workDaysEdited' | 'waitIsCalendar' | 'waitEdited';
-
-export type ProcessRow = Omit<PlanProcess, ProcessFlag | 'acceptedWarnings'> &
-  Record<ProcessFlag, Flag> & { acceptedWarnings: string };
+export interface ProcessRow extends Pick<PlanProcess, 'id' | 'planId' | 'rank'> {
+  /**
+   * The whole `PlanProcess`. No query looks inside one, and fetching its 23 fields as columns took
+   * longer than all the rest of a request.
+   */
+  json: string;
+}
 
 export interface ShareRow {
   /** The link's token. */

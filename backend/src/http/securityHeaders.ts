@@ -1,8 +1,9 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 import type { Api } from './Api';
 
-export async function securityHeaders(api: Api, isHttps: boolean): Promise<void> {
-  await api.register(helmet, {
+export function securityHeaders(api: Api, isHttps: boolean): void {
+  // Fastify's own plugin would parse these options again on every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       // No form-action: browsers apply it to the redirects that end a sign-in in the phone app.
@@ -23,4 +24,7 @@ export async function securityHeaders(api: Api, isHttps: boolean): Promise<void>
     crossOriginOpenerPolicy: false,
     strictTransportSecurity: isHttps && { includeSubDomains: false },
   });
+  api.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 }

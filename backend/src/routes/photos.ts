@@ -40,6 +40,8 @@ async function receiveUpload(request: FastifyRequest, file: string): Promise<str
       await pipeline(part.file, createWriteStream(file));
     }
   } catch (error) {
+    // Browsers read no answer until they have sent the whole body, so the rest is let through.
+    request.raw.unpipe().resume();
     const { code, syscall } = error as FastifyError & NodeJS.ErrnoException;
     if (syscall) throw error;
     if (code === 'photo_too_large' || code === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge();

@@ -1,11 +1,15 @@
 import { idSchema, processPatchSchema, processSchema, scheduleSaveSchema } from '@chagok/contract';
 import { z } from 'zod';
 import type { Api } from '../http/Api';
-import { listProcesses, saveSchedule, updateProcess } from '../services/processes';
-import { requireOwn } from '../services/records';
+import {
+  listProcesses,
+  readScheduleJson,
+  saveSchedule,
+  updateProcess,
+} from '../services/processes';
 import { write } from '../services/write';
 import { planParams } from './plans';
-import { sendWritten, written } from './replies';
+import { sendJsonText, sendWritten, written } from './replies';
 
 export async function processRoutes(api: Api): Promise<void> {
   const { context } = api;
@@ -15,9 +19,9 @@ export async function processRoutes(api: Api): Promise<void> {
   api.get(
     '/plans/:id/processes',
     { schema: { summary: "List a plan's processes in rank order", params: planParams, response } },
-    async ({ caller: { userId }, params: { id } }) => {
-      await requireOwn({ db, userId }, { kind: 'plan', id });
-      return listProcesses(db, { planId: id });
+    async ({ caller: { userId }, params: { id } }, reply) => {
+      const json = await readScheduleJson({ db, userId }, id);
+      return sendJsonText(reply, json);
     },
   );
 

@@ -18,3 +18,7 @@ export function sendWritten(
 ): FastifyReply {
   return reply.code(record ? status : 204).send(record);
 }
+
+export function sendJsonText(reply: FastifyReply, json: string): FastifyReply {
+  return reply.type('application/json; charset=utf-8').send(json);
+}

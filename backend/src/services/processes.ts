@@ -1,82 +1,98 @@
 import {
   processDetailsSchema,
-  processSchema,
-  scheduledProcessSchema,
   type PlanProcess,
   type ProcessPatch,
   type ScheduledProcess,
   type ScheduleSave,
 } from '@chagok/contract';
+import { compiledOnce } from '../database/compiledOnce';
 import type { Database } from '../database/openDatabase';
-import type { ProcessRow } from '../database/tables';
 import { Refusal } from '../Refusal';
 import { loadPlan, storePlan } from './plans';
-import { bury, matching, requireOwn, type Selection } from './records';
+import { bury, matching, requireOwn, type Owner, type Selection } from './records';
 import type { Write } from './write';
 
-const COLUMNS = processSchema.keyof().options;
-
-/** What a schedule save sets on a process that exists already. Its details are left alone. */
-const SCHEDULE_COLUMNS = scheduledProcessSchema
-  .keyof()
-  .options.filter((column) => column !== 'id' && !(column in processDetailsSchema.shape));
-
-function toProcess(row: ProcessRow): PlanProcess {
-  return {
-    ...row,
-    secondVisit: row.secondVisit === 1,
-    workDaysEdited: row.workDaysEdited === 1,
-    waitIsCalendar: row.waitIsCalendar === 1,
-    waitEdited: row.waitEdited === 1,
-    acceptedWarnings: JSON.parse(row.acceptedWarnings),
-  };
-}
-
-function toRow(process: ScheduledProcess, planId: string): ProcessRow {
-  return {
-    ...process,
-    planId,
-    secondVisit: process.secondVisit ? 1 : 0,
-    workDaysEdited: process.workDaysEdited ? 1 : 0,
-    waitIsCalendar: process.waitIsCalendar ? 1 : 0,
-    waitEdited: process.waitEdited ? 1 : 0,
-    acceptedWarnings: JSON.stringify(process.acceptedWarnings),
-  };
-}
+const DETAILS = processDetailsSchema.keyof().options;
 
 export async function listProcesses(db: Database, selection: Selection): Promise<PlanProcess[]> {
   const rows = await db
     .selectFrom('processes')
-    .select(COLUMNS)
+    .select('json')
     .where(matching(selection))
     .orderBy('rank')
     .orderBy('id')
     .execute();
-  return rows.map(toProcess);
+  return rows.map(({ json }) => JSON.parse(json));
 }
 
-async function storeProcesses(
-  { db, userId, stamp }: Write,
-  planId: string,
-  processes: ScheduledProcess[],
-): Promise<void> {
-  const ids = processes.map(({ id }) => id);
+const scheduleRows = compiledOnce(['userId', 'planId'], (db, { userId, planId }) =>
+  db
+    .selectFrom('plans')
+    .innerJoin('processes', 'processes.planId', 'plans.id')
+    .select('json')
+    .where('plans.id', '=', planId)
+    .where('plans.userId', '=', userId)
+    .orderBy('rank')
+    .orderBy('processes.id'),
+);
+
+/** A plan's processes in rank order, as a JSON array that is ready to send. */
+export async function readScheduleJson(owner: Owner, planId: string): Promise<string> {
+  const rows = await scheduleRows(owner.db, { userId: owner.userId, planId });
+  if (rows.length === 0) await requireOwn(owner, { kind: 'plan', id: planId });
+  return `[${rows.map(({ json }) => json).join(',')}]`;
+}
+
+/** Gives the ids that were stored. One that belongs to another plan is passed over. */
+async function storeProcesses({ db, stamp }: Write, processes: PlanProcess[]): Promise<string[]> {
   const stored = await db
     .insertInto('processes')
-    .values(processes.map((process) => ({ ...toRow(process, planId), ...stamp })))
+    .values(
+      processes.map((process) => {
+        const { id, planId, rank } = process;
+        return { ...stamp, id, planId, rank, json: JSON.stringify(process) };
+      }),
+    )
     .onConflict((conflict) =>
       conflict
         .column('id')
-        .doUpdateSet((eb) => ({
-          ...Object.fromEntries(SCHEDULE_COLUMNS.map((name) => [name, eb.ref(`excluded.${name}`)])),
-          version: stamp.version,
+        .doUpdateSet(({ ref }) => ({
+          version: ref('excluded.version'),
+          rank: ref('excluded.rank'),
+          json: ref('excluded.json'),
         }))
-        .where('processes.planId', '=', planId),
+        .whereRef('processes.planId', '=', 'excluded.planId'),
     )
     .returning('id')
     .execute();
-  // The upsert passes over an id that belongs to another plan.
-  const foreign = ids.findIndex((id) => !stored.some((row) => row.id === id));
+  return stored.map(({ id }) => id);
+}
+
+/** Details are edited one at a time, perhaps on another device, so a save leaves them alone. */
+function withDetailsOf(stored: PlanProcess | undefined, sent: ScheduledProcess): ScheduledProcess {
+  return stored
+    ? { ...sent, ...Object.fromEntries(DETAILS.map((name) => [name, stored[name]])) }
+    : sent;
+}
+
+async function replaceProcesses(
+  write: Write,
+  planId: string,
+  sent: ScheduledProcess[],
+): Promise<void> {
+  const { db, userId } = write;
+  const before = new Map((await listProcesses(db, { planId })).map((one) => [one.id, one]));
+  const ids = sent.map(({ id }) => id);
+  await bury(
+    write,
+    'process',
+    [...before.keys()].filter((id) => !ids.includes(id)),
+  );
+  if (sent.length === 0) return;
+
+  const processes = sent.map((one) => ({ ...withDetailsOf(before.get(one.id), one), planId }));
+  const storedIds = await storeProcesses(write, processes);
+  const foreign = ids.findIndex((id) => !storedIds.includes(id));
   if (foreign >= 0) {
     throw new Refusal('not_found', 'There is no such process.', `processes.${foreign}.id`);
   }
@@ -104,19 +120,7 @@ export async function saveSchedule(
     const message = 'The schedule was changed elsewhere after this one was read.';
     throw new Refusal('stale_revision', message, 'baseRevision');
   }
-
-  const kept = new Set(processes.map(({ id }) => id));
-  const before = await write.db
-    .selectFrom('processes')
-    .select('id')
-    .where('planId', '=', planId)
-    .execute();
-  await bury(
-    write,
-    'process',
-    before.map(({ id }) => id).filter((id) => !kept.has(id)),
-  );
-  if (processes.length > 0) await storeProcesses(write, planId, processes);
+  await replaceProcesses(write, planId, processes);
   const status = plan.status === 'saved' ? 'saved' : save.status;
   await storePlan(write, planId, { startDate, areaM2, revision, status });
 }
@@ -128,9 +132,9 @@ export async function updateProcess(
   patch: ProcessPatch,
 ): Promise<void> {
   await requireOwn(write, { kind: 'process', id, planId });
-  await write.db
-    .updateTable('processes')
-    .set({ ...patch, version: write.stamp.version })
-    .where('id', '=', id)
-    .execute();
+  const stored = await listProcesses(write.db, { planId, id });
+  await storeProcesses(
+    write,
+    stored.map((process) => ({ ...process, ...patch })),
+  );
 }

@@ -35,8 +35,10 @@ export async function renderPhoto(file: string): Promise<Record<PhotoSize, Buffe
   const { width, height } = await sharp(file, { limitInputPixels: false, failOn: 'error' })
     .metadata()
     .catch(() => notAnImage('A photo must be a JPEG, PNG or WebP image. Convert HEIC first.'));
-  if (width * height > LIMITS.photoPixels) {
-    const message = `A photo may have at most ${LIMITS.photoPixels / 1e6} megapixels.`;
+  // Scaling holds many whole rows at once, so a thin strip can take gigabytes.
+  const { photoPixels, photoSidePixels } = LIMITS;
+  if (width * height > photoPixels || Math.max(width, height) > photoSidePixels) {
+    const message = `A photo may have at most ${photoPixels / 1e6} megapixels, and ${photoSidePixels} pixels a side.`;
     throw new Refusal('photo_too_large', message, 'photo');
   }
   return oneAtATime(async () => {

@@ -1,10 +1,15 @@
 import type { Session, User } from '@chagok/contract';
 import { DAY, instant } from '../clock';
+import { compiledOnce } from '../database/compiledOnce';
 import { randomToken, sha256 } from '../secrets';
 import type { Context } from './Context';
 
 /** A session ends after this long without use. */
 export const SESSION_IDLE_MS = 180 * DAY;
+
+const findSession = compiledOnce(['tokenHash'], (db, { tokenHash }) =>
+  db.selectFrom('sessions').select(['userId', 'usedAt']).where('tokenHash', '=', tokenHash),
+);
 
 export async function openSession({ db, clock }: Context, user: User): Promise<Session> {
   const token = randomToken();
@@ -21,11 +26,7 @@ export async function userIdOfSession(
 ): Promise<string | undefined> {
   const { db, clock, log } = context;
   const tokenHash = sha256(token);
-  const session = await db
-    .selectFrom('sessions')
-    .select(['userId', 'usedAt'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  const [session] = await findSession(db, { tokenHash });
   if (!session) return undefined;
   const idleMs = clock().getTime() - Date.parse(session.usedAt);
   if (idleMs > SESSION_IDLE_MS) return undefined;

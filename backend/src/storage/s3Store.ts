@@ -17,6 +17,9 @@ export interface S3Settings {
   secretAccessKey: string;
 }
 
+// The SDK is pinned to a release that supports Node 20, so its warning about later ones is noise.
+process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = 'true';
+
 export function s3Client({ region, endpoint, accessKeyId, secretAccessKey }: S3Settings): S3Client {
   return new S3Client({
     region,

@@ -20,6 +20,7 @@ export const LIMITS = {
   notesLength: 2000,
   photoBytes: 20 * 1024 ** 2,
   photoPixels: 60_000_000,
+  photoSidePixels: 30_000,
   photoBytesPerUser: 2 * 1024 ** 3,
   jsonBytes: 1024 ** 2,
   shareDays: 7,
