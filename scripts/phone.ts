@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import os from 'node:os';
 import { launchBackend, launchExpo } from './lib/run';
+import { stopWithParent } from './lib/stopWithParent';
 
 /** Home routers hand out 192.168.x.x. Other addresses are more often a VPN's or Docker's. */
 function localNetworkAddress(): string {
@@ -30,6 +31,7 @@ const expo = launchExpo(['start', ...process.argv.slice(2)], {
 const children = [standIn, expo];
 const stopBoth = (): void => children.forEach((child) => child.kill());
 process.on('SIGINT', stopBoth).on('SIGTERM', stopBoth);
+stopWithParent();
 
 const [code] = await Promise.race(children.map((child) => once(child, 'exit')));
 stopBoth();
