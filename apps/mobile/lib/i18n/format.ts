@@ -77,8 +77,11 @@ function createFormat(language: Language): Format {
     digits,
     krw,
     dateWithYear,
-    range: (start, end) =>
-      start === end ? date(start) : `${date(start)} ${rangeMark} ${date(end)}`,
+    range: (start, end) => range(start, end),
+    span(start, end, today) {
+      const isThisYear = [start, end].every((day) => day.slice(0, 4) === today?.slice(0, 4));
+      return range(start, end, isThisYear ? date : dateWithYear);
+    },
     instant: (instant) => dayjs(instant).locale(language).format(t('common.pattern.instant')),
     krwSpelled: (amount) =>
       amount < 1e4
