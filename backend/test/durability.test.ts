@@ -90,6 +90,21 @@ test('a full SQLite disk refuses writes, keeps reading, and recovers', async () 
   expect(await owner.ok('PUT', url, save)).toHaveLength(28);
 });
 
+test('a commit that the system refuses is never acknowledged, and its cause is logged', async () => {
+  const cappedFiles = ['sh', '-c', 'ulimit -f 3000 && exec "$@"', 'sh'];
+  const { url, program } = await startCommand({ DATA_DIR: tempFolder() }, [], cappedFiles);
+  const user = await signedIn(url);
+  const expenses = `/plans/${(await addPlan(user)).id}/expenses`;
+
+  const statuses = [];
+  do statuses.push((await user.call('POST', expenses, newExpense())).status);
+  while (statuses.at(-1) === 201);
+
+  expect(statuses.at(-1)).toBeGreaterThanOrEqual(500);
+  expect(await user.ok('GET', expenses)).toHaveLength(statuses.length - 1);
+  await expect.poll(() => program.output).toMatch(/SQLITE_(FULL|IOERR)/);
+});
+
 test('a photo that is only half written is reported, and its remains are cleared', async () => {
   let isFull = false;
   const filling = ({ files }) => ({

@@ -6,10 +6,15 @@ export type Environment = Record<string, string>;
 const CLI = fileURLToPath(new URL('../src/cli.ts', import.meta.url));
 
 /** Starts the command from its sources. The caller's own settings never reach it. */
-export function chagok(args: string[], settings: Environment = {}): Program {
+export function chagok(
+  args: string[],
+  settings: Environment = {},
+  launcher: string[] = [],
+): Program {
   const env = { PATH: process.env.PATH, PORT: '0', ...settings };
   const cwd = fileURLToPath(new URL('..', import.meta.url));
-  return new Program(process.execPath, ['--import', 'tsx', CLI, ...args], { env, cwd });
+  const [command = '', ...rest] = [...launcher, process.execPath, '--import', 'tsx', CLI, ...args];
+  return new Program(command, rest, { env, cwd });
 }
 
 /** Waits until a server has printed its address, and gives that. */

@@ -1,5 +1,13 @@
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, sql, SqliteAdapter, SqliteDialect } from 'kysely';
+import {
+  Kysely,
+  PostgresDialect,
+  sql,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+} from 'kysely';
 import { LRUCache } from 'lru-cache';
 import pg from 'pg';
 import type { Tables } from './tables';
@@ -23,7 +31,16 @@ export function openSqlite(file: string): Database {
     prepare: (text: string) => statements.memo(text),
     close: () => sqlite.close(),
   };
-  return new Kysely({ dialect: new SqliteDialect({ database }) });
+  // SQLite rolls back by itself when a commit fails, as on a full disk. Kysely's own rollback
+  // would then fail too, and its error would hide the cause.
+  const driver = new (class extends SqliteDriver {
+    override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+      if (sqlite.inTransaction) await super.rollbackTransaction(connection);
+    }
+  })({ database });
+  const dialect = new SqliteDialect({ database });
+  dialect.createDriver = () => driver;
+  return new Kysely({ dialect });
 }
 
 export function openPostgres(connectionString: string): Database {

@@ -43,8 +43,8 @@ export async function startBackend({
 }
 
 /** The `chagok` command, serving. */
-export async function startCommand(env, args = []) {
-  const program = chagok(args, env);
+export async function startCommand(env, args = [], launcher = []) {
+  const program = chagok(args, env, launcher);
   onTestFinished(() => program.stop());
   return { program, url: await addressOf(program) };
 }
