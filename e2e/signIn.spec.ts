@@ -1,4 +1,6 @@
+import { ROOT } from '../scripts/lib/paths';
 import { expect, expectAccessible, screenshot, test } from './support';
+import { Backend, fromSources } from './support/Backend';
 
 const FAILED = 'Sign-in failed, try again';
 
@@ -102,4 +104,26 @@ test('an unknown address offers the way back', async ({ page, device }) => {
   await page.goto('/plan/of/no/such/kind');
   await page.getByRole('button', { name: 'Go to my plans' }).click();
   await expect(page.getByText('No plans yet')).toBeVisible();
+});
+
+test('the demo address opens its sample schedule, and leads to Sign-in on a real backend', async ({
+  page,
+  device,
+  clockOffset,
+  problems,
+}) => {
+  problems.allowStatus(404);
+  await page.goto('/demo');
+  await expect(device.signInButton).toBeVisible();
+
+  const demo = await Backend.launch(fromSources(ROOT, clockOffset, ['--demo']));
+  try {
+    await page.goto(`${demo.url}/demo`);
+    await expect(page.getByRole('tab', { name: 'Timeline' })).toBeVisible();
+    await page.getByRole('button', { name: 'Back' }).click();
+    await expect(page.getByRole('button', { name: 'Settings' })).toBeVisible();
+    await page.close();
+  } finally {
+    await demo.dispose();
+  }
 });

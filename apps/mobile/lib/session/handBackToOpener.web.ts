@@ -1,6 +1,6 @@
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 
-const OPENER_TIMEOUT_MS = 3000;
+const OPENER_TIMEOUT_MS = 5000;
 
 /**
  * The popup gives its address to the tab that opened it, which closes it. If that tab has gone or

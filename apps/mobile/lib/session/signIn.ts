@@ -68,5 +68,5 @@ export async function signInToDemo(): Promise<void> {
   const { planId, ...session } = demoSessionSchema.parse(
     (await api.post<unknown>('/auth/demo')).data,
   );
-  await startSession(session, `/plan/${planId}`);
+  await startSession(session, `/plan/${planId}/schedule`);
 }

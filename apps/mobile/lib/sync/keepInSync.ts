@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { API_URL } from '@/lib/api/apiUrl';
-import { onForeground } from './onForeground';
+import { onWake } from './onWake';
 import { sendable } from './rules/dependencies';
 import type { SyncEngine } from './SyncEngine';
 import { useSyncStatus } from './syncStatus';
@@ -44,7 +44,7 @@ export function keepInSync(engine: SyncEngine): () => void {
     useSyncStatus.setState({ isConnected });
     if (isConnected && !wasConnected) void engine.refresh();
   });
-  const stopForeground = onForeground(() => {
+  const stopWaking = onWake(() => {
     // iOS does not report what happened to the network in the background.
     void NetInfo.refresh();
     void engine.refresh();
@@ -56,7 +56,7 @@ export function keepInSync(engine: SyncEngine): () => void {
 
   return () => {
     stopNetInfo();
-    stopForeground();
+    stopWaking();
     clearInterval(timer);
     stopWatching();
   };

@@ -91,8 +91,8 @@ export const sync = defineMessages(
     reason: {
       plan_limit:
         'Your account already has {{plans}} plans. This one stays on this device, and is uploaded once you delete another.',
-      deleted: 'What it belongs to was deleted on another device.',
-      not_found: 'What it belongs to is not on the server.',
+      deleted: 'It, or its plan, was deleted on another device.',
+      not_found: 'It, or its plan, is not on the server.',
       expense_limit: 'A plan holds at most {{expenses}} expenses. Delete one, then retry.',
       defect_limit: 'A plan holds at most {{defects}} defects. Delete one, then retry.',
       off_day_limit: 'An account holds at most {{offDays}} non-work days. Delete one, then retry.',
@@ -205,7 +205,7 @@ export const sync = defineMessages(
     reason: {
       plan_limit:
         '계정에 이미 계획이 {{plans}}개 있어요. 이 계획은 기기에 보관했다가, 다른 계획을 삭제하면 올려요.',
-      deleted: '다른 기기에서 삭제한 항목이에요.',
+      deleted: '다른 기기에서 이 항목이나 계획을 삭제했어요.',
       not_found: '서버에서 해당 항목을 찾을 수 없어요.',
       expense_limit:
         '지출은 계획마다 {{expenses}}건까지 적을 수 있어요. 하나를 삭제한 뒤 다시 시도해 주세요.',

@@ -76,7 +76,15 @@ export class Ledger {
   }
 
   entered(device: Device, edits: Edit[]) {
-    for (const edit of edits) this.unsentOn(device).set(`${edit.id}.${edit.field}`, edit);
+    const unsent = this.unsentOn(device);
+    for (const edit of edits) {
+      // The user may have set this before, on a pick that has since merged with another device's.
+      for (const [key, { id, planId, code, field }] of unsent) {
+        const isSameTrade = code && code === edit.code && planId === edit.planId;
+        if (isSameTrade && field === edit.field && !screenOf(device).has(id)) unsent.delete(key);
+      }
+      unsent.set(`${edit.id}.${edit.field}`, edit);
+    }
   }
 
   /** The user has deleted, undone or discarded something, and has seen the result. */

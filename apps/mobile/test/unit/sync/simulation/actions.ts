@@ -1,5 +1,11 @@
 import { photoPathOf } from '@chagok/contract';
-import { addDays, draftedSchedule, type DraftStep, OWN_CODE } from '@chagok/scheduler';
+import {
+  addDays,
+  draftedSchedule,
+  type DraftStep,
+  OWN_CODE,
+  pickedProcess,
+} from '@chagok/scheduler';
 import { calendarOf } from '@/lib/schedule/namedCalendar';
 import {
   detailsCommit,
@@ -136,9 +142,10 @@ export function actionsOn(
       const code = random.oneOf(
         TRADES.filter((trade) => processes.every((it) => it.code !== trade)),
       );
-      return (
-        code && stepping([{ type: 'pick', id, code }], editsOf({ id, planId, code }, { code }))
-      );
+      if (!code) return undefined;
+      // Ticking a trade again brings back the stored process.
+      const picked = { id: pickedProcess(planData.processes, code)?.id ?? id, planId, code };
+      return stepping([{ type: 'pick', id, code }], editsOf(picked, { code }));
     },
     addOwn() {
       const edit = {

@@ -1,5 +1,5 @@
 /** Windows side by side are both visible, and a browser cannot pull to refresh, so focus counts too. */
-export function onForeground(listener: () => void): () => void {
+export function onWake(listener: () => void): () => void {
   const subscription = new AbortController();
   const { signal } = subscription;
   const ifVisible = (): void => {
@@ -7,5 +7,7 @@ export function onForeground(listener: () => void): () => void {
   };
   document.addEventListener('visibilitychange', ifVisible, { signal });
   window.addEventListener('focus', ifVisible, { signal });
+  // netinfo ignores this event in browsers that have `navigator.connection`.
+  window.addEventListener('online', listener, { signal });
   return () => subscription.abort();
 }

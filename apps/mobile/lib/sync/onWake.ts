@@ -1,7 +1,7 @@
 import { AppState } from 'react-native';
 
-/** Gives the function that unsubscribes. */
-export function onForeground(listener: () => void): () => void {
+/** Calls back when the app comes to the front. Gives the function that unsubscribes. */
+export function onWake(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', (state) => {
     if (state === 'active') listener();
   });
