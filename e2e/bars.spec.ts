@@ -9,6 +9,7 @@ import {
   type PlanSeed,
 } from './support';
 import { BarsChart, DAY_WIDTH } from './support/BarsChart';
+import { doubleText } from './support/inspectScreen';
 
 const codes = ['demolition', 'waterproofing', 'tiling', 'wallpaper', 'flooring', 'kitchen'];
 const allCodes = catalogue.map(({ code }) => code);
@@ -269,4 +270,29 @@ test('one process, and a hundred, can be dragged and reached', async ({
   await expect(chart.row('Job 99')).toHaveAccessibleName(/Saved as/);
   await chart.row('Job 99').press('Enter');
   await expect(page).toHaveURL(/process/);
+});
+
+test('dates stay over their bars after a far earlier pin is made in Process Detail', async ({
+  page,
+  device,
+  account,
+}) => {
+  const { chart } = await openBars(device, account);
+  await chart.row('Demolition').press('Enter');
+  await page.locator('input[type=date]').fill('2026-09-14');
+  await page.getByRole('button', { name: 'Done', exact: true }).click();
+
+  await expect(chart.row('Demolition')).toHaveAccessibleName(/^Demolition, Mon 14 Sep/);
+  await expect(page.getByTestId('bar-1')).toBeInViewport();
+  await expect
+    .poll(async () => (await page.getByText(/^Mo\s14$/).boundingBox())?.x)
+    .toBe((await chart.box(1)).x);
+});
+
+test('rows and days grow with text at 200%', async ({ page, device, account }) => {
+  const { chart } = await openBars(device, account);
+  await doubleText(page);
+  await expect.poll(async () => (await chart.box(1)).width).toBe(2 * 2 * DAY_WIDTH);
+  const name = (await page.getByText('Demolition', { exact: true }).boundingBox())!;
+  expect(name.y + name.height).toBeLessThanOrEqual((await chart.box(1)).y);
 });

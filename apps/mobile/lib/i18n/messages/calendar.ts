@@ -12,7 +12,6 @@ export const calendar = defineMessages(
     emptyMonth: 'No work this month',
     goTo: 'Go to {{month}}',
     namedDays: 'Holidays and days off',
-    noHolidays: 'Public holidays for this year are not known, so only weekends count as off.',
     waitAfter: 'Wait after {{name}}',
     lastDayToOrder: 'Last day to order for {{name}}',
     day: {
@@ -38,7 +37,6 @@ export const calendar = defineMessages(
     emptyMonth: '이달에는 공사가 없어요',
     goTo: '{{month}} 보기',
     namedDays: '공휴일과 쉬는 날',
-    noHolidays: '이 해의 공휴일 정보가 없어서 주말만 쉬는 날로 계산해요.',
     waitAfter: '{{name}} 후 대기',
     lastDayToOrder: '{{name}} 주문 마감',
     day: {

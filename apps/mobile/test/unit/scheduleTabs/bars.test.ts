@@ -1,7 +1,7 @@
 import { toDate, toDay } from '@chagok/scheduler';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { daysCarried, edgeSpeed } from '@/components/screens/schedule/bars/dragMath';
+import { dateAfter, daysCarried, edgeSpeed } from '@/components/screens/schedule/bars/dragMath';
 import {
   dayAt,
   extentOf,
@@ -76,6 +76,14 @@ describe('a drag', () => {
   test('snaps to the nearest day, and a wobble is no move at any zoom', () => {
     expect([11, 13, -13, 72].map((distance) => daysCarried(distance, 24))).toEqual([0, 1, -1, 3]);
     expect(daysCarried(3, 0.5)).toBe(0);
+  });
+
+  test('stops at the first and last dates that can be stored', () => {
+    expect([-9000, 3, 90_000].map((days) => dateAfter('2027-11-05', days))).toEqual([
+      '2020-01-01',
+      '2027-11-08',
+      '2099-12-31',
+    ]);
   });
 
   test('scrolls only when carried towards an edge', () => {

@@ -42,19 +42,17 @@ function monthsTitle(first: Day, last: Day, { t, pattern }: Format): string {
 export function BarsTab({ view, today, onOpen, onPin }: TabProps): ReactNode {
   const format = useFormat();
   const isStill = useReducedMotion();
-  const window = useWindowDimensions();
-  const [width, setWidth] = useState(() => Math.min(window.width, size.column));
-  const [height, setHeight] = useState(window.height - CHROME_HEIGHT);
-  const [textScale, setTextScale] = useState(window.fontScale);
+  const screen = useWindowDimensions();
+  const [width, setWidth] = useState(() => Math.min(screen.width, size.column));
+  const [height, setHeight] = useState(screen.height - CHROME_HEIGHT);
+  const [textScale, setTextScale] = useState(screen.fontScale);
   const [isFitted, setFitted] = useState(false);
   const viewport = { width, height, textScale };
 
   const { calendar, schedule } = view;
   const { key, geometry, range, home } = useChartFrame(view, today, viewport, isFitted);
-  const { acrossRef, downRef, onAcross, onDown, x, near, rest, scrollAcross } = useChartScroll(
-    home,
-    key,
-  );
+  const { acrossRef, downRef, onAcross, onDown, x, near, rest, scrollAcross, reapply } =
+    useChartScroll(home, key);
   const reveal = (day: Day): void => scrollAcross(xOf(geometry, day - 1), !isStill);
 
   const { gesture, held, isDragging } = useBarDrag({
@@ -108,6 +106,7 @@ export function BarsTab({ view, today, onOpen, onPin }: TabProps): ReactNode {
           if (layout.width === 0) return;
           setWidth(layout.width);
           setHeight(layout.height);
+          reapply();
         }}
       >
         <GestureDetector gesture={gesture} touchAction="auto">

@@ -1,3 +1,6 @@
+import { LIMITS } from '@chagok/contract';
+import { type IsoDate, toDate, toDay } from '@chagok/scheduler';
+
 const EDGE = 44;
 const EDGE_POINTS_PER_SECOND = 280;
 /** A finger that means to stay still moves about this much. */
@@ -6,6 +9,12 @@ const WOBBLE = 4;
 /** The whole days that a bar has been carried. */
 export function daysCarried(distance: number, dayWidth: number): number {
   return Math.abs(distance) < WOBBLE ? 0 : Math.round(distance / dayWidth);
+}
+
+/** A fitted plan of decades lets a short drag reach past the dates that can be stored. */
+export function dateAfter(start: IsoDate, days: number): IsoDate {
+  const day = Math.max(toDay(LIMITS.firstDate), toDay(start) + days);
+  return toDate(Math.min(toDay(LIMITS.lastDate), day));
 }
 
 /**

@@ -1,11 +1,11 @@
 import type { ScheduledProcess } from '@chagok/contract';
-import { type IsoDate, toDate, toDay } from '@chagok/scheduler';
+import type { IsoDate } from '@chagok/scheduler';
 import { startTransition, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { PanGesture } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { pinHaptic } from '@/lib/feedback/pinHaptic';
 import type { TabProps } from '../tabProps';
-import { daysCarried, edgeSpeed } from './dragMath';
+import { dateAfter, daysCarried, edgeSpeed } from './dragMath';
 import { extentOf, type Geometry } from './geometry';
 import { useHoldGesture } from './useHoldGesture';
 
@@ -60,7 +60,7 @@ export function useBarDrag(options: Options): BarDrag {
     if (!grip.current || grip.current.process.status === 'done') return;
     const { process, fromX, fromScroll, date: before } = grip.current;
     const days = daysCarried(x - fromX + scrollX.get() - fromScroll, geometry.dayWidth);
-    const date = toDate(toDay(process.start) + days);
+    const date = dateAfter(process.start, days);
     grip.current = { ...grip.current, x, date };
     // As a transition, the redraw yields to frames on a slow phone.
     if (date !== before) startTransition(() => setHeld({ id: process.id, date }));

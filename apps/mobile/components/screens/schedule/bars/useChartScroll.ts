@@ -33,6 +33,8 @@ export interface ChartScroll {
   /** Null while the chart is moving. */
   rest: Offset | null;
   scrollAcross: (x: number, animated: boolean) => void;
+  /** Call it on layout: a view that is hidden, or not yet laid out, may ignore a scroll. */
+  reapply: () => void;
 }
 
 const STEP = 48;
@@ -69,11 +71,14 @@ export function useChartScroll(home: Offset, frame: string): ChartScroll {
     scheduleOnRN(moved, { x: contentOffset.x });
   });
 
+  const reapply = (): void => {
+    acrossRef.current?.scrollTo({ x: exact.current.x, animated: false });
+    downRef.current?.scrollTo({ y: exact.current.y, animated: false });
+  };
   const goHome = useEffectEvent(() => {
-    acrossRef.current?.scrollTo({ x: home.x, animated: false });
-    downRef.current?.scrollTo({ y: home.y, animated: false });
     x.set(home.x);
     moved(home);
+    reapply();
   });
   useLayoutEffect(() => goHome(), [frame]);
   useEffect(() => () => clearTimeout(restTimer.current), []);
@@ -86,6 +91,7 @@ export function useChartScroll(home: Offset, frame: string): ChartScroll {
     x,
     near: { x: nearX, y: nearY },
     rest,
+    reapply,
     scrollAcross: (to, animated) => acrossRef.current?.scrollTo({ x: Math.max(0, to), animated }),
   };
 }

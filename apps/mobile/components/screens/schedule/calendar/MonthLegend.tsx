@@ -34,7 +34,7 @@ export function MonthLegend({ month, agendas, workMonth, onMonth, onOpen }: Prop
   return (
     <>
       {year < holidayYears.first || year > holidayYears.last ? (
-        <Banner tone="neutral" text={t('calendar.noHolidays')} />
+        <Banner tone="neutral" text={t('schedule.beyondHolidays', holidayYears)} />
       ) : null}
       {entries.length > 0 ? (
         <Section title={t('calendar.thisMonth')}>
