@@ -72,8 +72,8 @@ export default defineConfig([
     rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   {
-    // Playwright's fixtures take `{}` and call a `use` that is not React's.
-    files: ['e2e/**'],
+    // Fixtures take `{}`, and have names like `use` that are not React's.
+    files: TESTS,
     rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
   },
   {

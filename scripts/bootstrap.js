@@ -30,21 +30,25 @@ function ensureInstalled() {
   );
 }
 
-const [script] = process.argv.splice(2, 1);
+/** npm calls `prepare` to pack and to install from git, but also after any install in a checkout. */
+function wantsPackage() {
+  const { env } = process;
+  const isGlobal = env.npm_config_global === 'true';
+  const isGitInstall = '_PACOTE_NO_PREPARE_' in env;
+  if (isGlobal && isGitInstall && env.npm_config_install_links !== 'true') {
+    // npm would report success, and leave only a link to a temporary folder that it has removed.
+    console.error('To install globally from git, add --install-links to the npm command.');
+    process.exit(1);
+  }
+  const isThisProject =
+    fs.realpathSync(env.npm_config_local_prefix ?? '.') === fs.realpathSync(root);
+  return (
+    isGlobal || !isThisProject || ['pack', 'publish', 'run', 'run-script'].includes(env.npm_command)
+  );
+}
 
-// npm also calls `prepare` after a plain install in the checkout, which needs no package.
-const {
-  npm_command: command,
-  npm_config_local_prefix: project,
-  npm_config_global: isGlobal,
-} = process.env;
-const isInCheckout = project && fs.realpathSync(project) === fs.realpathSync(root) && !isGlobal;
-if (
-  script === 'build-package' &&
-  isInCheckout &&
-  !['pack', 'publish', 'run', 'run-script'].includes(command)
-)
-  process.exit();
+const [script] = process.argv.splice(2, 1);
+if (script === 'build-package' && !wantsPackage()) process.exit();
 
 ensureInstalled();
 const { register } = await import('tsx/esm/api');

@@ -20,7 +20,7 @@ export function launchExpo(args: string[], options: SpawnOptions = {}): ChildPro
   return launch(process.execPath, [EXPO_CLI, ...args], {
     cwd: APP_DIR,
     ...options,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...options.env },
+    env: { EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1', EXPO_NO_TELEMETRY: '1', ...options.env },
   });
 }
 
