@@ -88,14 +88,21 @@ export function writesTo(kind: RecordKind, queue: readonly QueuedWrite[]): Queue
   );
 }
 
+export function withWrites<Kind extends RecordKind>(
+  kind: Kind,
+  records: Iterable<readonly [string, RecordOf[Kind]]>,
+  writes: readonly QueuedWrite[],
+  userId: string,
+): Map<string, RecordOf[Kind]> {
+  const copy = new Map(records);
+  for (const queued of writes) APPLY[kind](copy, queued, userId);
+  return copy;
+}
+
 /** The server's records of one kind, with the queue laid over them. */
 export function visibleRecords<Kind extends RecordKind>(
   kind: Kind,
   { confirmed, queue, user }: DeviceState,
-): ReadonlyMap<string, RecordOf[Kind]> {
-  const writes = writesTo(kind, queue);
-  if (writes.length === 0) return confirmed[kind];
-  const records = new Map(confirmed[kind]);
-  for (const queued of writes) APPLY[kind](records, queued, user.id);
-  return records;
+): Map<string, RecordOf[Kind]> {
+  return withWrites(kind, confirmed[kind], writesTo(kind, queue), user.id);
 }

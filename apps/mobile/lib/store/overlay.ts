@@ -3,8 +3,9 @@ import { EMPTY_DRAFT } from '@chagok/scheduler';
 import isEqual from 'fast-deep-equal';
 import { shallow } from 'zustand/vanilla/shallow';
 import { type AccountData, type PlanData, planDataOf } from './accountData';
-import { visibleRecords, writesTo } from './applyWrite';
+import { visibleRecords, withWrites, writesTo } from './applyWrite';
 import type { DeviceState, RecordOf } from './deviceState';
+import { type QueuedWrite, targetOf } from './queuedWrite';
 
 type Item = RecordOf[RecordKind];
 
@@ -30,27 +31,43 @@ function sameItems(first: readonly unknown[], second: readonly unknown[]): boole
   return first.length === second.length && first.every((item, index) => item === second[index]);
 }
 
-function isUntouched(kind: RecordKind, state: DeviceState, before: DeviceState): boolean {
-  const writesIn = ({ queue }: DeviceState): unknown[] =>
-    writesTo(kind, queue).map(({ write }) => write);
-  return (
-    state.confirmed[kind] === before.confirmed[kind] && sameItems(writesIn(state), writesIn(before))
-  );
+/** The writes to this kind that were queued since `before`; null if more than that has changed. */
+function writesSince(
+  before: DeviceState,
+  state: DeviceState,
+  kind: RecordKind,
+): QueuedWrite[] | null {
+  if (state.confirmed[kind] !== before.confirmed[kind]) return null;
+  const old = writesTo(kind, before.queue);
+  const all = writesTo(kind, state.queue);
+  return old.every(({ write }, index) => write === all[index]?.write)
+    ? all.slice(old.length)
+    : null;
 }
 
-/** Sorts the records, and keeps those that were shown already, or the whole list if none differs. */
+/**
+ * Sorts the records, and keeps those that were shown already, or the whole list if none differs.
+ * With `touched`, `records` holds only those ids, and all others stay as shown.
+ */
 function listOf<Kind extends RecordKind>(
   kind: Kind,
-  records: RecordOf[Kind][],
+  records: Map<string, RecordOf[Kind]>,
   shown: readonly RecordOf[Kind][] = [],
+  planId?: string,
+  touched?: readonly string[],
 ): readonly RecordOf[Kind][] {
-  const shownByKey = new Map(shown.map((record) => [keyOf(record), record]));
-  const list = records
-    .map((record) => {
-      const known = shownByKey.get(keyOf(record));
-      return known && isEqual(known, record) ? known : record;
-    })
-    .sort((first, second) => ORDER[kind](first, second) || compare(keyOf(first), keyOf(second)));
+  // Starting from the order on screen leaves the sort almost nothing to do.
+  const list: RecordOf[Kind][] = [];
+  for (const known of shown) {
+    const key = keyOf(known);
+    const record = !touched || touched.includes(key) ? records.get(key) : known;
+    if (record) list.push(isEqual(known, record) ? known : record);
+    records.delete(key);
+  }
+  for (const record of records.values()) {
+    if (!('planId' in record) || record.planId === planId) list.push(record);
+  }
+  list.sort((first, second) => ORDER[kind](first, second) || compare(keyOf(first), keyOf(second)));
   return sameItems(list, shown) ? shown : list;
 }
 
@@ -73,10 +90,17 @@ export function overlay(state: DeviceState, last?: Snapshot): AccountData {
     shown: readonly RecordOf[Kind][] | undefined,
     planId?: string,
   ): readonly RecordOf[Kind][] {
-    if (shown && last && isUntouched(kind, state, last.state)) return shown;
-    const records = [...visibleRecords(kind, state).values()];
-    const own = records.filter((record) => !('planId' in record) || record.planId === planId);
-    return listOf(kind, own, shown);
+    const writes = shown && last && writesSince(last.state, state, kind);
+    if (shown && writes?.length === 0) return shown;
+    if (!shown || !writes || kind !== 'expense')
+      return listOf(kind, visibleRecords(kind, state), shown, planId);
+
+    // Expenses run to thousands, so a new edit is laid over its own record alone.
+    const ids = writes.map(({ write }) => targetOf(write));
+    const targets = shown
+      .filter((it) => ids.includes(keyOf(it)))
+      .map((it) => [keyOf(it), it] as const);
+    return listOf(kind, withWrites(kind, targets, writes, state.user.id), shown, planId, ids);
   }
 
   const before = last?.data;

@@ -7,10 +7,10 @@ import { MIGRATIONS } from '@/lib/store/migrations';
 import { uploadIdsOf } from '@/lib/store/queuedWrite';
 import { Device } from './support/Device';
 import { Disk } from './support/Disk';
-import { newExpense, PHOTO, scheduleOn, useHouseholds } from './support/household';
+import { newExpense, PHOTO, scheduleOn, withHouseholds } from './support/household';
 import { settle } from './support/Wire';
 
-const newHousehold = useHouseholds();
+const newHousehold = withHouseholds();
 
 // Each release adds a database to releases/. Never make an old one again: phones still have it.
 describe('the database that 0.1.0 left on a phone', () => {

@@ -5,10 +5,10 @@ import { describe, expect, test } from 'vitest';
 import { formatFor } from '@/lib/i18n/format';
 import { describeData, describeReason } from '@/lib/sync/describeWrite';
 import type { Device } from './support/Device';
-import { newDefect, newExpense, newPlan, PHOTO, useHouseholds } from './support/household';
+import { newDefect, newExpense, newPlan, PHOTO, withHouseholds } from './support/household';
 import { settle } from './support/Wire';
 
-const newHousehold = useHouseholds();
+const newHousehold = withHouseholds();
 
 function remainingOn(device: Device, planId: string) {
   const { plan, processes, expenses } = device.plan(planId);

@@ -5,10 +5,10 @@ import {
   newPlan,
   PHOTO,
   scheduleOn,
-  useHouseholds,
+  withHouseholds,
 } from './support/household';
 
-const newHousehold = useHouseholds();
+const newHousehold = withHouseholds();
 
 /** Both screens of the shared plan, with the tablet's pin of the wallpaper saved on the server. */
 async function afterTabletSaved() {

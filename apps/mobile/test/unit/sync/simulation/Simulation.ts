@@ -3,6 +3,7 @@ import type { StandIn } from '@chagok/backend';
 import { Client, signIn } from '@chagok/backend/testing';
 import { type Changes, photoPathOf } from '@chagok/contract';
 import type { PlanData } from '@/lib/store/accountData';
+import { overlay } from '@/lib/store/overlay';
 import { isOverPlanLimit } from '@/lib/store/queuedWrite';
 import { Device } from '../support/Device';
 import { Random } from '../support/Random';
@@ -246,6 +247,7 @@ export class Simulation {
     );
     if (!isStored) return assert.equal(device.state, state, 'An edit that failed looks saved.');
 
+    assert.deepEqual(device.data, overlay(device.state), 'What was kept from before is stale.');
     if (action.takesAway) this.ledger.tookAway(device, before);
     if (action.droppedPhoto) this.ledger.removed.add(action.droppedPhoto);
     this.ledger.entered(device, action.edits ?? []);

@@ -160,6 +160,8 @@ export function actionsOn(
     },
     pin() {
       const date = addDays(START, serial);
+      // Started work needs no pin to stay on its day.
+      if (process?.status !== 'todo' && process?.start === date) return undefined;
       return (
         process &&
         stepping(

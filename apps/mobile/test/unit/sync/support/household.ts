@@ -91,7 +91,7 @@ export function scheduleOn(device: Device, planId: string) {
 }
 
 /** Call once in a test file. Each household is a new account with two devices and one saved plan. */
-export function useHouseholds() {
+export function withHouseholds() {
   let backend: StandIn;
   beforeAll(async () => void (backend = await createStandIn()));
   afterAll(() => backend.api.close());
