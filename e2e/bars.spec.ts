@@ -280,7 +280,7 @@ test('dates stay over their bars after a far earlier pin is made in Process Deta
   const { chart } = await openBars(device, account);
   await chart.row('Demolition').press('Enter');
   await page.locator('input[type=date]').fill('2026-09-14');
-  await page.getByRole('button', { name: 'Done', exact: true }).click();
+  await page.getByRole('button', { name: 'Back to schedule' }).click();
 
   await expect(chart.row('Demolition')).toHaveAccessibleName(/^Demolition, Mon 14 Sep/);
   await expect(page.getByTestId('bar-1')).toBeInViewport();

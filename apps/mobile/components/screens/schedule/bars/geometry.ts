@@ -105,7 +105,9 @@ export function fittedGeometry(
 
   const compact = rowCount * roomy.rowHeight > height;
   const column = widestName * textScale;
-  const inset = compact ? Math.round(Math.min(column, width * MAX_NAME_SHARE)) : space.lg;
+  const inset = compact
+    ? Math.round(Math.min(column, width * MAX_NAME_SHARE * Math.sqrt(textScale)))
+    : space.lg;
   const days = range.last - range.first + 1;
   const dayWidth = Math.min(MAX_DAY_WIDTH * textScale, (width - inset - space.lg) / days);
   if (!compact) return { ...roomy, inset, dayWidth };
