@@ -1,24 +1,21 @@
 import { createStandIn } from '@chagok/backend';
-import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { Simulation } from './simulation/Simulation';
+import { simulate } from './simulation/simulate';
+import { World } from './simulation/World';
+import { PHOTO } from './support/household';
 
 // SYNC_SEEDS=1-10000 runs more of them, and SYNC_SEEDS=17 runs one.
 const [FIRST, LAST = FIRST] = (process.env.SYNC_SEEDS ?? '1-200').split('-').map(Number);
 const BATCH = 25;
 
-const photo = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'grey' } })
-  .jpeg()
-  .toBuffer();
-
 async function faultsIn(first: number, last: number, keepsWriteIds = true) {
   const backend = await createStandIn({ now: () => new Date('2027-01-06T00:00:00Z') });
   const faults: string[] = [];
   for (let seed = first; seed <= last; seed++) {
-    const simulation = new Simulation(backend, seed, photo, keepsWriteIds);
-    await simulation.run().catch((error) => {
+    const world = new World(backend, seed, PHOTO, keepsWriteIds);
+    await simulate(world).catch((error) => {
       faults.push(
-        `Seed ${seed}: ${error.message}${FIRST === LAST ? `\n${simulation.trace.join('\n')}` : ''}`,
+        `Seed ${seed}: ${error.message}${FIRST === LAST ? `\n${world.trace.join('\n')}` : ''}`,
       );
     });
   }
