@@ -55,6 +55,18 @@ export function useChartScroll(home: Offset, frame: string): ChartScroll {
   const [nearY, setNearY] = useState(nearestStep(home.y));
   const [rest, setRest] = useState<Offset | null>(null);
 
+  const [shownFrame, setShownFrame] = useState(frame);
+  if (shownFrame !== frame) {
+    setShownFrame(frame);
+    setNearX(nearestStep(home.x));
+    setNearY(nearestStep(home.y));
+    setRest(null);
+  }
+
+  const awaitRest = (): void => {
+    clearTimeout(restTimer.current);
+    restTimer.current = setTimeout(() => setRest(exact.current), REST_AFTER_MS);
+  };
   const moved = (offset: Partial<Offset>): void => {
     exact.current = { ...exact.current, ...offset };
     startTransition(() => {
@@ -62,8 +74,7 @@ export function useChartScroll(home: Offset, frame: string): ChartScroll {
       setNearY(nearestStep(exact.current.y));
     });
     setRest(null);
-    clearTimeout(restTimer.current);
-    restTimer.current = setTimeout(() => setRest(exact.current), REST_AFTER_MS);
+    awaitRest();
   };
   const onAcross = useAnimatedScrollHandler(({ contentOffset }) => {
     'worklet';
@@ -77,8 +88,9 @@ export function useChartScroll(home: Offset, frame: string): ChartScroll {
   };
   const goHome = useEffectEvent(() => {
     x.set(home.x);
-    moved(home);
+    exact.current = home;
     reapply();
+    awaitRest();
   });
   useLayoutEffect(() => goHome(), [frame]);
   useEffect(() => () => clearTimeout(restTimer.current), []);
