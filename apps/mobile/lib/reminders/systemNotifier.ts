@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import { i18n } from '@/lib/i18n/i18n';
 import type { Notifier, NotifyPermission } from './Notifier';
 
@@ -20,8 +21,9 @@ function permissionOf(status: Notifications.NotificationPermissionsStatus): Noti
   return status.canAskAgain ? 'askable' : 'blocked';
 }
 
-/** Android needs it before it prompts or shows anything. It does nothing on iOS. */
+/** Android needs it before it prompts or shows anything. */
 async function createChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
     name: i18n.t('reminders.channel'),
     importance: Notifications.AndroidImportance.DEFAULT,

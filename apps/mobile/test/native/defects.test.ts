@@ -52,7 +52,7 @@ test('a photo taken offline outlives a purged cache, and shows again once it is 
   phone.disk.purgeCache();
   phone.setConnected(true);
   const again = phone.launch(`/plan/${plan.id}/defects`);
-  await again.press(/Crack.*1 photo/);
+  await again.press('1 photo');
   await again.press('Photo 1');
   const { source } = (
     await again.waitFor(() => again.screen.UNSAFE_getAllByProps({ resizeMode: 'contain' })[0])
