@@ -34,6 +34,18 @@ test('the form names each mistake, reads amounts as people type them, and loses 
     .toMatchObject([{ name: '우리 집 <b>', budgetKrw: 120_000_000, areaM2: 84, status: 'draft' }]);
 });
 
+test('the browser’s Back asks before dropping a typed plan', async ({ app, device }) => {
+  await device.signIn();
+  await app.button('Create').click();
+  await app.field('Name').fill('Typed');
+  await device.pressBrowserBack();
+  await app.sheetButton('Cancel').click();
+  await expect(app.field('Name')).toHaveValue('Typed');
+  await app.button('Back').click();
+  await app.sheetButton('Discard').click();
+  await expect(app.text('No plans yet')).toBeVisible();
+});
+
 test('a false date typed into the form is refused, not rolled over', async ({
   app,
   device,

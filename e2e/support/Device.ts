@@ -70,6 +70,13 @@ export class Device {
     });
   }
 
+  /** As the toolbar button does. `page.goBack` would wait for a navigation that may be held. */
+  async pressBrowserBack() {
+    const session = await this.context.newCDPSession(this.page);
+    const { entries, currentIndex } = await session.send('Page.getNavigationHistory');
+    await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  }
+
   /** Kills the app and opens it again. Use `device.page` from here on. */
   async restart(path = '/') {
     const closing = this.page;

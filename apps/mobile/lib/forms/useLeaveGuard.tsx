@@ -1,8 +1,13 @@
 import { useNavigation } from 'expo-router';
-import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import {
+  CommonActions,
+  type NavigationAction,
+  usePreventRemove,
+} from 'expo-router/react-navigation';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { useBrowserBack } from './useBrowserBack';
 
 interface LeaveGuard {
   /** Render it anywhere in the screen. */
@@ -17,22 +22,28 @@ export function useLeaveGuard(dirty: boolean): LeaveGuard {
   const navigation = useNavigation();
   const allowed = useRef(false);
   const [held, setHeld] = useState<NavigationAction | null>(null);
+  useBrowserBack(dirty, () => setHeld(CommonActions.goBack()));
 
   usePreventRemove(dirty, ({ data }) => {
     if (allowed.current) navigation.dispatch(data.action);
     else setHeld(data.action);
   });
 
+  const allowLeaving = (): void => {
+    allowed.current = true;
+  };
+
   return {
-    allowLeaving: () => {
-      allowed.current = true;
-    },
+    allowLeaving,
     guardSheet: held && (
       <ConfirmSheet
         title={t('common.unsaved.title')}
         message={t('common.unsaved.message')}
         confirmLabel={t('common.discard')}
-        onConfirm={() => navigation.dispatch(held)}
+        onConfirm={() => {
+          allowLeaving();
+          navigation.dispatch(held);
+        }}
         onClose={() => setHeld(null)}
       />
     ),

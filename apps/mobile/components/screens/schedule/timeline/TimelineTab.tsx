@@ -1,11 +1,17 @@
 import { router } from 'expo-router';
-import { type ReactNode, useDeferredValue, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import {
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
-import { colors, space } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { planRoute } from '@/lib/plan/planRoutes';
 import type { TabProps } from '../tabProps';
@@ -13,34 +19,35 @@ import { AddProcessSheet } from './AddProcessSheet';
 import { CurrentWorkCard } from './CurrentWorkCard';
 import { ScheduleNotices } from './ScheduleNotices';
 import { SummaryCard } from './SummaryCard';
-import { timelineItem } from './timelineItem';
-import { TimelineRow } from './TimelineRow';
+import { TimelineRows } from './TimelineRows';
 
-// No more fit beneath the summary, so the rest can follow the first paint.
-const FIRST_ROWS = 3;
+// The summary takes about as much room as three rows.
+const SUMMARY_ROWS = 3;
 
 export function TimelineTab({ view, today, onOpen }: TabProps): ReactNode {
-  const format = useFormat();
-  const { t } = format;
+  const { t } = useFormat();
   const [adding, setAdding] = useState(false);
-  const rowCount = useDeferredValue(Infinity, FIRST_ROWS);
+  const [centre, setCentre] = useState(-1);
+  const rowCount = view.schedule.processes.length + SUMMARY_ROWS;
+
+  const followScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
+    const share = (contentOffset.y + layoutMeasurement.height / 2) / contentSize.height;
+    setCentre(Math.round(share * rowCount) - SUMMARY_ROWS);
+  };
 
   return (
-    <ScrollView refreshControl={<SyncRefreshControl />}>
+    <ScrollView
+      refreshControl={<SyncRefreshControl />}
+      onScroll={followScroll}
+      scrollEventThrottle={200}
+    >
       <View style={[layout.page, styles.top]}>
         <ScheduleNotices view={view} today={today} />
         <SummaryCard view={view} today={today} />
         <CurrentWorkCard view={view} today={today} onOpen={onOpen} />
       </View>
-      <View role="list" aria-label={t('schedule.order')} style={styles.list}>
-        {view.schedule.processes.slice(0, rowCount).map((process, index) => (
-          <TimelineRow
-            key={process.id}
-            {...timelineItem(process, index, view, today, format)}
-            onOpen={onOpen}
-          />
-        ))}
-      </View>
+      <TimelineRows view={view} today={today} centre={centre} onOpen={onOpen} />
       <View style={[layout.page, layout.stack]}>
         <Button
           kind="outlined"
@@ -59,5 +66,4 @@ export function TimelineTab({ view, today, onOpen }: TabProps): ReactNode {
 
 const styles = StyleSheet.create({
   top: { gap: space.md },
-  list: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.line },
 });
