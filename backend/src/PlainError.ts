@@ -5,8 +5,7 @@ export class PlainError extends Error {}
 export function failWith(what: string): (error: unknown) => never {
   return (error) => {
     const { message, code, name } = error as NodeJS.ErrnoException;
-    // S3 explains a failed HEAD request by the error's name alone.
-    const reason = (message !== 'UnknownError' && message) || code || name;
+    const reason = message || code || name;
     throw error instanceof PlainError ? error : new PlainError(`${what}: ${reason}`);
   };
 }

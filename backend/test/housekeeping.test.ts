@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { mkdirSync, readdirSync, utimesSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { DAY } from '../src/clock';
 import { plainJpeg } from '../testing/samples';
 import { send } from '../testing/signIn';
 import { furnishedBackend } from './support/backend';
 import { START } from './support/fakeKakao';
+import { tempFolder } from './support/storage';
 
 async function tidyBackend() {
   const backend = await furnishedBackend();
@@ -67,4 +70,20 @@ test('abandoned sign-ins, idle sessions and old write ids are cleared, and plans
     await after(days);
     expect(await counts()).toEqual(expected);
   }
+});
+
+test('an upload leaves no original behind, and one that a crash left is cleared', async () => {
+  const { owner, after } = await tidyBackend();
+  const temp = tempFolder();
+  vi.stubEnv('TMPDIR', temp);
+  onTestFinished(() => void vi.unstubAllEnvs());
+  for (const name of ['chagok-upload-crashed', 'chagok-upload-live', 'unrelated'])
+    mkdirSync(join(temp, name));
+  for (const name of ['chagok-upload-crashed', 'unrelated']) utimesSync(join(temp, name), 0, 0);
+
+  await owner.upload(await plainJpeg());
+  await owner.upload(Buffer.from('not a photo'));
+  await after(0);
+
+  expect(readdirSync(temp).sort()).toEqual(['chagok-upload-live', 'unrelated']);
 });

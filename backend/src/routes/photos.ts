@@ -1,7 +1,4 @@
 import { createWriteStream } from 'node:fs';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { idSchema, LIMITS, photoPathOf, photoQuerySchema, photoSchema } from '@chagok/contract';
 import multipart from '@fastify/multipart';
@@ -10,6 +7,7 @@ import { z } from 'zod';
 import type { Api } from '../http/Api';
 import { Refusal } from '../Refusal';
 import { addPhoto, readPhoto } from '../services/photos';
+import { withUploadFile } from '../services/uploadFolders';
 
 const uploadSchema = z.object({ id: idSchema, photo: z.file() });
 
@@ -75,18 +73,13 @@ export async function photoRoutes(api: Api): Promise<void> {
       // The body is a stream, which `receiveUpload` checks as it arrives.
       validatorCompiler: () => () => true,
     },
-    async (request, reply) => {
-      const folder = await mkdtemp(join(tmpdir(), 'chagok-upload-'));
-      try {
-        const file = join(folder, 'photo');
+    (request, reply) =>
+      withUploadFile(async (file) => {
         const id = await receiveUpload(request, file);
         await addPhoto(context, request.caller.userId, id, file);
         reply.code(201);
         return { id, path: photoPathOf(id) };
-      } finally {
-        await rm(folder, { recursive: true, force: true });
-      }
-    },
+      }),
   );
 
   api.get(

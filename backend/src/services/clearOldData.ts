@@ -3,6 +3,7 @@ import type { Context } from './Context';
 import { defectsNamingPhoto, trashPhotos, type PhotoFilter } from './photoTrash';
 import { bury } from './records';
 import { SESSION_IDLE_MS } from './sessions';
+import { clearAbandonedUploads } from './uploadFolders';
 import { lockAccount, write } from './write';
 
 /** A device that was offline for weeks may still send the defect that names a photo. */
@@ -64,4 +65,5 @@ export async function clearOldData(context: Context): Promise<void> {
   await db.deleteFrom('writes').where('createdAt', '<', instant(clock, -WRITE_ID_MS)).execute();
   await clearExpiredLinks(context);
   await clearUnattachedPhotos(context);
+  await clearAbandonedUploads();
 }

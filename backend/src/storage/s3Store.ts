@@ -1,3 +1,4 @@
+import { STATUS_CODES } from 'node:http';
 import {
   DeleteObjectCommand,
   GetObjectCommand,
@@ -5,6 +6,7 @@ import {
   NoSuchKey,
   PutObjectCommand,
   S3Client,
+  S3ServiceException,
 } from '@aws-sdk/client-s3';
 import type { FileStore } from './FileStore';
 
@@ -38,7 +40,12 @@ export function s3Client({ region, endpoint, accessKeyId, secretAccessKey }: S3S
 export async function s3Store(settings: S3Settings): Promise<FileStore> {
   const client = s3Client(settings);
   const Bucket = settings.bucket;
-  await client.send(new HeadBucketCommand({ Bucket }));
+  await client.send(new HeadBucketCommand({ Bucket })).catch((error: unknown) => {
+    if (!(error instanceof S3ServiceException)) throw error;
+    // An answer to HEAD has no body, so the SDK's own message says nothing.
+    const status = error.$metadata.httpStatusCode ?? 0;
+    throw new Error(`${status} ${STATUS_CODES[status]}`);
+  });
   return {
     async put(Key, Body) {
       await client.send(new PutObjectCommand({ Bucket, Key, Body, ContentType: 'image/jpeg' }));
