@@ -143,10 +143,7 @@ test('the browser’s Back asks before dropping a typed expense', async ({
   await page.getByRole('tab', { name: 'Budget' }).click();
   await button(page, 'Add expense').click();
   await field(page, 'Amount').fill('12,000');
-  // As the toolbar button does. `page.goBack` would wait for a navigation that never happens.
-  const session = await page.context().newCDPSession(page);
-  const { entries, currentIndex } = await session.send('Page.getNavigationHistory');
-  await session.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  await device.pressBrowserBack();
   await button(page, 'Cancel').click();
   await button(page, 'Save').click();
   await expect(figure(page, 'Remaining ₩3,988,000')).toBeVisible();
