@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { version } from '../../package.json';
+import manifest from '../../package.json';
 import { expect, test as base } from '../support';
 import { Backend } from '../support/Backend';
 import { Planner } from '../support/Planner';
@@ -40,7 +40,9 @@ for (const source of ['tarball', 'git URL'] as const) {
       page,
       problems,
     }) => {
-      expect(execFileSync(command, ['--version'], { encoding: 'utf8' }).trim()).toBe(version);
+      expect(execFileSync(command, ['--version'], { encoding: 'utf8' }).trim()).toBe(
+        manifest.version,
+      );
 
       const planner = new Planner(page);
       await device.signInWithPopup();
