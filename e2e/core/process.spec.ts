@@ -145,6 +145,18 @@ test.describe('on Thursday 11 March', () => {
       .toMatchObject({ status: 'doing', start: '2027-03-10' });
   });
 
+  test('work that went to plan is ticked off with no date moved', async ({ app, openPlan }) => {
+    await openPlan();
+    await app.button('Done as planned').click();
+    await app.button('Started as planned').click();
+    await expect(app.rows).toContainText([
+      /Mon 8 Mar – Tue 9 Mar.*Done/,
+      /Wed 10 Mar – Thu 11 Mar.*In progress/,
+    ]);
+    await expect(app.text('Overdue')).toBeHidden();
+    await expect(app.text('These dates are saved.')).toBeVisible();
+  });
+
   test('overdue work moves to today', async ({ app, openPlan }) => {
     await openPlan({ details: demolished });
     await app.button('Move to today').click();

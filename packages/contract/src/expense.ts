@@ -24,7 +24,6 @@ export const expenseSchema = expenseFieldsSchema.extend({
   createdAt: instantSchema,
 });
 
-export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 export type ExpenseCreate = z.infer<typeof expenseCreateSchema>;
 export type ExpensePatch = z.infer<typeof expensePatchSchema>;
 export type Expense = z.infer<typeof expenseSchema>;

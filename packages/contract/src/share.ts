@@ -15,5 +15,4 @@ export const shareLinkSchema = shareCreateSchema.extend({
   revoked: z.boolean(),
 });
 
-export type ShareCreate = z.infer<typeof shareCreateSchema>;
 export type ShareLink = z.infer<typeof shareLinkSchema>;

@@ -42,6 +42,7 @@ export const schedule = defineMessages(
       next_one: 'Next, tomorrow',
       doing: 'Started today',
       done: 'Finished today',
+      asPlanned: { doing: 'Started as planned', done: 'Done as planned' },
       allDone: 'Every process is done.',
     },
     moveIn: {
@@ -130,6 +131,7 @@ export const schedule = defineMessages(
       next: '다음 공정 · {{count}}일 뒤',
       doing: '오늘 시작했어요',
       done: '오늘 끝났어요',
+      asPlanned: { doing: '예정대로 시작했어요', done: '예정대로 끝났어요' },
       allDone: '모든 공정이 끝났어요.',
     },
     moveIn: {

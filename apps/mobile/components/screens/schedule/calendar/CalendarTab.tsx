@@ -1,6 +1,7 @@
 import type { IsoDate } from '@chagok/scheduler';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { ScrollView } from 'react-native';
+import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
 import { layout } from '@/components/ui/layout';
 import { useFormat } from '@/lib/i18n/useFormat';
 import type { TabProps } from '../tabProps';
@@ -31,7 +32,7 @@ export function CalendarTab({ view, today, onOpen }: TabProps): ReactNode {
 
   return (
     <>
-      <ScrollView contentContainerStyle={layout.page}>
+      <ScrollView contentContainerStyle={layout.page} refreshControl={<SyncRefreshControl />}>
         <MonthCard
           month={month}
           agendas={agendas}

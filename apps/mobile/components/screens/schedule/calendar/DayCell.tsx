@@ -18,6 +18,8 @@ interface Props {
 
 const MAX_DOTS = 4;
 const DOT = 17;
+/** Such a word is cut short rather than broken across lines. */
+const WIDER_THAN_A_DAY = /\w{11}/;
 const WAIT = { width: 80, height: 6 };
 /** Seven columns leave little room to grow. The legend and the day's sheet enlarge in full. */
 const MAX_FONT_SCALE = 1.4;
@@ -66,7 +68,7 @@ export function DayCell({ agenda, isToday, onPress }: Props): ReactNode {
       {caption ? (
         <Text
           ink={isMoveIn ? 'good' : 'neutral'}
-          numberOfLines={2}
+          numberOfLines={WIDER_THAN_A_DAY.test(caption) ? 1 : 2}
           allowFontScaling={false}
           style={styles.caption}
         >

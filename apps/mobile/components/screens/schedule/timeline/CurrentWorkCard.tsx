@@ -33,6 +33,9 @@ function CurrentProcess({
   const tasks = tasksByDate(process, view.calendar).get(today)?.map(text) ?? [];
   const nextStatus = status === 'todo' ? 'doing' : 'done';
 
+  // Most overdue work went to plan, and was only never ticked off.
+  const plannedStatus = end < today ? 'done' : 'doing';
+
   const recordToday = async (): Promise<void> => {
     if (!(await saveDetails(planId, id, { status: nextStatus }))) return;
     await correctDate(planId, id, nextStatus, today);
@@ -62,6 +65,14 @@ function CurrentProcess({
             onPress={() => void recordToday()}
           />
           <CatchUpButton process={process} view={view} today={today} />
+          {overdue ? (
+            <Button
+              kind="outlined"
+              label={t(`schedule.now.asPlanned.${plannedStatus}`)}
+              style={layout.grow}
+              onPress={() => void saveDetails(planId, id, { status: plannedStatus })}
+            />
+          ) : null}
         </View>
       ) : null}
     </View>
