@@ -50,8 +50,21 @@ function myriads(amount: number): string {
     .join(' ');
 }
 
+const REMEMBERED_TEXTS = 5000;
+
+/** A lookup in i18next costs more than drawing its text, and each edit repeats most lookups. */
+function remembering(t: TFunction): TFunction {
+  const texts = new Map<string, unknown>();
+  return ((...request: Parameters<TFunction>) => {
+    const key = JSON.stringify(request);
+    if (texts.size > REMEMBERED_TEXTS) texts.clear();
+    if (!texts.has(key)) texts.set(key, t(...request));
+    return texts.get(key);
+  }) as TFunction;
+}
+
 function createFormat(language: Language): Format {
-  const t = i18n.getFixedT(language);
+  const t = remembering(i18n.getFixedT(language));
   // A schedule shows a hundred dates, and each edit shows most of them again.
   const formatted = new Map<string, string>();
   const pattern = (date: IsoDate, template: string): string => {

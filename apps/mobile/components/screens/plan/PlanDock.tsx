@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { type BottomTabBarProps, Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,6 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, size, space } from '@/constants/theme';
-import { usePlanData } from '@/lib/plan/usePlanData';
 
 const ITEMS = [
   { name: 'schedule', icon: 'calendar' },
@@ -16,7 +16,7 @@ const ITEMS = [
 
 function DockBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
-  const { id } = usePlanData().plan;
+  const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <View role="tablist" style={[styles.dock, { paddingBottom: insets.bottom }]}>
       {ITEMS.map(({ name, icon }) => {

@@ -1,3 +1,4 @@
+import type { IsoDate } from '@chagok/scheduler';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +17,7 @@ import { BarsTab } from './bars/BarsTab';
 import { CalendarTab } from './calendar/CalendarTab';
 import { ShareScheduleSheet } from './crews/ShareScheduleSheet';
 import { SaveBar } from './SaveBar';
+import { TabPanel } from './TabPanel';
 import { TimelineTab } from './timeline/TimelineTab';
 
 const TABS = ['timeline', 'calendar', 'bars'] as const;
@@ -28,7 +30,8 @@ export function ScheduleScreen(): ReactNode {
   const [tab, setTab] = useState<(typeof TABS)[number]>('timeline');
   const [sharing, setSharing] = useState(false);
   const planId = view.plan.id;
-  const ActiveTab = VIEWS[tab];
+  const open = (id: string): void => router.push(processRoute(planId, id));
+  const pin = (id: string, date: IsoDate): Promise<boolean> => pinProcess(planId, id, date);
 
   return (
     <PlanScreen
@@ -51,12 +54,19 @@ export function ScheduleScreen(): ReactNode {
             active={tab}
             onChange={setTab}
           />
-          <ActiveTab
-            view={view}
-            today={today}
-            onOpen={(id) => router.push(processRoute(planId, id))}
-            onPin={(id, date) => pinProcess(planId, id, date)}
-          />
+          <View style={layout.fill}>
+            {TABS.map((name) => (
+              <TabPanel
+                key={name}
+                content={VIEWS[name]}
+                active={name === tab}
+                view={view}
+                today={today}
+                onOpen={open}
+                onPin={pin}
+              />
+            ))}
+          </View>
         </>
       ) : (
         <View style={layout.page}>

@@ -1,0 +1,52 @@
+import {
+  type ComponentType,
+  memo,
+  type ReactNode,
+  startTransition,
+  useEffect,
+  useState,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '@/constants/theme';
+import type { ScheduleView } from '@/lib/schedule/scheduleView';
+import { coveredStyle } from './coveredStyle';
+import type { TabProps } from './tabProps';
+
+const CATCH_UP_MS = 400;
+
+interface Props extends TabProps {
+  content: ComponentType<TabProps>;
+  active: boolean;
+}
+
+const Content = memo(function Content({
+  content: Tab,
+  ...props
+}: Omit<Props, 'active'>): ReactNode {
+  return <Tab {...props} />;
+});
+
+/**
+ * The tabs lie on top of each other, so that switching draws nothing anew and each keeps its place.
+ * A covered one catches up once edits have paused.
+ */
+export function TabPanel({ active, view, ...props }: Props): ReactNode {
+  const [drawn, setDrawn] = useState<ScheduleView | null>(null);
+  if (active && drawn !== view) setDrawn(view);
+  useEffect(() => {
+    if (drawn === view) return;
+    const timer = setTimeout(() => startTransition(() => setDrawn(view)), CATCH_UP_MS);
+    return () => clearTimeout(timer);
+  }, [drawn, view]);
+
+  return (
+    <View
+      aria-hidden={!active}
+      style={[StyleSheet.absoluteFill, active ? styles.top : coveredStyle]}
+    >
+      {drawn ? <Content view={drawn} {...props} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ top: { zIndex: 1, backgroundColor: colors.page } });

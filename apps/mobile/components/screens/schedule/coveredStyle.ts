@@ -1,0 +1,3 @@
+import type { ViewStyle } from 'react-native';
+
+export const coveredStyle: ViewStyle = { opacity: 0, pointerEvents: 'none' };
