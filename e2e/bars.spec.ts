@@ -115,7 +115,7 @@ test.describe('on a touch screen', () => {
     account,
   }) => {
     const { chart } = await openBars(device, account, {}, true);
-    const name = page.getByText('Tiling', { exact: true });
+    const name = page.getByText('Tiling', { exact: true }).filter({ visible: true });
     const [before, scrolled] = [await name.boundingBox(), await chart.scrollLeft()];
     await chart.swipe(3, -150);
     await expect.poll(() => chart.scrollLeft()).toBeGreaterThan(scrolled + 100);
@@ -293,6 +293,9 @@ test('rows and days grow with text at 200%', async ({ page, device, account }) =
   const { chart } = await openBars(device, account);
   await doubleText(page);
   await expect.poll(async () => (await chart.box(1)).width).toBe(2 * 2 * DAY_WIDTH);
-  const name = (await page.getByText('Demolition', { exact: true }).boundingBox())!;
+  const name = (await page
+    .getByText('Demolition', { exact: true })
+    .filter({ visible: true })
+    .boundingBox())!;
   expect(name.y + name.height).toBeLessThanOrEqual((await chart.box(1)).y);
 });

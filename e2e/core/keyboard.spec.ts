@@ -1,7 +1,5 @@
 import { expect, test } from './fixtures';
 
-test.use({ reducedMotion: 'reduce' });
-
 test('the core job can be done by keyboard alone', async ({ app, page, device, account }) => {
   const { keyboard } = page;
   const reach = async (target) => {

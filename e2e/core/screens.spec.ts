@@ -14,7 +14,7 @@ const SETUPS = [
 for (const { language, largeText, ...viewport } of SETUPS) {
   const setup = `${language}-${viewport.width}${largeText ? '-large' : ''}`;
   test.describe(setup, () => {
-    test.use({ language, viewport, now: '2027-04-28T09:00:00+09:00', reducedMotion: 'reduce' });
+    test.use({ language, viewport, now: '2027-04-28T09:00:00+09:00' });
     const { t, processName } = formatFor(language);
     const nameOf = (code) => processName({ code, name: '', secondVisit: false });
     const looker = (page) => (name) => inspectScreen(page, `${name}-${setup}`, { largeText });

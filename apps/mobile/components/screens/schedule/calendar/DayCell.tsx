@@ -1,5 +1,6 @@
 import type { IsoDate } from '@chagok/scheduler';
-import type { ReactNode } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -24,7 +25,7 @@ const WAIT = { width: 80, height: 6 };
 /** Seven columns leave little room to grow. The legend and the day's sheet enlarge in full. */
 const MAX_FONT_SCALE = 1.4;
 
-export function DayCell({ agenda, isToday, onPress }: Props): ReactNode {
+function Cell({ agenda, isToday, onPress }: Props): ReactNode {
   const format = useFormat();
   const { date, isOff, offName, isMoveIn, isRisky, work, waits, orders } = agenda;
   const dots = work.length > MAX_DOTS ? work.slice(0, MAX_DOTS - 1) : work;
@@ -88,6 +89,9 @@ export function DayCell({ agenda, isToday, onPress }: Props): ReactNode {
     </Touchable>
   );
 }
+
+/** Every edit makes all the agendas anew, but leaves most of them as they were. */
+export const DayCell = memo(Cell, isEqual);
 
 const styles = StyleSheet.create({
   cell: {
