@@ -4,10 +4,7 @@ import { Backend, fromSources } from './support/Backend';
 
 const FAILED = 'Sign-in failed, try again';
 
-test('acceptance check 1: a new user who signs in sees "No plans yet"', async ({
-  page,
-  device,
-}) => {
+test('acceptance 1: a new user who signs in sees "No plans yet"', async ({ page, device }) => {
   await page.goto('/');
   await expect(page.getByText(/Schedules are only suggestions/)).toBeVisible();
   await expectAccessible(page);

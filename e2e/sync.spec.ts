@@ -13,7 +13,7 @@ async function addExpense(page: Page, amount: string) {
   await expect(app.sheet).toBeHidden();
 }
 
-test('acceptance check 11: an expense added in airplane mode reaches a second device', async ({
+test('acceptance 11: an expense added in airplane mode reaches a second device', async ({
   page,
   device,
   account,

@@ -31,6 +31,11 @@ export async function newBucket(
   };
 }
 
+/** SeaweedFS makes a bucket's volumes at its first write, which can take seconds. */
+export async function warmBucket(endpoint: string, bucket: string): Promise<void> {
+  await (await s3Store(settingsOf(endpoint, bucket))).put('ready', Buffer.alloc(100));
+}
+
 export async function namesInBucket(endpoint: string, Bucket: string): Promise<string[]> {
   const { Contents = [] } = await clientOf(endpoint).send(new ListObjectsV2Command({ Bucket }));
   return Contents.map(({ Key = '' }) => Key);
@@ -64,10 +69,7 @@ export async function startSeaweed(): Promise<{ endpoint: string; stop(): Promis
   );
   const endpoint = `http://127.0.0.1:${ports[0]}`;
   await server.waitFor(() => newBucket(endpoint, 'ready'));
-  await server.waitFor(async () => {
-    await (await s3Store(settingsOf(endpoint, 'ready'))).put('ready', Buffer.alloc(100));
-    return true;
-  });
+  await server.waitFor(() => warmBucket(endpoint, 'ready').then(() => true));
   return {
     endpoint,
     async stop() {

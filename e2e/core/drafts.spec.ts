@@ -35,6 +35,22 @@ for (const status of ['saved', 'draft']) {
   });
 }
 
+test('undoing a pick that has since been priced asks first, and redo brings the price back', async ({
+  app,
+  openPlan,
+}) => {
+  await openPlan({ codes: [] }, 'pick');
+  await app.arrange('Tiling');
+  await app.inProcess('Tiling', () => app.field('Estimated cost').fill('420만'));
+  await expect(app.row('Tiling')).toContainText('₩4,200,000');
+  await app.button('Undo').click();
+  await expect(app.sheet).toContainText('This takes out Tiling, with what you entered there');
+  await app.sheetButton('Undo').click();
+  await expect(app.text('No processes yet')).toBeVisible();
+  await app.button('Redo').click();
+  await expect(app.row('Tiling')).toContainText('₩4,200,000');
+});
+
 test('a draft survives a restart, moves no saved date, and is discarded', async ({
   app,
   openPlan,

@@ -116,6 +116,21 @@ test('a plan is deleted from its own menu', async ({ app, openPlan }) => {
   await expect(app.text('No plans yet')).toBeVisible();
 });
 
+test('a plan deleted elsewhere says so under an open process', async ({
+  app,
+  openPlan,
+  account,
+  device,
+}) => {
+  const plan = await openPlan();
+  await app.row('Flooring').getByRole('button').click();
+  await expect(app.field('Notes')).toBeVisible();
+  await account.request('DELETE', `/plans/${plan.id}`);
+  await device.foreground();
+  await app.button('Show my plans').click();
+  await expect(app.text('No plans yet')).toBeVisible();
+});
+
 test('a second plan arriving mid-form keeps what was typed and offers to make room', async ({
   app,
   account,

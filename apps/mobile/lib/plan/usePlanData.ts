@@ -1,12 +1,15 @@
 import { useIsFocused } from 'expo-router';
 import { createContext, use, useDeferredValue } from 'react';
-import type { PlanData } from '@/lib/store/accountData';
+import { type PlanData, planDataOf } from '@/lib/store/accountData';
+import { useAccount } from '@/lib/store/useAccount';
 
-export const PlanContext = createContext<PlanData | null>(null);
+/** Only the id: a context that changed with each edit would make React search every screen. */
+export const PlanIdContext = createContext('');
 
 /** The plan of the present route. A screen that lies beneath another catches up after the paint. */
 export function usePlanData(): PlanData {
-  const latest = use(PlanContext);
+  const planId = use(PlanIdContext);
+  const latest = useAccount((account) => planDataOf(account, planId));
   const lagging = useDeferredValue(latest);
   const data = useIsFocused() ? latest : lagging;
   if (!data) throw new Error('usePlanData is used outside a plan');

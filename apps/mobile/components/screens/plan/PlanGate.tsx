@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
-import { PlanContext } from '@/lib/plan/usePlanData';
+import { PlanIdContext } from '@/lib/plan/usePlanData';
 import { planDataOf } from '@/lib/store/accountData';
 import { useAccount } from '@/lib/store/useAccount';
 import { useFirstLoad } from '@/lib/sync/useFirstLoad';
@@ -13,10 +13,10 @@ import { useFirstLoad } from '@/lib/sync/useFirstLoad';
 export function PlanGate(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const data = useAccount((account) => planDataOf(account, id));
+  const exists = useAccount((account) => planDataOf(account, id) !== undefined);
   const firstLoad = useFirstLoad();
 
-  if (!data) {
+  if (!exists) {
     return (
       <Screen title={t('common.appName')} back="/">
         <EmptyState title={t(firstLoad === 'done' ? 'plans.gone' : `plans.${firstLoad}`)}>
@@ -30,8 +30,8 @@ export function PlanGate(): ReactNode {
     );
   }
   return (
-    <PlanContext value={data}>
+    <PlanIdContext value={id}>
       <Stack screenOptions={{ headerShown: false }} />
-    </PlanContext>
+    </PlanIdContext>
   );
 }

@@ -3,16 +3,16 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { IconButton } from '@/components/ui/IconButton';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { type CrewChange, crewChanges } from '@/lib/crews/crewChanges';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { draftSummary } from '@/lib/schedule/draftSummary';
-import { discardDraft, saveSchedule, stepSchedule } from '@/lib/schedule/scheduleActions';
+import { discardDraft, saveSchedule } from '@/lib/schedule/scheduleActions';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import { TellCrewsSheet } from './crews/TellCrewsSheet';
 import { WarningSheet } from './risks/WarningSheet';
+import { UndoButtons } from './UndoButtons';
 
 function DiscardSheet({ view, onClose }: { view: ScheduleView; onClose: () => void }): ReactNode {
   const { t, processName } = useFormat();
@@ -35,7 +35,7 @@ function DiscardSheet({ view, onClose }: { view: ScheduleView; onClose: () => vo
 export function SaveBar({ view, today }: { view: ScheduleView; today: IsoDate }): ReactNode {
   const format = useFormat();
   const { t } = format;
-  const { plan, draft, risks, stored, schedule } = view;
+  const { plan, risks, stored, schedule } = view;
   const [sheet, setSheet] = useState<'warnings' | 'discard' | null>(null);
   const [toTell, setToTell] = useState<CrewChange[]>([]);
   const [saving, setSaving] = useState(false);
@@ -60,20 +60,7 @@ export function SaveBar({ view, today }: { view: ScheduleView; today: IsoDate })
         {summary ?? t(neverSaved ? 'schedule.neverSaved' : 'schedule.saved')}
       </Text>
       <View style={layout.wrap}>
-        <IconButton
-          outlined
-          icon="arrow-undo-outline"
-          label={t('schedule.undo')}
-          disabled={draft.undo.length === 0}
-          onPress={() => void stepSchedule(plan.id, 'undo')}
-        />
-        <IconButton
-          outlined
-          icon="arrow-redo-outline"
-          label={t('schedule.redo')}
-          disabled={draft.redo.length === 0}
-          onPress={() => void stepSchedule(plan.id, 'redo')}
-        />
+        <UndoButtons view={view} />
         {summary ? (
           <Button kind="outlined" label={t('common.discard')} onPress={() => setSheet('discard')} />
         ) : null}

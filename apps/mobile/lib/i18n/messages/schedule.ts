@@ -59,6 +59,11 @@ export const schedule = defineMessages(
     saved: 'These dates are saved.',
     undo: 'Undo',
     redo: 'Redo',
+    undoPick: {
+      title: 'Undo this pick?',
+      message:
+        'This takes out {{names}}, with what you entered there. Redo brings it all back, until your next change.',
+    },
     draft: {
       noMoves: 'No dates move',
       added: '{{count}} added',
@@ -146,6 +151,11 @@ export const schedule = defineMessages(
     saved: '저장된 일정이에요.',
     undo: '되돌리기',
     redo: '다시 실행',
+    undoPick: {
+      title: '공정 추가를 되돌릴까요?',
+      message:
+        '{{names}}에 입력한 내용도 함께 빠져요. 다른 변경을 하기 전이라면 다시 실행으로 되살릴 수 있어요.',
+    },
     draft: {
       noMoves: '날짜는 그대로예요',
       added: '공정 {{count}}개 추가',
