@@ -1,5 +1,5 @@
 import type { ScheduledProcess } from '@chagok/contract';
-import { arrange, type Arranged, type Dates } from '../arrange';
+import { arrange, type Arranged, byRank, type Dates } from '../arrange';
 import { catalogueEntry, needs } from '../catalogue';
 import type { IsoDate } from '../days';
 import { typicalWorkDays } from '../scaledWorkDays';
@@ -57,12 +57,10 @@ function withTypicalValues(process: ScheduledProcess, areaM2: number): Scheduled
 /** Sorts by rank and makes ranks distinct, as an insertion or a second device can repeat one. */
 function inStrictOrder(processes: readonly ScheduledProcess[]): ScheduledProcess[] {
   let lastRank = -1;
-  return [...processes]
-    .sort((first, second) => first.rank - second.rank)
-    .map((process) => {
-      lastRank = Math.max(process.rank, lastRank + 1);
-      return lastRank === process.rank ? process : { ...process, rank: lastRank };
-    });
+  return byRank(processes).map((process) => {
+    lastRank = Math.max(process.rank, lastRank + 1);
+    return lastRank === process.rank ? process : { ...process, rank: lastRank };
+  });
 }
 
 /** Works out every date again from the plan's start, the catalogue and what the user has set. */
