@@ -24,6 +24,7 @@ import { healthRoutes } from './routes/health';
 import { kakaoWebhookRoutes } from './routes/kakaoWebhook';
 import { offDayRoutes } from './routes/offDays';
 import { photoRoutes } from './routes/photos';
+import { planItemRoutes } from './routes/planItems';
 import { planRoutes } from './routes/plans';
 import { processRoutes } from './routes/processes';
 import { sharedPageRoutes } from './routes/sharedPage';
@@ -54,7 +55,7 @@ export interface ServerOptions {
 async function signedInRoutes(api: Api): Promise<void> {
   requireSignIn(api);
   api.register(accountRoutes).register(offDayRoutes);
-  api.register(planRoutes).register(processRoutes).register(expenseRoutes);
+  api.register(planRoutes).register(processRoutes).register(planItemRoutes).register(expenseRoutes);
   api.register(defectRoutes).register(photoRoutes).register(shareRoutes);
 }
 

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { photoIdOf } from '@chagok/contract';
+import { ITEM_KINDS, photoIdOf } from '@chagok/contract';
 import { expect, test } from 'vitest';
 import { Client } from '../testing/client';
 import {
   newDefect,
   newExpense,
+  newItems,
   newPlan,
   newProcesses,
   newSave,
@@ -36,6 +37,7 @@ function addressIn(account, path, planId = account.plan.id) {
     'expenses/{expenseId}': account.expense.id,
     'defects/{defectId}': account.defect.id,
     'shares/{token}': account.share.token,
+    ...Object.fromEntries(ITEM_KINDS.map((kind) => [`${kind}s/{itemId}`, account[kind].id])),
   };
   return path.replace(/([\w-]+)\/{\w+}/g, (part, list) => {
     expect(ids).toHaveProperty([part]);
@@ -49,6 +51,9 @@ function validBody({ name, hasBody }, account) {
     'PUT /plans/{id}/processes': newSave(account.plan.revision, newProcesses(1)),
     'POST /plans/{id}/expenses': newExpense(),
     'POST /plans/{id}/defects': newDefect([`/photos/${randomUUID()}`]),
+    ...Object.fromEntries(
+      ITEM_KINDS.map((kind) => [`POST /plans/{id}/${kind}s`, newItems(randomUUID())[kind]]),
+    ),
   };
   return bodies[name] ?? { name: 'taken', notes: 'taken', memo: 'taken' };
 }

@@ -51,6 +51,7 @@ test('a save moves dates but never overwrites details', async () => {
     paidKrw: 3,
     notes: '메모',
     status: 'doing',
+    actualStart: '2027-04-27',
   };
   await owner.ok('PATCH', `${urlOf(plan)}/${first.id}`, details);
   const moved = { ...first, workDays: 9, end: '2027-06-01', waitUntil: '2027-06-01' };

@@ -3,6 +3,7 @@ import type {
   Defect,
   DefectCreate,
   Expense,
+  ItemOf,
   OffDay,
   Plan,
   PlanCreate,
@@ -10,12 +11,20 @@ import type {
   ShareLink,
 } from '@chagok/contract';
 import type { Client } from './client';
-import { newDefect, newExpense, newPlan, newProcesses, newSave, plainJpeg } from './samples';
+import {
+  newDefect,
+  newExpense,
+  newItems,
+  newPlan,
+  newProcesses,
+  newSave,
+  plainJpeg,
+} from './samples';
 
 /** When the samples are made: the week before their plan starts. */
 export const NOW = '2027-04-20T03:00:00.000Z';
 
-export interface Furnished {
+export interface Furnished extends ItemOf {
   plan: Plan;
   processes: PlanProcess[];
   expense: Expense;
@@ -49,9 +58,14 @@ export async function furnish(user: Client, processCount = 3): Promise<Furnished
   };
   const save = newSave(id, newProcesses(processCount, { ...details, estimateKrw: 1_200_000 }));
   const defect = await addDefect(user, id);
+  const items = newItems(save.processes[0]?.id ?? id);
   return {
     defect,
     processes: await user.ok('PUT', `/plans/${id}/processes`, save),
+    quote: await user.ok('POST', `/plans/${id}/quotes`, items.quote),
+    payment: await user.ok('POST', `/plans/${id}/payments`, items.payment),
+    tick: await user.ok('POST', `/plans/${id}/ticks`, items.tick),
+    call: await user.ok('POST', `/plans/${id}/calls`, items.call),
     expense: await user.ok('POST', `/plans/${id}/expenses`, newExpense()),
     offDay: await user.ok('POST', '/me/off-days', { id: randomUUID(), date: '2027-05-04' }),
     share: await user.ok('POST', '/shares', { defectIds: [defect.id] }),

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type {
   DefectCreate,
   ExpenseCreate,
+  ItemCreate,
+  ItemKind,
   PlanCreate,
   ScheduledProcess,
   ScheduleSave,
@@ -65,6 +67,19 @@ export function newExpense(fields: Partial<ExpenseCreate> = {}): ExpenseCreate {
     date: START_DATE,
     memo: '간식',
     ...fields,
+  };
+}
+
+export function newItems(processId: string): { [Kind in ItemKind]: ItemCreate<Kind> } {
+  const crew = { contactName: '타일 팀', contactPhone: '010-0000-0000' };
+  const quote = { crewName: crew.contactName, phone: crew.contactPhone, note: '자재 포함' };
+  const job = { code: 'tiling', name: '', secondVisit: false };
+  const money = { processId, amountKrw: 300_000 };
+  return {
+    quote: { id: randomUUID(), ...money, ...quote },
+    payment: { id: randomUUID(), ...money, label: '잔금', date: START_DATE, isPaid: false },
+    tick: { id: randomUUID(), key: 'notice', doneOn: START_DATE },
+    call: { id: randomUUID(), processId, ...job, ...crew, toldDates: [START_DATE], toldOn: null },
   };
 }
 

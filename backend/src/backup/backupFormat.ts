@@ -23,6 +23,7 @@ export const BACKED_UP_TABLES = {
   offDays: ['id'],
   plans: ['id'],
   processes: ['id'],
+  planItems: ['id'],
   expenses: ['id'],
   defects: ['id'],
   defectPhotos: ['defectId', 'position'],

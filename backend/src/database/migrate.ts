@@ -1,10 +1,12 @@
 import { Migrator, sql, type Migration } from 'kysely';
 import * as firstTables from './migrations/001-first-tables';
+import * as siteWork from './migrations/002-site-work';
 import { isSqlite, type Database } from './openDatabase';
 
 /** Run in name order. A released migration never changes. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-first-tables': firstTables,
+  '002-site-work': siteWork,
 };
 
 export const MIGRATION_NAMES = Object.keys(MIGRATIONS);

@@ -1,6 +1,7 @@
 import type {
   Defect,
   Expense,
+  ItemKind,
   OffDayCreate,
   Plan,
   PlanProcess,
@@ -30,9 +31,23 @@ export interface UserRow {
 
 export interface ProcessRow extends Pick<PlanProcess, 'id' | 'planId' | 'rank'> {
   /**
-   * The whole `PlanProcess`. No query looks inside one, and fetching its 23 fields as columns took
+   * The whole `PlanProcess`. No query looks inside one, and fetching its fields as columns took
    * longer than all the rest of a request.
    */
+  json: string;
+}
+
+export const PLAN_FLAGS = ['sharesDays', 'remindersOn'] as const;
+type PlanFlag = (typeof PLAN_FLAGS)[number];
+
+export type PlanRow = Omit<Plan, PlanFlag> & Record<PlanFlag, Flag> & { slot: number };
+
+export interface PlanItemRow {
+  id: string;
+  planId: string;
+  kind: ItemKind;
+  processId: string | null;
+  /** The whole record. */
   json: string;
 }
 
@@ -76,8 +91,9 @@ export interface Tables {
   writes: { userId: string; id: string; createdAt: string };
   tombstones: Synced & { kind: RecordKind; id: string };
   offDays: Synced & OffDayCreate;
-  plans: Synced & Plan & { slot: number };
+  plans: Synced & PlanRow;
   processes: Synced & ProcessRow;
+  planItems: Synced & PlanItemRow;
   expenses: Synced & Expense;
   defects: Synced & Omit<Defect, 'photoPaths'>;
   defectPhotos: { defectId: string; position: number; photoId: string; userId: string };

@@ -1,4 +1,4 @@
-import { idSchema, WRITE_ID_HEADER } from '@chagok/contract';
+import { idSchema, VERSION_HEADER, WRITE_ID_HEADER } from '@chagok/contract';
 import type { FastifyRequest } from 'fastify';
 import { Refusal } from '../Refusal';
 import { sha256 } from '../secrets';
@@ -34,7 +34,8 @@ export function requireSignIn(api: Api): void {
       reply.header('www-authenticate', 'Bearer');
       throw new Refusal('unauthorized', 'Sign in first.');
     }
-    request.caller = { userId, writeId: writeIdOf(request) };
+    const protocol = Number(request.headers[VERSION_HEADER]) || undefined;
+    request.caller = { userId, writeId: writeIdOf(request), protocol };
     // Many clients name JSON on every request, and Fastify would then demand a body.
     if (request.method === 'DELETE') delete request.headers['content-type'];
   });

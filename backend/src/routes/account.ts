@@ -66,7 +66,7 @@ export async function accountRoutes(api: Api): Promise<void> {
       },
     },
     async ({ caller, query }, reply) => {
-      const changes = await readChanges(context, caller.userId, query.cursor);
+      const changes = await readChanges(context, caller, query.cursor);
       return changes ?? reply.code(204).send();
     },
   );

@@ -18,4 +18,6 @@ export interface Caller {
   userId: string;
   /** Set when the request names its write, so that a repeat can be recognised. */
   writeId?: string;
+  /** The version of the API that the sender speaks, if it names one. */
+  protocol?: number;
 }

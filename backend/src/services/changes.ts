@@ -1,11 +1,12 @@
-import type { Changes } from '@chagok/contract';
+import { ITEM_KINDS, type Changes } from '@chagok/contract';
 import { instant } from '../clock';
 import { inSnapshot } from '../database/openDatabase';
 import type { UserRow } from '../database/tables';
-import type { Context } from './Context';
+import type { Caller, Context } from './Context';
 import { listDefects } from './defects';
 import { listExpenses } from './expenses';
 import { listOffDays } from './offDays';
+import { listItems } from './planItems';
 import { listPlans } from './plans';
 import { listProcesses } from './processes';
 import { matching } from './records';
@@ -27,7 +28,7 @@ function versionOf(cursor: string | undefined, account: UserRow): number | undef
 /** What changed in the account after `cursor`; undefined when nothing did. */
 export async function readChanges(
   { db, clock }: Context,
-  userId: string,
+  { userId, protocol = 1 }: Caller,
   cursor: string | undefined,
 ): Promise<Changes | undefined> {
   if (cursor === cursorOf(await loadUserRow(db, userId))) return undefined;
@@ -47,12 +48,18 @@ export async function readChanges(
       defects: await listDefects(trx, changed),
       shares: await listActiveShares(trx, changed, instant(clock)),
       offDays: await listOffDays(trx, changed),
+      quotes: await listItems(trx, 'quote', changed),
+      payments: await listItems(trx, 'payment', changed),
+      ticks: await listItems(trx, 'tick', changed),
+      calls: await listItems(trx, 'call', changed),
       deleted: full
         ? []
         : await trx
             .selectFrom('tombstones')
             .select(['kind', 'id'])
             .where(matching(changed))
+            // Version 1 refuses the whole answer over a kind that it does not know.
+            .$if(protocol < 2, (query) => query.where('kind', 'not in', ITEM_KINDS))
             .execute(),
     };
   });

@@ -1,19 +1,46 @@
 import { randomUUID } from 'node:crypto';
-import { LIMITS, planSchema, type Plan, type PlanCreate, type PlanPatch } from '@chagok/contract';
+import {
+  LIMITS,
+  PLAN_DEFAULTS,
+  planSchema,
+  type Plan,
+  type PlanCreate,
+  type PlanPatch,
+} from '@chagok/contract';
 import type { Database } from '../database/openDatabase';
+import { PLAN_FLAGS, type Flag, type PlanRow } from '../database/tables';
 import { Refusal } from '../Refusal';
 import { deleteDefectsWithPhotos } from './defects';
 import { bury, isNew, isStillThere, matching, requireOwn, type Selection } from './records';
 import type { Write } from './write';
 
-export function listPlans(db: Database, selection: Selection): Promise<Plan[]> {
-  return db
+const DATE_MOVING_FIELDS = ['startDate', 'areaM2', 'arrangement'] as const;
+
+type AsRow<Fields> = {
+  [Name in keyof Fields]: NonNullable<Fields[Name]> extends boolean ? Flag : Fields[Name];
+};
+
+function toRow<Fields extends Partial<Plan>>(fields: Fields): AsRow<Fields> {
+  const flags = PLAN_FLAGS.filter((name) => name in fields).map((name) => [
+    name,
+    Number(fields[name]),
+  ]);
+  return { ...fields, ...Object.fromEntries(flags) };
+}
+
+function toPlan(row: Omit<PlanRow, 'slot'>): Plan {
+  return { ...row, sharesDays: row.sharesDays === 1, remindersOn: row.remindersOn === 1 };
+}
+
+export async function listPlans(db: Database, selection: Selection): Promise<Plan[]> {
+  const rows = await db
     .selectFrom('plans')
     .select(planSchema.keyof().options)
     .where(matching(selection))
     .orderBy('createdAt')
     .orderBy('slot')
     .execute();
+  return rows.map(toPlan);
 }
 
 export async function createPlan(write: Write, plan: PlanCreate): Promise<void> {
@@ -23,7 +50,7 @@ export async function createPlan(write: Write, plan: PlanCreate): Promise<void> 
     const created = await db
       .insertInto('plans')
       .values({
-        ...plan,
+        ...toRow({ ...PLAN_DEFAULTS, ...plan }),
         ...stamp,
         slot,
         status: 'draft',
@@ -44,7 +71,8 @@ export async function createPlan(write: Write, plan: PlanCreate): Promise<void> 
 
 export async function loadPlan(write: Write, id: string): Promise<Plan> {
   await requireOwn(write, { kind: 'plan', id });
-  return write.db.selectFrom('plans').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+  const rows = write.db.selectFrom('plans').selectAll().where('id', '=', id);
+  return toPlan(await rows.executeTakeFirstOrThrow());
 }
 
 export async function storePlan(
@@ -54,16 +82,15 @@ export async function storePlan(
 ): Promise<void> {
   await db
     .updateTable('plans')
-    .set({ ...fields, version: stamp.version, updatedAt: now })
+    .set({ ...toRow(fields), version: stamp.version, updatedAt: now })
     .where('id', '=', id)
     .execute();
 }
 
 export async function updatePlan(write: Write, id: string, patch: PlanPatch): Promise<void> {
   const plan = await loadPlan(write, id);
-  const { startDate = plan.startDate, areaM2 = plan.areaM2 } = patch;
-  // A schedule arranged for the old start or area must not be saved over this unseen.
-  const movesDates = startDate !== plan.startDate || areaM2 !== plan.areaM2;
+  // A schedule arranged for the old values must not be saved over these unseen.
+  const movesDates = DATE_MOVING_FIELDS.some((name) => name in patch && patch[name] !== plan[name]);
   await storePlan(write, id, { ...patch, revision: movesDates ? randomUUID() : plan.revision });
 }
 

@@ -1,18 +1,18 @@
 import {
-  processDetailsSchema,
+  patchedProcess,
+  savedProcess,
   type PlanProcess,
   type ProcessPatch,
-  type ScheduledProcess,
   type ScheduleSave,
+  type SentProcess,
 } from '@chagok/contract';
 import { compiledOnce } from '../database/compiledOnce';
 import type { Database } from '../database/openDatabase';
 import { Refusal } from '../Refusal';
+import { paidSums, setPaidSum } from './payments';
 import { loadPlan, storePlan } from './plans';
 import { bury, matching, requireOwn, type Owner, type Selection } from './records';
 import type { Write } from './write';
-
-const DETAILS = processDetailsSchema.keyof().options;
 
 export async function listProcesses(db: Database, selection: Selection): Promise<PlanProcess[]> {
   const rows = await db
@@ -68,18 +68,26 @@ async function storeProcesses({ db, stamp }: Write, processes: PlanProcess[]): P
   return stored.map(({ id }) => id);
 }
 
-/** Details are edited one at a time, perhaps on another device, so a save leaves them alone. */
-function withDetailsOf(stored: PlanProcess | undefined, sent: ScheduledProcess): ScheduledProcess {
-  return stored
-    ? { ...sent, ...Object.fromEntries(DETAILS.map((name) => [name, stored[name]])) }
-    : sent;
+/** Keeps each process's `paidKrw` equal to its payments. */
+export async function refreshPaidSums(write: Write, planId: string): Promise<void> {
+  const sums = await paidSums(write, planId);
+  const changed = (await listProcesses(write.db, { planId })).flatMap((process) => {
+    const paidKrw = sums.get(process.id) ?? 0;
+    return paidKrw === process.paidKrw ? [] : { ...process, paidKrw };
+  });
+  if (changed.length > 0) await storeProcesses(write, changed);
 }
 
-async function replaceProcesses(
-  write: Write,
-  planId: string,
-  sent: ScheduledProcess[],
-): Promise<void> {
+/** A new process may have payments already, or bring a figure that becomes its first. */
+async function settlePayments(write: Write, planId: string, added: PlanProcess[]): Promise<void> {
+  const sums = await paidSums(write, planId);
+  for (const { id, paidKrw } of added) {
+    if (paidKrw > 0 && !sums.has(id)) await setPaidSum(write, planId, id, paidKrw);
+  }
+  if (added.some(({ id }) => sums.has(id))) await refreshPaidSums(write, planId);
+}
+
+async function replaceProcesses(write: Write, planId: string, sent: SentProcess[]): Promise<void> {
   const { db, userId } = write;
   const before = new Map((await listProcesses(db, { planId })).map((one) => [one.id, one]));
   const ids = sent.map(({ id }) => id);
@@ -90,7 +98,7 @@ async function replaceProcesses(
   );
   if (sent.length === 0) return;
 
-  const processes = sent.map((one) => ({ ...withDetailsOf(before.get(one.id), one), planId }));
+  const processes = sent.map((one) => ({ ...savedProcess(before.get(one.id), one), planId }));
   const storedIds = await storeProcesses(write, processes);
   const foreign = ids.findIndex((id) => !storedIds.includes(id));
   if (foreign >= 0) {
@@ -102,6 +110,8 @@ async function replaceProcesses(
     .where((eb) => eb.and({ userId, kind: 'process' }))
     .where('id', 'in', ids)
     .execute();
+  const added = processes.filter(({ id }) => !before.has(id));
+  if (added.length > 0) await settlePayments(write, planId, added);
 }
 
 /** Stores the dates as sent. Arranging is the device's job, and the user's decision. */
@@ -110,7 +120,7 @@ export async function saveSchedule(
   planId: string,
   save: ScheduleSave,
 ): Promise<void> {
-  const { baseRevision, revision, startDate, areaM2, processes } = save;
+  const { baseRevision, revision, processes, ...fields } = save;
   const plan = await loadPlan(write, planId);
   if (revision === baseRevision) {
     throw new Refusal('invalid', 'revision: must differ from baseRevision', 'revision');
@@ -122,7 +132,7 @@ export async function saveSchedule(
   }
   await replaceProcesses(write, planId, processes);
   const status = plan.status === 'saved' ? 'saved' : save.status;
-  await storePlan(write, planId, { startDate, areaM2, revision, status });
+  await storePlan(write, planId, { ...fields, revision, status });
 }
 
 export async function updateProcess(
@@ -133,8 +143,10 @@ export async function updateProcess(
 ): Promise<void> {
   await requireOwn(write, { kind: 'process', id, planId });
   const stored = await listProcesses(write.db, { planId, id });
-  await storeProcesses(
-    write,
-    stored.map((process) => ({ ...process, ...patch })),
-  );
+  const patched = stored.map((process) => patchedProcess(process, patch));
+  if (patched.some(({ actualStart, actualEnd }) => actualEnd && actualEnd < (actualStart ?? ''))) {
+    throw new Refusal('invalid', 'actualEnd: must not be before actualStart', 'actualEnd');
+  }
+  await storeProcesses(write, patched);
+  if (patch.paidKrw !== undefined) await setPaidSum(write, planId, id, patch.paidKrw);
 }

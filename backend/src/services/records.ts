@@ -1,4 +1,4 @@
-import type { RecordKind } from '@chagok/contract';
+import type { ItemKind, RecordKind } from '@chagok/contract';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../database/openDatabase';
 import type { Tables } from '../database/tables';
@@ -14,11 +14,19 @@ const TABLE_OF = {
   defect: 'defects',
   share: 'shares',
   offDay: 'offDays',
+  quote: 'planItems',
+  payment: 'planItems',
+  tick: 'planItems',
+  call: 'planItems',
 } as const satisfies Record<RecordKind, keyof Tables>;
+
+function sharesTable(kind: RecordKind): boolean {
+  return TABLE_OF[kind] === 'planItems';
+}
 
 export type RecordRef =
   | { kind: 'plan' | 'share' | 'offDay'; id: string }
-  | { kind: 'process' | 'expense' | 'defect'; id: string; planId: string };
+  | { kind: 'process' | 'expense' | 'defect' | ItemKind; id: string; planId: string };
 
 export interface Owner {
   db: Database;
@@ -47,11 +55,12 @@ async function standingOf({ db, userId }: Owner, record: RecordRef): Promise<Sta
     .selectFrom(TABLE_OF[kind])
     .select('userId')
     .$if('planId' in record, (query) => query.select(sql<string>`"planId"`.as('planId')))
+    .$if(sharesTable(kind), (query) => query.select(sql<string>`"kind"`.as('kind')))
     .where('id', '=', id)
     .executeTakeFirst();
   if (row) {
     const isInPlace = !('planId' in record) || row.planId === record.planId;
-    return row.userId === userId && isInPlace ? 'own' : 'foreign';
+    return row.userId === userId && isInPlace && (row.kind ?? kind) === kind ? 'own' : 'foreign';
   }
   const tombstone = await db
     .selectFrom('tombstones')
@@ -87,6 +96,10 @@ export async function isNew(owner: Owner, record: RecordRef): Promise<boolean> {
   return standing === 'unknown';
 }
 
+export async function isUnused(owner: Owner, record: RecordRef): Promise<boolean> {
+  return (await standingOf(owner, record)) === 'unknown';
+}
+
 /** False when a delete is a replay. Refuses an id that was never the caller's. */
 export async function isStillThere(owner: Owner, record: RecordRef): Promise<boolean> {
   if ((await standingOf(owner, record)) === 'deleted') return false;
@@ -114,6 +127,7 @@ export async function countOf(
     .selectFrom(TABLE_OF[kind])
     .select((eb) => eb.fn.countAll<number>().as('count'))
     .where(matching(parent))
+    .$if(sharesTable(kind), (query) => query.where(sql`kind`, '=', kind))
     .executeTakeFirstOrThrow();
   return count;
 }

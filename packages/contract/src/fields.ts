@@ -13,6 +13,9 @@ export const dateSchema = z.iso
     `must be from ${LIMITS.firstDate} to ${LIMITS.lastDate}`,
   );
 
+/** `HH:MM` on the site's clock. */
+export const timeSchema = z.iso.time({ precision: -1 });
+
 export const krwSchema = z.int().min(0).max(LIMITS.maxKrw);
 
 export const areaSchema = z

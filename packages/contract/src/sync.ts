@@ -3,13 +3,26 @@ import { offDaySchema, userSchema } from './account';
 import { defectSchema } from './defect';
 import { expenseSchema } from './expense';
 import { planSchema } from './plan';
+import { ITEM_KINDS, ITEM_SCHEMAS } from './planItem';
 import { processSchema } from './process';
 import { shareLinkSchema } from './share';
 
 /** Carries one UUID per write. The server applies a write once, however often it arrives. */
 export const WRITE_ID_HEADER = 'idempotency-key';
 
-export const RECORD_KINDS = ['plan', 'process', 'expense', 'defect', 'share', 'offDay'] as const;
+/** Carries `PROTOCOL_VERSION`. A request without it is answered as version 1 was. */
+export const VERSION_HEADER = 'chagok-version';
+export const PROTOCOL_VERSION = 2;
+
+export const RECORD_KINDS = [
+  'plan',
+  'process',
+  'expense',
+  'defect',
+  'share',
+  'offDay',
+  ...ITEM_KINDS,
+] as const;
 
 export const changesQuerySchema = z.object({ cursor: z.string().max(100).optional() });
 
@@ -25,6 +38,10 @@ export const changesSchema = z.object({
   defects: z.array(defectSchema),
   shares: z.array(shareLinkSchema),
   offDays: z.array(offDaySchema),
+  quotes: z.array(ITEM_SCHEMAS.quote),
+  payments: z.array(ITEM_SCHEMAS.payment),
+  ticks: z.array(ITEM_SCHEMAS.tick),
+  calls: z.array(ITEM_SCHEMAS.call),
   /** A deleted plan takes its records along unlisted. A share's id is its token. */
   deleted: z.array(z.object({ kind: z.enum(RECORD_KINDS), id: z.string() })),
 });

@@ -1,4 +1,4 @@
-import { changesSchema, WRITE_ID_HEADER } from '@chagok/contract';
+import { changesSchema, PROTOCOL_VERSION, VERSION_HEADER, WRITE_ID_HEADER } from '@chagok/contract';
 import { type AxiosInstance, type AxiosRequestConfig, isAxiosError } from 'axios';
 import type { Write } from '@/lib/store/write';
 import type { Reply } from '@/lib/sync/rules/verdict';
@@ -27,6 +27,12 @@ function routeOf(write: Write): [method: string, url: string] {
       return ['PUT', `${plan}/processes`];
     case 'updateProcess':
       return ['PATCH', `${plan}/processes/${write.id}`];
+    case 'createItem':
+      return ['POST', `${plan}/${write.kind}s`];
+    case 'updateItem':
+      return ['PATCH', `${plan}/${write.kind}s/${write.id}`];
+    case 'deleteItem':
+      return ['DELETE', `${plan}/${write.kind}s/${write.id}`];
     case 'createExpense':
       return ['POST', `${plan}/expenses`];
     case 'updateExpense':
@@ -64,7 +70,11 @@ export function createTransport(
   photoPart: (id: string) => Promise<Blob | null>,
 ): Transport {
   async function request(config: AxiosRequestConfig): Promise<unknown> {
-    const headers = { ...config.headers, Authorization: `Bearer ${token}` };
+    const headers = {
+      ...config.headers,
+      Authorization: `Bearer ${token}`,
+      [VERSION_HEADER]: PROTOCOL_VERSION,
+    };
     const { status, data } = await http.request<unknown>({ ...config, headers });
     if (status === 204) return null;
     // A Wi-Fi login page answers anything with 200, and has stored nothing.

@@ -1,26 +1,12 @@
 import type { User } from '@chagok/contract';
 import pLimit from 'p-limit';
 import type { DeviceState } from './deviceState';
+import { readEntries, removeEntries, type SqlDriver, writeEntries } from './entryTable';
 import { MIGRATIONS } from './migrations';
-import { entriesBetween, type Entry, stateFrom } from './stateEntries';
-
-/** The part of expo-sqlite's database that is used. */
-export interface SqlDriver {
-  execAsync(sql: string): Promise<void>;
-  runAsync(sql: string, params: string[]): Promise<unknown>;
-  getFirstAsync<Row>(sql: string, params: string[]): Promise<Row | null>;
-}
+import { entriesBetween, stateFrom } from './stateEntries';
 
 /** A later release has migrated the database, and this one might damage it. */
 export class NewerDatabaseError extends Error {}
-
-// Rows travel as one JSON text, because each call into SQLite costs far more than a row does.
-const READ = `SELECT json_group_array(json_array(kind, id, json(json))) AS entries
-  FROM entries WHERE account = ?`;
-const WRITE = `INSERT OR REPLACE INTO entries
-  SELECT ?, value ->> 0, value ->> 1, value -> 2 FROM json_each(?)`;
-const REMOVE = `DELETE FROM entries
-  WHERE account = ? AND (kind, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))`;
 
 /** Every account that has signed in on this device, kept apart by its id. */
 export class DeviceDatabase {
@@ -38,30 +24,28 @@ export class DeviceDatabase {
     if (version > migrations.length) throw new NewerDatabaseError();
     for (const [index, migration] of migrations.entries()) {
       if (index < version) continue;
-      await database.transaction(() =>
-        sql.execAsync(`${migration}; PRAGMA user_version = ${index + 1}`),
-      );
+      await database.transaction(async () => {
+        await migration(sql);
+        await sql.execAsync(`PRAGMA user_version = ${index + 1}`);
+      });
     }
     return database;
   }
 
   async load(user: User): Promise<DeviceState> {
-    const row = await this.inTurn(() =>
-      this.sql.getFirstAsync<{ entries: string }>(READ, [user.id]),
-    );
-    return stateFrom(JSON.parse(row?.entries ?? '[]') as Entry[], user);
+    return stateFrom(await this.inTurn(() => readEntries(this.sql, user.id)), user);
   }
 
   /** Stores what differs, wholly or not at all. */
   async save(before: DeviceState, after: DeviceState): Promise<void> {
     const { written, removed } = entriesBetween(before, after);
     if (written.length + removed.length === 0) return;
-    const run = (statement: string, entries: Entry[]): Promise<unknown> =>
-      this.sql.runAsync(statement, [after.user.id, JSON.stringify(entries)]);
+    const { id } = after.user;
+    const write = (): Promise<unknown> => writeEntries(this.sql, id, written);
 
     // One statement is a transaction by itself, and most edits need only one.
-    if (removed.length === 0) await this.inTurn(() => run(WRITE, written));
-    else await this.transaction(() => run(REMOVE, removed).then(() => run(WRITE, written)));
+    if (removed.length === 0) await this.inTurn(write);
+    else await this.transaction(() => removeEntries(this.sql, id, removed).then(write));
   }
 
   async erase(userId: string): Promise<void> {

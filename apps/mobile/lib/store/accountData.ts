@@ -1,4 +1,16 @@
-import type { Defect, Expense, OffDay, Plan, PlanProcess, ShareLink, User } from '@chagok/contract';
+import type {
+  Call,
+  Defect,
+  Expense,
+  OffDay,
+  Payment,
+  Plan,
+  PlanProcess,
+  Quote,
+  ShareLink,
+  Tick,
+  User,
+} from '@chagok/contract';
 import type { ScheduleDraft } from '@chagok/scheduler';
 
 /** One plan as the user sees it: the server's copy with this device's queued writes laid over. */
@@ -11,6 +23,11 @@ export interface PlanData {
   /** Newest first. */
   defects: readonly Defect[];
   shares: readonly ShareLink[];
+  /** These four are oldest first. */
+  quotes: readonly Quote[];
+  payments: readonly Payment[];
+  ticks: readonly Tick[];
+  calls: readonly Call[];
   /** Stays on this device. */
   draft: ScheduleDraft;
 }

@@ -1,21 +1,16 @@
-import { processDetailsSchema, type RecordKind } from '@chagok/contract';
+import {
+  type ItemKind,
+  patchedProcess,
+  PLAN_DEFAULTS,
+  type RecordKind,
+  savedProcess,
+} from '@chagok/contract';
 import type { DeviceState, RecordOf } from './deviceState';
 import type { QueuedWrite } from './queuedWrite';
-import type { Write } from './write';
+import { showsIn } from './write';
 
 // What the server will make of each write. A refresh can bring a write's result while the write
 // is still queued, after a lost reply, so laying it over its own result must change nothing.
-
-const DETAIL_FIELDS = processDetailsSchema.keyof().options;
-
-const WRITES_TO: Record<RecordKind, readonly Write['type'][]> = {
-  plan: ['createPlan', 'updatePlan', 'deletePlan', 'saveSchedule'],
-  process: ['saveSchedule', 'updateProcess'],
-  expense: ['createExpense', 'updateExpense', 'deleteExpense'],
-  defect: ['createDefect', 'updateDefect', 'deleteDefect'],
-  share: ['revokeShare'],
-  offDay: ['createOffDay', 'deleteOffDay'],
-};
 
 function create<Item extends { id: string }>(records: Map<string, Item>, record: Item): void {
   if (!records.has(record.id)) records.set(record.id, record);
@@ -32,29 +27,45 @@ type Apply<Kind extends RecordKind> = (
   userId: string,
 ) => void;
 
+function applyToItems<Kind extends ItemKind>(
+  items: Map<string, RecordOf[Kind]>,
+  { write, queuedAt }: QueuedWrite,
+): void {
+  // `writesTo` lets through only the writes of this kind.
+  type Item = RecordOf[Kind];
+  if (write.type === 'createItem') {
+    create(items, { ...write.body, planId: write.planId, createdAt: queuedAt } as Item);
+  }
+  if (write.type === 'updateItem') update(items, write.id, write.body as Partial<Item>);
+  if (write.type === 'deleteItem') items.delete(write.id);
+}
+
 const APPLY: { [Kind in RecordKind]: Apply<Kind> } = {
   plan(plans, { write, queuedAt }, userId) {
     if (write.type === 'createPlan') {
       const times = { createdAt: queuedAt, updatedAt: queuedAt };
-      create(plans, { ...write.body, ...times, userId, status: 'draft', revision: write.body.id });
+      const fields = { ...PLAN_DEFAULTS, ...write.body };
+      create(plans, { ...fields, ...times, userId, status: 'draft', revision: write.body.id });
     }
     if (write.type === 'updatePlan') update(plans, write.planId, write.body);
     if (write.type === 'deletePlan') plans.delete(write.planId);
     if (write.type === 'saveSchedule') {
-      const { startDate, areaM2, revision, status } = write.body;
+      const { baseRevision, processes, status, ...fields } = write.body;
       const saved = status === 'saved' && { status };
-      update(plans, write.planId, { startDate, areaM2, revision, ...saved });
+      update(plans, write.planId, { ...fields, ...saved });
     }
   },
   process(processes, { write }) {
-    if (write.type === 'updateProcess') update(processes, write.id, write.body);
+    if (write.type === 'updateProcess') {
+      const process = processes.get(write.id);
+      if (process) processes.set(write.id, patchedProcess(process, write.body));
+    }
     if (write.type !== 'saveSchedule') return;
     const { planId, body } = write;
-    const saved = body.processes.map((process) => {
-      const existing = processes.get(process.id) ?? process;
-      const details = Object.fromEntries(DETAIL_FIELDS.map((field) => [field, existing[field]]));
-      return { ...process, ...details, planId };
-    });
+    const saved = body.processes.map((sent) => ({
+      ...savedProcess(processes.get(sent.id), sent),
+      planId,
+    }));
     for (const [id, process] of processes) if (process.planId === planId) processes.delete(id);
     for (const process of saved) processes.set(process.id, process);
   },
@@ -79,12 +90,16 @@ const APPLY: { [Kind in RecordKind]: Apply<Kind> } = {
     if (write.type === 'createOffDay') create(offDays, { ...write.body, source: 'custom' });
     if (write.type === 'deleteOffDay') offDays.delete(write.id);
   },
+  quote: applyToItems<'quote'>,
+  payment: applyToItems<'payment'>,
+  tick: applyToItems<'tick'>,
+  call: applyToItems<'call'>,
 };
 
 /** The queued writes that show in records of this kind. One that lost to a delete does not. */
 export function writesTo(kind: RecordKind, queue: readonly QueuedWrite[]): QueuedWrite[] {
   return queue.filter(
-    ({ write, rejection }) => WRITES_TO[kind].includes(write.type) && rejection?.code !== 'deleted',
+    ({ write, rejection }) => showsIn(write, kind) && rejection?.code !== 'deleted',
   );
 }
 

@@ -1,6 +1,7 @@
 import type {
   Defect,
   Expense,
+  ItemOf,
   OffDay,
   Plan,
   PlanProcess,
@@ -11,7 +12,7 @@ import type {
 import type { ScheduleDraft } from '@chagok/scheduler';
 import type { QueuedWrite } from './queuedWrite';
 
-export interface RecordOf {
+export interface RecordOf extends ItemOf {
   plan: Plan;
   process: PlanProcess;
   expense: Expense;
@@ -24,6 +25,9 @@ export type Records = { [Kind in RecordKind]: ReadonlyMap<string, RecordOf[Kind]
 
 export const NOTICES = ['savedElsewhere', 'offeredAsDraft'] as const;
 export type Notice = (typeof NOTICES)[number];
+
+/** A cursor that makes the next refresh bring the whole account. */
+export const FETCH_ALL = '';
 
 /** All that this device holds of one account. It is never changed in place. */
 export interface DeviceState {
@@ -45,6 +49,10 @@ export const NO_RECORDS: Records = {
   defect: new Map(),
   share: new Map(),
   offDay: new Map(),
+  quote: new Map(),
+  payment: new Map(),
+  tick: new Map(),
+  call: new Map(),
 };
 
 export function withoutServerCopy(state: DeviceState): DeviceState {

@@ -13,14 +13,22 @@ function compare(first: string, second: string): number {
   return Number(first > second) - Number(first < second);
 }
 
+function oldestFirst(first: { createdAt: string }, second: { createdAt: string }): number {
+  return compare(first.createdAt, second.createdAt);
+}
+
 const ORDER: { [Kind in RecordKind]: (first: RecordOf[Kind], second: RecordOf[Kind]) => number } = {
-  plan: (first, second) => compare(first.createdAt, second.createdAt),
+  plan: oldestFirst,
   process: (first, second) => first.rank - second.rank,
   expense: (first, second) =>
     compare(second.date, first.date) || compare(second.createdAt, first.createdAt),
   defect: (first, second) => compare(second.createdAt, first.createdAt),
   share: (first, second) => compare(second.createdAt, first.createdAt),
   offDay: (first, second) => compare(first.date, second.date),
+  quote: oldestFirst,
+  payment: oldestFirst,
+  tick: oldestFirst,
+  call: oldestFirst,
 };
 
 export function keyOf(record: Item): string {
@@ -113,6 +121,10 @@ export function overlay(state: DeviceState, last?: Snapshot): AccountData {
       expenses: list('expense', shown?.expenses, plan.id),
       defects: list('defect', shown?.defects, plan.id),
       shares: list('share', shown?.shares, plan.id),
+      quotes: list('quote', shown?.quotes, plan.id),
+      payments: list('payment', shown?.payments, plan.id),
+      ticks: list('tick', shown?.ticks, plan.id),
+      calls: list('call', shown?.calls, plan.id),
       draft: state.drafts.get(plan.id) ?? EMPTY_DRAFT,
     };
     return shown && shallow(shown, planData) ? shown : planData;

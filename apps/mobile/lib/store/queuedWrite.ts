@@ -1,5 +1,5 @@
 import type { ErrorCode, ScheduledProcess } from '@chagok/contract';
-import type { Write } from './write';
+import { actionOf, type Write } from './write';
 
 export interface Rejection {
   /** `refused` is a 4xx that names no known code, as from a proxy. */
@@ -41,12 +41,12 @@ export function targetOf(write: Write): string {
   }
 }
 
-export function isCreate({ type }: Write): boolean {
-  return type.startsWith('create');
+export function isCreate(write: Write): boolean {
+  return actionOf(write) === 'create';
 }
 
-export function isDelete({ type }: Write): boolean {
-  return type.startsWith('delete') || type === 'revokeShare';
+export function isDelete(write: Write): boolean {
+  return actionOf(write) === 'delete';
 }
 
 export function photoPathsOf(write: Write): readonly string[] {

@@ -1,11 +1,10 @@
 import { RECORD_KINDS, type User } from '@chagok/contract';
 import { z } from 'zod';
 import { type DeviceState, NO_RECORDS, NOTICES, type Records } from './deviceState';
+import type { Entry } from './entryTable';
 import type { QueuedWrite } from './queuedWrite';
 
 // A device's state as rows of JSON, each under a kind and an id.
-
-export type Entry = [kind: string, id: string, value: unknown];
 
 const changeSchema = z.object({
   plan: z.object({}),

@@ -3,14 +3,26 @@ import type {
   DefectPatch,
   ExpenseCreate,
   ExpensePatch,
+  ItemCreate,
+  ItemKind,
+  ItemPatch,
   OffDayCreate,
   PlanCreate,
   PlanPatch,
   ProcessPatch,
+  RecordKind,
   ScheduleSave,
   UserPatch,
 } from '@chagok/contract';
 import type { ScheduleChange, ScheduleDraft } from '@chagok/scheduler';
+
+type ItemWrite = {
+  [Kind in ItemKind]: { planId: string; kind: Kind } & (
+    | { type: 'createItem'; body: ItemCreate<Kind> }
+    | { type: 'updateItem'; id: string; body: ItemPatch<Kind> }
+    | { type: 'deleteItem'; id: string }
+  );
+}[ItemKind];
 
 /** One request that waits in the queue. A patch holds only the fields that changed. */
 export type Write =
@@ -18,11 +30,16 @@ export type Write =
   | { type: 'createOffDay'; body: OffDayCreate }
   | { type: 'deleteOffDay'; id: string }
   | { type: 'createPlan'; body: PlanCreate }
-  | { type: 'updatePlan'; planId: string; body: Omit<PlanPatch, 'startDate' | 'areaM2'> }
+  | {
+      type: 'updatePlan';
+      planId: string;
+      body: Omit<PlanPatch, 'startDate' | 'areaM2' | 'arrangement'>;
+    }
   | { type: 'deletePlan'; planId: string }
   /** `change` is not sent. It goes back into the draft if another device saved first. */
   | { type: 'saveSchedule'; planId: string; body: ScheduleSave; change: ScheduleChange }
   | { type: 'updateProcess'; planId: string; id: string; body: ProcessPatch }
+  | ItemWrite
   | { type: 'createExpense'; planId: string; body: ExpenseCreate }
   | { type: 'updateExpense'; planId: string; id: string; body: ExpensePatch }
   | { type: 'deleteExpense'; planId: string; id: string }
@@ -32,6 +49,42 @@ export type Write =
   /** The file waits in the app's own folder under this id. */
   | { type: 'uploadPhoto'; planId: string; id: string }
   | { type: 'revokeShare'; planId: string; token: string };
+
+export interface WriteClass {
+  action: 'create' | 'update' | 'delete' | 'save' | 'upload';
+  /** The records in which it shows. A write to an item names its own kind. */
+  kinds: readonly RecordKind[];
+}
+
+const CLASSES: Record<Write['type'], WriteClass> = {
+  updateUser: { action: 'update', kinds: [] },
+  createOffDay: { action: 'create', kinds: ['offDay'] },
+  deleteOffDay: { action: 'delete', kinds: ['offDay'] },
+  createPlan: { action: 'create', kinds: ['plan'] },
+  updatePlan: { action: 'update', kinds: ['plan'] },
+  deletePlan: { action: 'delete', kinds: ['plan'] },
+  saveSchedule: { action: 'save', kinds: ['plan', 'process'] },
+  updateProcess: { action: 'update', kinds: ['process'] },
+  createItem: { action: 'create', kinds: [] },
+  updateItem: { action: 'update', kinds: [] },
+  deleteItem: { action: 'delete', kinds: [] },
+  createExpense: { action: 'create', kinds: ['expense'] },
+  updateExpense: { action: 'update', kinds: ['expense'] },
+  deleteExpense: { action: 'delete', kinds: ['expense'] },
+  createDefect: { action: 'create', kinds: ['defect'] },
+  updateDefect: { action: 'update', kinds: ['defect'] },
+  deleteDefect: { action: 'delete', kinds: ['defect'] },
+  uploadPhoto: { action: 'upload', kinds: [] },
+  revokeShare: { action: 'delete', kinds: ['share'] },
+};
+
+export function actionOf({ type }: Write): WriteClass['action'] {
+  return CLASSES[type].action;
+}
+
+export function showsIn(write: Write, kind: RecordKind): boolean {
+  return 'kind' in write ? write.kind === kind : CLASSES[write.type].kinds.includes(kind);
+}
 
 /** What one user action stores, in one transaction. */
 export interface Commit {

@@ -1,8 +1,8 @@
-import { LIMITS } from '@chagok/contract';
+import { LIMITS, upgradeProcess } from '@chagok/contract';
 import type { Format } from '@/lib/i18n/format';
 import { sync } from '@/lib/i18n/messages/sync';
 import type { Rejection } from '@/lib/store/queuedWrite';
-import type { Write } from '@/lib/store/write';
+import { actionOf, type Write } from '@/lib/store/write';
 
 type Field = keyof typeof sync.en.field;
 type Body = Extract<Write, { body: object }>['body'];
@@ -17,6 +17,7 @@ const LIMIT_VALUES = {
   plans: LIMITS.plans,
   expenses: LIMITS.expensesPerPlan,
   defects: LIMITS.defectsPerPlan,
+  items: LIMITS.itemsPerPlan,
   offDays: LIMITS.offDaysPerUser,
   gigabytes: LIMITS.photoBytesPerUser / 1024 ** 3,
   megabytes: LIMITS.photoBytes / 1024 ** 2,
@@ -53,7 +54,9 @@ function wordings(format: Format): { [Name in Field]?: (value: ValueOf<Name>) =>
     notificationsOn: (isOn) => t(isOn ? 'sync.value.on' : 'sync.value.off'),
     processes: (processes) =>
       processes
-        .map((it) => `\n${format.processName(it)} · ${format.range(it.start, it.end)}`)
+        .map(
+          (it) => `\n${format.processName(upgradeProcess(it))} · ${format.range(it.start, it.end)}`,
+        )
         .join(''),
     status(status) {
       if (status === 'open' || status === 'fixed') return t(`defects.statuses.${status}`);
@@ -69,7 +72,7 @@ export function describeData(write: Write, format: Format): string[] {
     ([name, value]: [string, unknown]) => {
       if (!isKeyOf(sync.en.field, name)) return [];
       const wording = (wordingOf[name] ?? String) as (value: unknown) => string;
-      const isPatch = write.type.startsWith('update');
+      const isPatch = actionOf(write) === 'update';
       const text = (value != null && wording(value)) || (isPatch && format.t('sync.value.none'));
       return text ? [`${format.t(`sync.field.${name}`)}: ${text}`] : [];
     },

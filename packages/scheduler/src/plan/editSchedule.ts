@@ -1,4 +1,4 @@
-import type { ScheduledProcess } from '@chagok/contract';
+import { PROCESS_DEFAULTS, type ScheduledProcess } from '@chagok/contract';
 import type { Wait } from '../arrange';
 import { catalogueEntry, OWN_CODE } from '../catalogue';
 import type { IsoDate } from '../days';
@@ -33,28 +33,16 @@ type FieldEdit = Exclude<ScheduleEdit, { type: 'pick' | 'add' | 'remove' | 'move
 
 /** Its days and dates are stand-ins until `rearrange` has run. */
 function newProcess(id: string, code: string, date: IsoDate): ScheduledProcess {
+  const rank = catalogueEntry(code)?.rank ?? 0;
   return {
+    ...PROCESS_DEFAULTS,
     id,
     code,
-    name: '',
-    secondVisit: false,
-    rank: catalogueEntry(code)?.rank ?? 0,
+    rank,
     workDays: 1,
-    workDaysEdited: false,
-    waitDays: 0,
-    waitIsCalendar: true,
-    waitEdited: false,
-    pinnedStart: null,
     start: date,
     end: date,
     waitUntil: date,
-    acceptedWarnings: [],
-    contactName: '',
-    contactPhone: '',
-    estimateKrw: null,
-    paidKrw: 0,
-    notes: '',
-    status: 'todo',
   };
 }
 

@@ -1,4 +1,4 @@
-import { planFieldsSchema, type PlanPatch } from '@chagok/contract';
+import { planFieldsSchema, type Plan } from '@chagok/contract';
 import type { IsoDate } from '@chagok/scheduler';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
@@ -12,7 +12,7 @@ export interface TypedPlan {
   moveInDate: IsoDate | null;
 }
 
-export type PlanFields = Required<PlanPatch>;
+export type PlanFields = Pick<Plan, keyof TypedPlan>;
 
 /** `earliestStart` is today for a new plan, and undefined for one that may have begun. */
 export function planFormSchema(

@@ -55,6 +55,9 @@ export const sync = defineMessages(
       deletePlan: 'Plan deleted',
       saveSchedule: 'Schedule saved',
       updateProcess: 'Process edited',
+      createItem: 'Added',
+      updateItem: 'Edited',
+      deleteItem: 'Deleted',
       createExpense: 'New expense',
       updateExpense: 'Expense edited',
       deleteExpense: 'Expense deleted',
@@ -95,6 +98,7 @@ export const sync = defineMessages(
       not_found: 'It, or its plan, is not on the server.',
       expense_limit: 'A plan holds at most {{expenses}} expenses. Delete one, then retry.',
       defect_limit: 'A plan holds at most {{defects}} defects. Delete one, then retry.',
+      item_limit: 'A plan holds at most {{items}} of these. Delete one, then retry.',
       off_day_limit: 'An account holds at most {{offDays}} non-work days. Delete one, then retry.',
       photo_quota:
         'An account holds at most {{gigabytes}} GB of photos. Delete old defects, then retry.',
@@ -169,6 +173,9 @@ export const sync = defineMessages(
       deletePlan: '계획 삭제',
       saveSchedule: '일정 저장',
       updateProcess: '공정 수정',
+      createItem: '추가',
+      updateItem: '수정',
+      deleteItem: '삭제',
       createExpense: '지출 추가',
       updateExpense: '지출 수정',
       deleteExpense: '지출 삭제',
@@ -211,6 +218,7 @@ export const sync = defineMessages(
         '지출은 계획마다 {{expenses}}건까지 적을 수 있어요. 하나를 삭제한 뒤 다시 시도해 주세요.',
       defect_limit:
         '하자는 계획마다 {{defects}}건까지 적을 수 있어요. 하나를 삭제한 뒤 다시 시도해 주세요.',
+      item_limit: '계획 하나에 {{items}}개까지 둘 수 있어요. 하나를 삭제한 뒤 다시 시도해 주세요.',
       off_day_limit:
         '쉬는 날은 {{offDays}}개까지 넣을 수 있어요. 하나를 삭제한 뒤 다시 시도해 주세요.',
       photo_quota:

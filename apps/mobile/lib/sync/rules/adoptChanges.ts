@@ -34,6 +34,10 @@ function recordsAfter(before: Records, changes: Changes): Records {
     defect: merge('defect', changes.defects),
     share: merge('share', changes.shares),
     offDay: merge('offDay', changes.offDays),
+    quote: merge('quote', changes.quotes),
+    payment: merge('payment', changes.payments),
+    tick: merge('tick', changes.ticks),
+    call: merge('call', changes.calls),
   };
 }
 

@@ -3,6 +3,7 @@ import type { User } from '@chagok/contract';
 import Database from 'better-sqlite3';
 import { describe, expect, test } from 'vitest';
 import { DeviceDatabase, NewerDatabaseError } from '@/lib/store/DeviceDatabase';
+import type { SqlDriver } from '@/lib/store/entryTable';
 import { MIGRATIONS } from '@/lib/store/migrations';
 import { uploadIdsOf } from '@/lib/store/queuedWrite';
 import { Device } from './support/Device';
@@ -60,13 +61,64 @@ describe('the database that 0.1.0 left on a phone', () => {
   });
 });
 
+describe('the database that 0.1.0 left in mid-renovation', () => {
+  async function oldPhone() {
+    const { wire } = await newHousehold();
+    const file = fs.readFileSync(new URL('releases/0.1.0-under-way.db', import.meta.url));
+    const phone = new Device(wire, undefined, new Disk(new Database(file)));
+    phone.session = { token: '', user: { id: 'bd536b57-c27c-4514-993e-42b4311ffe79' } as User };
+    const planId = (await phone.restart()).data.plans[0].plan.id;
+    return { phone, planId, schedule: scheduleOn(phone, planId) };
+  }
+
+  test('keeps every real date, whether it was stored, queued or drafted', async () => {
+    const { schedule } = await oldPhone();
+    expect(['demolition', 'electrical', 'tiling'].map(schedule.shown)).toMatchObject([
+      { status: 'done', actualStart: '2027-04-26', actualEnd: '2027-04-27' },
+      { status: 'done', actualStart: '2027-04-29', actualEnd: '2027-05-04' },
+      { status: 'todo', actualStart: null, actualEnd: null },
+    ]);
+  });
+
+  test('makes every paid figure a payment', async () => {
+    const { phone, planId, schedule } = await oldPhone();
+    const paidTo = (code: string) =>
+      phone
+        .plan(planId)
+        .payments.filter(({ processId }) => processId === schedule.shown(code).id)
+        .map(({ amountKrw }) => amountKrw);
+    expect(['demolition', 'electrical', 'flooring', 'lighting', 'kitchen'].map(paidTo)).toEqual([
+      [6_000_000],
+      [500_000],
+      [],
+      [70_000],
+      [900_000],
+    ]);
+  });
+
+  test('keeps its draft, and can walk its undo steps', async () => {
+    const { schedule } = await oldPhone();
+    expect(schedule.shown('kitchen')).toMatchObject({ contactName: '싱크 공장', awayDates: [] });
+    await schedule.step('redo');
+    expect(schedule.shown('flooring').start).toBe('2027-06-01');
+    await schedule.step('undo');
+    await schedule.step('undo');
+    expect(schedule.shown('cleaning')).toMatchObject({ status: 'todo', awayDates: [] });
+  });
+});
+
 describe('migrations', () => {
+  const thenRunning = (statement: string) => [
+    ...MIGRATIONS,
+    (sql: SqlDriver) => sql.execAsync(statement),
+  ];
+
   test('run once each, and one that fails leaves no trace', async () => {
     const disk = new Disk();
-    const next = [...MIGRATIONS, 'CREATE TABLE later (id)'];
+    const next = thenRunning('CREATE TABLE later (id)');
     await DeviceDatabase.open(disk.connect());
     await expect(
-      DeviceDatabase.open(disk.connect(), [...MIGRATIONS, 'CREATE TABLE later (id); nonsense']),
+      DeviceDatabase.open(disk.connect(), thenRunning('CREATE TABLE later (id); nonsense')),
     ).rejects.toThrow();
     await DeviceDatabase.open(disk.connect(), next);
     await DeviceDatabase.open(disk.connect(), next);
@@ -75,7 +127,7 @@ describe('migrations', () => {
 
   test('of a later release are not undone', async () => {
     const disk = new Disk();
-    await DeviceDatabase.open(disk.connect(), [...MIGRATIONS, 'CREATE TABLE later (id)']);
+    await DeviceDatabase.open(disk.connect(), thenRunning('CREATE TABLE later (id)'));
     await expect(DeviceDatabase.open(disk.connect())).rejects.toBeInstanceOf(NewerDatabaseError);
   });
 });

@@ -1,5 +1,5 @@
 import Database from 'better-sqlite3';
-import type { SqlDriver } from '@/lib/store/DeviceDatabase';
+import type { SqlDriver } from '@/lib/store/entryTable';
 
 /** A device's real SQLite, which can fill up, or lose power at any statement. */
 export class Disk {

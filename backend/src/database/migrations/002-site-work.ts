@@ -1,0 +1,81 @@
+import { firstPayment, type SentProcess, upgradeProcess } from '@chagok/contract';
+import { type Kysely, sql } from 'kysely';
+
+interface Row {
+  id: string;
+  userId: string;
+  version: number;
+  planId: string;
+  json: string;
+}
+
+type Database = Kysely<{
+  plans: { id: string; createdAt: string };
+  processes: Row;
+  planItems: Row & { kind: string; processId: string | null };
+}>;
+
+const PLAN_COLUMNS = [
+  ['arrangement', 'text', 'inOrder'],
+  ['sharesDays', 'integer', 0],
+  ['address', 'text', ''],
+  ['workHours', 'text', ''],
+  ['siteContact', 'text', ''],
+  ['remindersOn', 'integer', 1],
+] as const;
+
+async function addPlanItems(db: Database): Promise<void> {
+  await db.schema
+    .createTable('planItems')
+    .addColumn('id', 'text', (it) => it.notNull().primaryKey())
+    .addColumn('userId', 'text', (it) => it.notNull().references('users.id').onDelete('cascade'))
+    .addColumn('version', 'bigint', (it) => it.notNull())
+    .addColumn('planId', 'text', (it) => it.notNull().references('plans.id').onDelete('cascade'))
+    .addColumn('kind', 'text', (it) => it.notNull())
+    .addColumn('processId', 'text')
+    .addColumn('json', 'text', (it) => it.notNull())
+    .execute();
+  for (const columns of [
+    ['userId', 'version'],
+    ['planId', 'kind', 'processId'],
+  ]) {
+    await db.schema
+      .createIndex(`planItems_by_${columns[0]}`)
+      .on('planItems')
+      .columns(columns)
+      .execute();
+  }
+}
+
+/** A plan at a time, so that memory does not grow with the database. */
+async function upgradeProcesses(db: Database): Promise<void> {
+  for (const plan of await db.selectFrom('plans').select(['id', 'createdAt']).execute()) {
+    const rows = db.selectFrom('processes').selectAll().where('planId', '=', plan.id);
+    for (const { id, userId, version, planId, json } of await rows.execute()) {
+      const process = upgradeProcess(JSON.parse(json) as SentProcess);
+      await db
+        .updateTable('processes')
+        .set({ json: JSON.stringify(process) })
+        .where('id', '=', id)
+        .execute();
+      if (process.paidKrw === 0) continue;
+      const payment = { ...firstPayment(id, process.paidKrw), planId, createdAt: plan.createdAt };
+      const row = { id, userId, version, planId, kind: 'payment', processId: id };
+      await db
+        .insertInto('planItems')
+        .values({ ...row, json: JSON.stringify(payment) })
+        .execute();
+    }
+  }
+}
+
+export async function up(db: Database): Promise<void> {
+  for (const [name, type, value] of PLAN_COLUMNS) {
+    await db.schema
+      .alterTable('plans')
+      .addColumn(name, type, (column) => column.notNull().defaultTo(sql.lit(value)))
+      .execute();
+  }
+  await addPlanItems(db);
+  await upgradeProcesses(db);
+}

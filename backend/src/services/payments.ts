@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import { firstPayment, LIMITS, paidSum, type Payment } from '@chagok/contract';
+import { createItem, deleteItem, listItems, updateItem } from './planItems';
+import { isUnused } from './records';
+import type { Write } from './write';
+
+// A process's `paidKrw` is the sum of its paid payments. A caller may read it, or set it.
+
+/** By process id. */
+export async function paidSums({ db }: Write, planId: string): Promise<Map<string, number>> {
+  const byProcess = new Map<string, Payment[]>();
+  for (const payment of await listItems(db, 'payment', { planId })) {
+    byProcess.set(payment.processId, [...(byProcess.get(payment.processId) ?? []), payment]);
+  }
+  return new Map([...byProcess].map(([id, all]) => [id, Math.min(paidSum(all), LIMITS.maxKrw)]));
+}
+
+/** More goes to the payment without a date; less comes off it first, and then off the newest. */
+export async function setPaidSum(
+  write: Write,
+  planId: string,
+  processId: string,
+  paidKrw: number,
+): Promise<void> {
+  const place = { kind: 'payment', planId } as const;
+  const paid = (await listItems(write.db, 'payment', { planId, processId }))
+    .filter(({ isPaid }) => isPaid)
+    .reverse()
+    .sort((first, second) => Number(first.date !== null) - Number(second.date !== null));
+  let missing = paidKrw - paidSum(paid);
+
+  if (missing > 0 && paid[0]?.date !== null) {
+    const payment = firstPayment(processId, missing);
+    const id = (await isUnused(write, { ...place, id: payment.id })) ? payment.id : randomUUID();
+    return createItem(write, place, { ...payment, id });
+  }
+  for (const payment of paid) {
+    if (missing === 0) return;
+    const amountKrw = Math.max(0, payment.amountKrw + missing);
+    missing -= amountKrw - payment.amountKrw;
+    if (amountKrw > 0) await updateItem(write, place, payment.id, { amountKrw });
+    else await deleteItem(write, place, payment.id);
+  }
+}
