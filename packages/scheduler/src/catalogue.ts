@@ -15,6 +15,8 @@ export interface CatalogProcess {
   rank: number;
   stage: string;
   name: Localized;
+  /** What the trade is called on site. It fits a calendar's cell. */
+  shortName: Localized;
   defaultWorkDays: number;
   waitDays: number;
   waitIsCalendar: boolean;

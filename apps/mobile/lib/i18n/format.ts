@@ -31,6 +31,8 @@ export interface Format {
   krwSpelled(amount: number): string;
   text(localized: Localized): string;
   processName(process: Pick<ScheduledProcess, 'code' | 'name' | 'secondVisit'>): string;
+  /** For a calendar's cell. A second visit has its trade's name. */
+  shortName(process: Pick<ScheduledProcess, 'code' | 'name'>): string;
 }
 
 function digits(amount: number): string {
@@ -101,6 +103,7 @@ function createFormat(language: Language): Format {
         ? krw(amount)
         : t('common.krwSpelled', { krw: krw(amount), myriads: myriads(amount) }),
     text: (localized) => localized[language],
+    shortName: ({ code, name }) => catalogueEntry(code)?.shortName[language] ?? (name || code),
     processName({ code, name, secondVisit }) {
       const trade = catalogueEntry(code)?.name[language] ?? (name || code);
       return secondVisit ? t('common.secondVisit', { name: trade }) : trade;
