@@ -21,7 +21,6 @@ export default defineConfig({
       testIgnore: '**/package/**',
       // On a busy machine, a sliding sheet can move a button from under a click.
       use: { reducedMotion: 'reduce' },
-      retries: process.env.CI ? 1 : 0,
     },
     { name: 'package', testDir: 'e2e/package', timeout: 30 * 60_000 },
     { name: 'docs', testDir: 'e2e/docs', testMatch: '*.shots.ts' },

@@ -1,4 +1,3 @@
-import { ROOT } from '../scripts/lib/paths';
 import { expect, expectAccessible, screenshot, test } from './support';
 import { Backend, fromSources } from './support/Backend';
 
@@ -113,7 +112,7 @@ test('the demo address opens its sample schedule, and leads to Sign-in on a real
   await page.goto('/demo');
   await expect(device.signInButton).toBeVisible();
 
-  const demo = await Backend.launch(fromSources(ROOT, clockOffset, ['--demo']));
+  const demo = await Backend.launch(fromSources(clockOffset, ['--demo']));
   try {
     await page.goto(`${demo.url}/demo`);
     await expect(page.getByRole('tab', { name: 'Timeline' })).toBeVisible();

@@ -10,10 +10,12 @@ const TYPED_PROJECTS = [
   'apps/mobile/web',
 ];
 
-await runSteps({
-  lint: () => shell('eslint --max-warnings 0 --cache --cache-location .cache/eslint .'),
-  format: () => shell('prettier --check .'),
-  ...Object.fromEntries(
-    TYPED_PROJECTS.map((project) => [`types of ${project}`, () => shell(`tsc -p ${project}`)]),
-  ),
-});
+await runSteps(
+  { lint: () => shell('eslint --max-warnings 0 --cache --cache-location .cache/eslint .') },
+  {
+    format: () => shell('prettier --check .'),
+    ...Object.fromEntries(
+      TYPED_PROJECTS.map((project) => [`types of ${project}`, () => shell(`tsc -p ${project}`)]),
+    ),
+  },
+);

@@ -17,12 +17,11 @@ export interface BackendOptions {
   env?: Record<string, string | undefined>;
 }
 
-/** Runs the backend from the sources under `root`, on a shifted clock. */
-export function fromSources(root: string, clockOffsetMs: number, args: string[] = []) {
-  const preloads = ['--import', 'tsx', '--import', './e2e/support/shiftBackendDate.ts'];
+/** Runs the backend that `globalSetup` has bundled, on a shifted clock. */
+export function fromSources(clockOffsetMs: number, args: string[] = []) {
   return {
-    command: [process.execPath, ...preloads, 'backend/src/cli.ts', ...args],
-    cwd: root,
+    command: [process.execPath, '--import', './shiftDate.js', 'cli.js', ...args],
+    cwd: process.env.TEST_BACKEND_DIR!,
     env: { TEST_CLOCK_OFFSET_MS: String(clockOffsetMs), WEB_DIR: process.env.WEB_DIR },
   };
 }

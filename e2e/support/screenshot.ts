@@ -1,21 +1,34 @@
 import path from 'node:path';
 import type { Page } from '@playwright/test';
-import { CACHE_DIR } from '../../scripts/lib/paths';
 
 const STILL_AFTER_MS = 150;
+const LONGEST_WAIT_MS = 3000;
 
-/** Saves the screen, once it has stopped moving, under SCREENSHOT_DIR or .cache/screenshots. */
-export async function screenshot(page: Page, name: string) {
-  const file = path.resolve(
-    process.env.SCREENSHOT_DIR ?? path.join(CACHE_DIR, 'screenshots'),
-    `${name}.png`,
+/** Resolves once the page has stopped changing. */
+export function untilStill(page: Page) {
+  return page.evaluate(
+    ([quietMs, longestMs]) =>
+      new Promise<void>((resolve) => {
+        let timer = setTimeout(finish, quietMs);
+        const observer = new MutationObserver(() => {
+          clearTimeout(timer);
+          timer = setTimeout(finish, quietMs);
+        });
+        function finish() {
+          observer.disconnect();
+          resolve();
+        }
+        observer.observe(document, { subtree: true, childList: true, attributes: true });
+        setTimeout(finish, longestMs);
+      }),
+    [STILL_AFTER_MS, LONGEST_WAIT_MS],
   );
-  let previous = await page.screenshot();
-  for (let tries = 0; tries < 10; tries++) {
-    await page.waitForTimeout(STILL_AFTER_MS);
-    const current = await page.screenshot({ path: file });
-    if (current.equals(previous)) break;
-    previous = current;
-  }
-  return file;
+}
+
+/** Saves the screen under SCREENSHOT_DIR, if that is set. */
+export async function screenshot(page: Page, name: string) {
+  const dir = process.env.SCREENSHOT_DIR;
+  if (!dir) return;
+  await untilStill(page);
+  await page.screenshot({ path: path.resolve(dir, `${name}.png`), animations: 'disabled' });
 }

@@ -1,5 +1,4 @@
 import { test as base, type BrowserContext, type BrowserContextOptions } from '@playwright/test';
-import { ROOT } from '../../scripts/lib/paths';
 import type { Account } from './Account';
 import { Backend, fromSources } from './Backend';
 import { Device } from './Device';
@@ -55,9 +54,7 @@ export const test = base.extend<Options & Fixtures>({
   clockOffset: ({ now }, use) => use(offsetTo(now)),
 
   backend: async ({ standIn, clockOffset }, use, testInfo) => {
-    const backend = await Backend.launch(
-      fromSources(ROOT, clockOffset, standIn ? ['stand-in'] : []),
-    );
+    const backend = await Backend.launch(fromSources(clockOffset, standIn ? ['stand-in'] : []));
     await use(backend);
     await backend.dispose();
     if (testInfo.status !== testInfo.expectedStatus)
