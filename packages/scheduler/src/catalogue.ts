@@ -10,6 +10,11 @@ export interface Stage {
   name: Localized;
 }
 
+export interface Task extends Localized {
+  /** Takes minutes, so it never fills a day by itself. */
+  brief?: boolean;
+}
+
 export interface CatalogProcess {
   code: string;
   rank: number;
@@ -24,6 +29,8 @@ export interface CatalogProcess {
   noisy: boolean;
   /** Calendar days between ordering a made-to-order item and fitting it. */
   orderLeadDays: number;
+  /** The maker has to measure on site before the order. */
+  madeToMeasure?: boolean;
   /** Direct prerequisites only; `needs` follows the chain. */
   mustFollow: string[];
   /** Completes "Flooring needs …". */
@@ -31,7 +38,7 @@ export interface CatalogProcess {
   /** Says what fills the wait: "Wallpaper paste dries". */
   whileWaiting: Localized | null;
   orderReason: Localized;
-  tasks: Localized[];
+  tasks: Task[];
 }
 
 export const stages: readonly Stage[] = data.stages;

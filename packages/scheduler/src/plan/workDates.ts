@@ -1,5 +1,5 @@
 import type { ScheduledProcess } from '@chagok/contract';
-import { catalogueEntry, type Localized } from '../catalogue';
+import { catalogueEntry } from '../catalogue';
 import { datesFrom, type IsoDate, toDate, toDay } from '../days';
 import type { WorkCalendar } from '../workCalendar';
 
@@ -10,23 +10,6 @@ export function workDates(
 ): IsoDate[] {
   return datesFrom(start, end).filter(
     (date) => date === start || date === end || calendar.isWorkDay(toDay(date)),
-  );
-}
-
-/** Spreads the tasks over the work days in order. With too few tasks, one lasts several days. */
-export function tasksByDate(
-  process: ScheduledProcess,
-  calendar: WorkCalendar,
-): Map<IsoDate, Localized[]> {
-  const tasks = catalogueEntry(process.code)?.tasks ?? [{ en: process.name, ko: process.name }];
-  const dates = workDates(process, calendar);
-  const firstTaskOf = (dayIndex: number): number =>
-    Math.floor((dayIndex * tasks.length) / dates.length);
-  return new Map(
-    dates.map((date, index) => {
-      const first = firstTaskOf(index);
-      return [date, tasks.slice(first, Math.max(first + 1, firstTaskOf(index + 1)))];
-    }),
   );
 }
 
