@@ -11,6 +11,7 @@ import type {
 import {
   catalogue,
   editSchedule,
+  emptySchedule,
   OWN_CODE,
   workCalendar,
   type ScheduleEdit,
@@ -43,7 +44,7 @@ export function newProcesses(
           afterId: null,
         };
   });
-  const empty = { startDate: START_DATE, areaM2: AREA_M2, processes: [] };
+  const empty = emptySchedule({ startDate: START_DATE, areaM2: AREA_M2 });
   return editSchedule(empty, edits, workCalendar([])).processes.map((one) => ({
     ...one,
     ...fields,

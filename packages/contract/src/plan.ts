@@ -73,3 +73,8 @@ export const PLAN_DEFAULTS: Omit<PlanFields, keyof typeof neededFieldsSchema.sha
   siteContact: '',
   remindersOn: true,
 };
+
+/** No crew has been told this plan's dates, so its edits are stored at once. */
+export function isNeverSaved({ status }: Pick<Plan, 'status'>): boolean {
+  return status === 'draft';
+}

@@ -1,7 +1,10 @@
+import type { ProcessChoices } from '@chagok/contract';
 import { type Day, type IsoDate, isWeekend, toDay, weekdayOf } from './days';
 
 export interface WorkCalendar {
   isWorkDay(day: Day): boolean;
+  /** A holiday or one of the user's off days, on whatever weekday. */
+  isHoliday(day: Day): boolean;
   /** The first work day on or after this one. */
   firstWorkDay(day: Day): Day;
   /** The last work day on or before this one. */
@@ -11,6 +14,7 @@ export interface WorkCalendar {
 }
 
 const FRIDAY = 4;
+const SATURDAY = 5;
 const WEEKDAYS = 5;
 
 /** Counts Mondays to Fridays after `day`, a week at a time. */
@@ -22,8 +26,10 @@ function addWeekdays(day: Day, count: number): Day {
 
 /** Saturdays, Sundays and exactly these dates are off. */
 export function workCalendar(offDays: readonly IsoDate[]): WorkCalendar {
-  const off = new Set(offDays.map(toDay).filter((day) => !isWeekend(day)));
-  const offInOrder = [...off].sort((first, second) => first - second);
+  const off = new Set(offDays.map(toDay));
+  const offInOrder = [...off]
+    .filter((day) => !isWeekend(day))
+    .sort((first, second) => first - second);
   const isWorkDay = (day: Day): boolean => !isWeekend(day) && !off.has(day);
 
   function nearestWorkDay(from: Day, step: 1 | -1): Day {
@@ -34,6 +40,7 @@ export function workCalendar(offDays: readonly IsoDate[]): WorkCalendar {
 
   return {
     isWorkDay,
+    isHoliday: (day) => off.has(day),
     firstWorkDay: (day) => nearestWorkDay(day, 1),
     lastWorkDay: (day) => nearestWorkDay(day, -1),
     addWorkDays(from, count) {
@@ -44,6 +51,39 @@ export function workCalendar(offDays: readonly IsoDate[]): WorkCalendar {
         if (offDay > day) break;
         if (offDay > from) day = addWeekdays(day, 1);
       }
+      return day;
+    },
+  };
+}
+
+export type CrewDays = Partial<
+  Pick<ProcessChoices, 'worksSaturdays' | 'awayDates' | 'worksDaysOff' | 'pinnedStart'>
+>;
+
+export type CrewCalendar = Pick<WorkCalendar, 'isWorkDay' | 'firstWorkDay' | 'addWorkDays'>;
+
+/** The days that one process may use. Waits are counted on the site's calendar instead. */
+export function crewCalendar(crew: CrewDays, site: WorkCalendar): CrewCalendar {
+  const { worksSaturdays, awayDates } = crew;
+  const worksEveryDay = crew.worksDaysOff && crew.pinnedStart;
+  if (!worksSaturdays && !worksEveryDay && !awayDates?.length) return site;
+
+  const away = new Set(awayDates?.map(toDay));
+  const isOpen = (day: Day): boolean =>
+    site.isWorkDay(day) ||
+    (!!worksSaturdays && weekdayOf(day) === SATURDAY && !site.isHoliday(day));
+  const isWorkDay = (day: Day): boolean => !away.has(day) && (!!worksEveryDay || isOpen(day));
+  function firstWorkDay(from: Day): Day {
+    let day = from;
+    while (!isWorkDay(day)) day += 1;
+    return day;
+  }
+  return {
+    isWorkDay,
+    firstWorkDay,
+    addWorkDays(from, count) {
+      let day = from;
+      for (let left = count; left > 0; left -= 1) day = firstWorkDay(day + 1);
       return day;
     },
   };

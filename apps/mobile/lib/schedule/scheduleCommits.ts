@@ -1,4 +1,4 @@
-import { LIMITS, type ProcessPatch } from '@chagok/contract';
+import { LIMITS, pickFields, PLAN_CHOICE_FIELDS, type ProcessPatch } from '@chagok/contract';
 import {
   acceptRisks,
   changeBetween,
@@ -21,7 +21,7 @@ export function storedSchedule({
   plan,
   processes,
 }: Pick<PlanData, 'plan' | 'processes'>): Schedule {
-  return { startDate: plan.startDate, areaM2: plan.areaM2, processes };
+  return { ...pickFields(plan, PLAN_CHOICE_FIELDS), processes };
 }
 
 /** A stated limit that this schedule passes, and that the server would refuse it for. */
@@ -36,7 +36,6 @@ function saveWrite(
   status: 'draft' | 'saved',
   revision: string,
 ): Write {
-  const { startDate, areaM2, processes } = schedule;
   return {
     type: 'saveSchedule',
     planId: data.plan.id,
@@ -44,9 +43,8 @@ function saveWrite(
       baseRevision: data.plan.revision,
       revision,
       status,
-      startDate,
-      areaM2,
-      processes: [...processes],
+      ...pickFields(schedule, PLAN_CHOICE_FIELDS),
+      processes: [...schedule.processes],
     },
     change: changeBetween(storedSchedule(data), schedule),
   };

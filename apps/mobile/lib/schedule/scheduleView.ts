@@ -2,6 +2,7 @@ import type { Plan } from '@chagok/contract';
 import {
   draftedSchedule,
   findRisks,
+  type IsoDate,
   type Risk,
   type Schedule,
   type ScheduleDraft,
@@ -15,6 +16,7 @@ export interface ScheduleView {
   plan: Plan;
   draft: ScheduleDraft;
   calendar: NamedCalendar;
+  today: IsoDate;
   /** What is stored. */
   stored: Schedule;
   /** What is on screen. It is `stored` itself when there are no unsaved changes. */
@@ -25,13 +27,25 @@ export interface ScheduleView {
 const views = new WeakMap<PlanData, ScheduleView>();
 
 /** Worked out once per change, however many screens are showing the plan. */
-export function scheduleViewOf(data: PlanData, calendar: NamedCalendar): ScheduleView {
+export function scheduleViewOf(
+  data: PlanData,
+  calendar: NamedCalendar,
+  today: IsoDate,
+): ScheduleView {
   const known = views.get(data);
-  if (known?.calendar === calendar) return known;
+  if (known?.calendar === calendar && known.today === today) return known;
   const { plan, draft } = data;
   const stored = storedSchedule(data);
   const schedule = draftedSchedule(stored, draft, calendar);
-  const view = { plan, draft, calendar, stored, schedule, risks: findRisks(schedule.processes) };
+  const view = {
+    plan,
+    draft,
+    calendar,
+    today,
+    stored,
+    schedule,
+    risks: findRisks(schedule.processes),
+  };
   views.set(data, view);
   return view;
 }

@@ -1,4 +1,9 @@
-import type { ScheduledProcess } from '@chagok/contract';
+import {
+  pickFields,
+  PLAN_CHOICE_FIELDS,
+  type PlanChoices,
+  type ScheduledProcess,
+} from '@chagok/contract';
 import { amendProcess } from '../plan/amendProcess';
 import { hasDetails } from '../plan/compareSchedules';
 import { pickedProcess } from '../plan/editSchedule';
@@ -12,7 +17,7 @@ type Fields = Partial<ScheduledProcess>;
  * a newer schedule than the one that it was made on.
  */
 export interface ScheduleChange {
-  plan: Partial<Pick<Schedule, 'startDate' | 'areaM2'>>;
+  plan: Partial<PlanChoices>;
   /** Whole, since their details travel with them. */
   added: ScheduledProcess[];
   removed: string[];
@@ -57,10 +62,10 @@ export function changeBetween(from: Schedule, to: Schedule): ScheduleChange {
     if (!fields) added.push(after);
     else if (Object.keys(fields).length > 0) changed[after.id] = fields;
   }
-  const plan = {
-    ...(to.startDate !== from.startDate && { startDate: to.startDate }),
-    ...(to.areaM2 !== from.areaM2 && { areaM2: to.areaM2 }),
-  };
+  const plan = pickFields(
+    to,
+    PLAN_CHOICE_FIELDS.filter((field) => to[field] !== from[field]),
+  );
   return { plan, added, removed: [...unmatched.keys()], changed };
 }
 

@@ -1,4 +1,4 @@
-import { PROCESS_DEFAULTS, type ScheduledProcess } from '@chagok/contract';
+import { type PlanChoices, PROCESS_DEFAULTS, type ScheduledProcess } from '@chagok/contract';
 import type { Wait } from '../arrange';
 import { catalogueEntry, OWN_CODE } from '../catalogue';
 import type { IsoDate } from '../days';
@@ -27,7 +27,7 @@ export type ScheduleEdit =
   | { type: 'wait'; id: string; wait: Partial<Wait> | null }
   | { type: 'move'; id: string; by: -1 | 1 }
   | { type: 'restoreOrder'; id: string }
-  | { type: 'plan'; startDate?: IsoDate; areaM2?: number };
+  | ({ type: 'plan' } & Partial<PlanChoices>);
 
 type FieldEdit = Exclude<ScheduleEdit, { type: 'pick' | 'add' | 'remove' | 'move' | 'plan' }>;
 
@@ -127,14 +127,11 @@ export function editSchedule(
   calendar: WorkCalendar,
 ): Schedule {
   return edits.reduce((current, edit) => {
-    const edited =
-      edit.type === 'plan'
-        ? {
-            startDate: edit.startDate ?? current.startDate,
-            areaM2: edit.areaM2 ?? current.areaM2,
-            processes: current.processes,
-          }
-        : { ...current, processes: editedProcesses(current, edit, calendar) };
+    if (edit.type === 'plan') {
+      const { type, ...choices } = edit;
+      return rearrange({ ...current, ...choices }, calendar);
+    }
+    const edited = { ...current, processes: editedProcesses(current, edit, calendar) };
     return rearrange(edited, calendar);
   }, schedule);
 }

@@ -1,15 +1,20 @@
-import type { ScheduledProcess } from '@chagok/contract';
+import { PLAN_DEFAULTS, type PlanChoices, type ScheduledProcess } from '@chagok/contract';
 import { arrange, type Arranged, byRank, type Dates } from '../arrange';
 import { catalogueEntry, needs } from '../catalogue';
-import type { IsoDate } from '../days';
 import { typicalWorkDays } from '../scaledWorkDays';
 import type { WorkCalendar } from '../workCalendar';
 
 /** All of a plan that bears on its dates. The processes are in rank order. */
-export interface Schedule {
-  startDate: IsoDate;
-  areaM2: number;
+export interface Schedule extends PlanChoices {
   processes: readonly ScheduledProcess[];
+}
+
+export function emptySchedule({
+  startDate,
+  areaM2,
+}: Pick<PlanChoices, 'startDate' | 'areaM2'>): Schedule {
+  const { moveInDate, arrangement, sharesDays } = PLAN_DEFAULTS;
+  return { startDate, areaM2, moveInDate, arrangement, sharesDays, processes: [] };
 }
 
 function isPrerequisite(other: ScheduledProcess, process: ScheduledProcess): boolean {
@@ -69,8 +74,7 @@ export function rearrange(schedule: Schedule, calendar: WorkCalendar): Schedule 
   const processes = inStrictOrder(schedule.processes).map((it) => withTypicalValues(it, areaM2));
   const arranged = arrange({ startDate, processes: withPrerequisites(processes) }, calendar);
   return {
-    startDate,
-    areaM2,
+    ...schedule,
     processes: processes.map((process, index) => {
       const { start, end, waitUntil } = arranged[index] ?? process;
       return { ...process, start, end, waitUntil };

@@ -1,15 +1,17 @@
 import type { ScheduledProcess } from '@chagok/contract';
 import { catalogueEntry } from '../catalogue';
 import { datesFrom, type IsoDate, toDate, toDay } from '../days';
-import type { WorkCalendar } from '../workCalendar';
+import { crewCalendar, type CrewDays, type WorkCalendar } from '../workCalendar';
 
 /** The days with a crew on site. The first and last always count, as a pin may be on an off day. */
 export function workDates(
-  { start, end }: Pick<ScheduledProcess, 'start' | 'end'>,
+  process: Pick<ScheduledProcess, 'start' | 'end'> & CrewDays,
   calendar: WorkCalendar,
 ): IsoDate[] {
+  const { start, end } = process;
+  const crew = crewCalendar(process, calendar);
   return datesFrom(start, end).filter(
-    (date) => date === start || date === end || calendar.isWorkDay(toDay(date)),
+    (date) => date === start || date === end || crew.isWorkDay(toDay(date)),
   );
 }
 

@@ -8,6 +8,7 @@ import { layout } from '@/components/ui/layout';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Tiles } from '@/components/ui/Tiles';
+import { useToday } from '@/lib/dates/useToday';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { calendarOf } from '@/lib/schedule/namedCalendar';
 import { scheduleViewOf } from '@/lib/schedule/scheduleView';
@@ -20,7 +21,7 @@ export function BudgetSummary({ data }: { data: PlanData }): ReactNode {
   const offDays = useAccount((account) => account.offDays);
   const { plan, processes, expenses } = data;
   const sums = budgetSums(plan.budgetKrw, processes, expenses);
-  const drafted = scheduleViewOf(data, calendarOf(offDays)).schedule.processes;
+  const drafted = scheduleViewOf(data, calendarOf(offDays), useToday()).schedule.processes;
   const { remainingKrw: draftedKrw, unpricedCount } = budgetSums(plan.budgetKrw, drafted, expenses);
   const isOver = sums.remainingKrw < 0;
 

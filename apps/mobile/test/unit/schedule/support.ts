@@ -17,5 +17,5 @@ export function viewOf(codes, ...edits) {
     calendar,
   );
   const plan = { id: 'plan', name: 'Our flat', status: 'saved', ...fields };
-  return scheduleViewOf({ plan, processes, draft: EMPTY_DRAFT }, calendar);
+  return scheduleViewOf({ plan, processes, draft: EMPTY_DRAFT }, calendar, '2027-01-06');
 }
