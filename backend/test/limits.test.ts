@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { connect } from 'node:net';
 import { LIMITS } from '@chagok/contract';
 import { describe, expect, test } from 'vitest';
+import { DAY, HOUR } from '../src/clock';
 import {
   newDefect,
   newExpense,
@@ -16,19 +17,8 @@ import { send } from '../testing/signIn';
 import { addPlan } from '../testing/furnish';
 import { furnishedBackend, refusal, signedIn, startBackend, startCommand } from './support/backend';
 import { START } from './support/fakeKakao';
+import { fill } from './support/fill';
 import { newStorage } from './support/storage';
-
-/** Copies a table's one row until it holds `count`. */
-async function fill(db, table, count) {
-  const row = await db.selectFrom(table).selectAll().executeTakeFirst();
-  for (let held = 1; held < count; held += 500) {
-    const copies = Array.from({ length: Math.min(500, count - held) }, () => ({
-      ...row,
-      id: randomUUID(),
-    }));
-    await db.insertInto(table).values(copies).execute();
-  }
-}
 
 test.each([
   ['expenses', LIMITS.expensesPerPlan, 'expense_limit', () => newExpense()],
@@ -56,6 +46,33 @@ test.each([
     expect((await owner.call('POST', url, last.body)).status).toBe(201);
   },
 );
+
+test('links stop at their limit, and a revoked or expired one makes room', async () => {
+  const { owner, defect, share, clock } = await furnishedBackend();
+  const link = () => owner.call('POST', '/shares', { defectIds: [defect.id] });
+
+  const answers = await Promise.all(Array.from({ length: LIMITS.linksPerUser + 1 }, link));
+
+  expect(answers.filter(({ status }) => status !== 201)).toMatchObject(
+    Array(2).fill(refusal(409, 'link_limit')),
+  );
+  await owner.ok('DELETE', `/shares/${share.token}`);
+  expect([(await link()).status, (await link()).status]).toEqual([201, 409]);
+  clock.advance(LIMITS.shareDays * DAY);
+  expect((await link()).status).toBe(201);
+});
+
+test('past the limit of sessions, the one used longest ago ends', async () => {
+  const { user, clock } = await startBackend();
+  const [neighbour, inUse, idle] = [await user('Neighbour'), await user(), await user()];
+  clock.advance(2 * HOUR);
+  await inUse.ok('GET', '/me');
+  const others = [];
+  while (others.length < LIMITS.sessionsPerUser - 1) others.push(await user());
+
+  expect(await idle.call('GET', '/me')).toMatchObject(refusal(401, 'unauthorized'));
+  for (const device of [neighbour, inUse, ...others]) await device.ok('GET', '/me');
+});
 
 test('oversized input is refused over the wire by a server with a 128 MB heap, which serves on', async () => {
   const { url } = await startCommand({

@@ -47,6 +47,7 @@ export interface PlanItemRow {
   planId: string;
   kind: ItemKind;
   processId: string | null;
+  createdAt: string;
   /** The whole record. */
   json: string;
 }

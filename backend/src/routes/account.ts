@@ -1,6 +1,7 @@
 import { changesQuerySchema, changesSchema, userPatchSchema, userSchema } from '@chagok/contract';
 import type { Api } from '../http/Api';
 import { bearerToken } from '../http/authentication';
+import { sendLists } from '../http/sendLists';
 import { readChanges } from '../services/changes';
 import { eraseAccount } from '../services/eraseAccount';
 import { closeSession } from '../services/sessions';
@@ -67,7 +68,7 @@ export async function accountRoutes(api: Api): Promise<void> {
     },
     async ({ caller, query }, reply) => {
       const changes = await readChanges(context, caller, query.cursor);
-      return changes ?? reply.code(204).send();
+      return changes ? sendLists(reply, changes) : reply.code(204).send();
     },
   );
 }

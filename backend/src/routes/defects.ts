@@ -1,6 +1,14 @@
-import { defectCreateSchema, defectPatchSchema, defectSchema, idSchema } from '@chagok/contract';
+import {
+  defectCreateSchema,
+  defectPatchSchema,
+  defectSchema,
+  idSchema,
+  type Defect,
+} from '@chagok/contract';
 import { z } from 'zod';
+import { readList } from '../database/pages';
 import type { Api } from '../http/Api';
+import { sendLists } from '../http/sendLists';
 import { createDefect, deleteDefect, listDefects, updateDefect } from '../services/defects';
 import { requireOwn } from '../services/records';
 import { write } from '../services/write';
@@ -22,9 +30,12 @@ export async function defectRoutes(api: Api): Promise<void> {
         response: { 200: z.array(defectSchema) },
       },
     },
-    async ({ caller: { userId }, params: { id } }) => {
+    async ({ caller: { userId }, params: { id } }, reply) => {
       await requireOwn({ db, userId }, { kind: 'plan', id });
-      return listDefects(db, { planId: id });
+      return sendLists(
+        reply,
+        await readList<Defect>((page) => listDefects(db, { planId: id }, page)),
+      );
     },
   );
 

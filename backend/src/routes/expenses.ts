@@ -1,6 +1,14 @@
-import { expenseCreateSchema, expensePatchSchema, expenseSchema, idSchema } from '@chagok/contract';
+import {
+  expenseCreateSchema,
+  expensePatchSchema,
+  expenseSchema,
+  idSchema,
+  type Expense,
+} from '@chagok/contract';
 import { z } from 'zod';
+import { readList } from '../database/pages';
 import type { Api } from '../http/Api';
+import { sendLists } from '../http/sendLists';
 import { createExpense, deleteExpense, listExpenses, updateExpense } from '../services/expenses';
 import { requireOwn } from '../services/records';
 import { write } from '../services/write';
@@ -22,9 +30,12 @@ export async function expenseRoutes(api: Api): Promise<void> {
         response: { 200: z.array(expenseSchema) },
       },
     },
-    async ({ caller: { userId }, params: { id } }) => {
+    async ({ caller: { userId }, params: { id } }, reply) => {
       await requireOwn({ db, userId }, { kind: 'plan', id });
-      return listExpenses(db, { planId: id });
+      return sendLists(
+        reply,
+        await readList<Expense>((page) => listExpenses(db, { planId: id }, page)),
+      );
     },
   );
 

@@ -5,13 +5,16 @@ import {
   ITEM_SCHEMAS,
   type ItemCreate,
   type ItemKind,
+  type ItemOf,
   type ItemPatch,
 } from '@chagok/contract';
 import { z } from 'zod';
+import { readList } from '../database/pages';
 import type { Api } from '../http/Api';
+import { sendLists } from '../http/sendLists';
 import type { Caller } from '../services/Context';
 import { createItem, deleteItem, listItems, updateItem } from '../services/planItems';
-import { refreshPaidSums } from '../services/processes';
+import { changePayment } from '../services/processes';
 import { requireOwn } from '../services/records';
 import { write, type Write } from '../services/write';
 import { planParams } from './plans';
@@ -28,13 +31,12 @@ function routesOf(api: Api, kind: ItemKind): void {
 
   const change = (
     caller: Caller,
-    planId: string,
+    item: { planId: string; id: string },
     apply: (tx: Write) => Promise<void>,
   ): Promise<void> =>
-    write(context, caller, async (tx) => {
-      await apply(tx);
-      if (kind === 'payment') await refreshPaidSums(tx, planId);
-    });
+    write(context, caller, (tx) =>
+      kind === 'payment' ? changePayment(tx, item, () => apply(tx)) : apply(tx),
+    );
 
   api.get(
     path,
@@ -45,9 +47,12 @@ function routesOf(api: Api, kind: ItemKind): void {
         response: { 200: z.array(record) },
       },
     },
-    async ({ caller: { userId }, params: { id } }) => {
+    async ({ caller: { userId }, params: { id } }, reply) => {
       await requireOwn({ db, userId }, { kind: 'plan', id });
-      return listItems(db, kind, { planId: id });
+      return sendLists(
+        reply,
+        await readList<ItemOf[ItemKind]>((page) => listItems(db, kind, { planId: id }, page)),
+      );
     },
   );
 
@@ -63,7 +68,7 @@ function routesOf(api: Api, kind: ItemKind): void {
     },
     async ({ caller, params: { id: planId }, body }, reply) => {
       const item = body as ItemCreate<ItemKind>;
-      await change(caller, planId, (tx) => createItem(tx, { kind, planId }, item));
+      await change(caller, { planId, id: item.id }, (tx) => createItem(tx, { kind, planId }, item));
       const own = { userId: caller.userId, id: item.id };
       return sendWritten(reply, 201, await listItems(db, kind, own));
     },
@@ -81,7 +86,7 @@ function routesOf(api: Api, kind: ItemKind): void {
     },
     async ({ caller, params: { id: planId, itemId: id }, body }, reply) => {
       const patch = body as ItemPatch<ItemKind>;
-      await change(caller, planId, (tx) => updateItem(tx, { kind, planId }, id, patch));
+      await change(caller, { planId, id }, (tx) => updateItem(tx, { kind, planId }, id, patch));
       return sendWritten(reply, 200, await listItems(db, kind, { userId: caller.userId, id }));
     },
   );
@@ -90,7 +95,7 @@ function routesOf(api: Api, kind: ItemKind): void {
     `${path}/:itemId`,
     { schema: { summary: `Delete a ${kind}`, params, response: { 204: noContent } } },
     async ({ caller, params: { id: planId, itemId: id } }, reply) => {
-      await change(caller, planId, (tx) => deleteItem(tx, { kind, planId }, id));
+      await change(caller, { planId, id }, (tx) => deleteItem(tx, { kind, planId }, id));
       return reply.code(204).send();
     },
   );

@@ -1,7 +1,9 @@
-import { shareCreateSchema, shareLinkSchema } from '@chagok/contract';
+import { shareCreateSchema, shareLinkSchema, type ShareLink } from '@chagok/contract';
 import { z } from 'zod';
 import { instant } from '../clock';
+import { readList } from '../database/pages';
 import type { Api } from '../http/Api';
+import { sendLists } from '../http/sendLists';
 import { createShare, listActiveShares, revokeShare, SHARE_TOKEN } from '../services/shares';
 import { write } from '../services/write';
 import { noContent } from './replies';
@@ -12,7 +14,12 @@ export async function shareRoutes(api: Api): Promise<void> {
   api.get(
     '/shares',
     { schema: { summary: 'List active links', response: { 200: z.array(shareLinkSchema) } } },
-    ({ caller: { userId } }) => listActiveShares(context.db, { userId }, instant(context.clock)),
+    async ({ caller: { userId } }, reply) => {
+      const links = await readList<ShareLink>((page) =>
+        listActiveShares(context.db, { userId }, instant(context.clock), page),
+      );
+      return sendLists(reply, links);
+    },
   );
 
   api.post(

@@ -1,6 +1,7 @@
 import { ITEM_KINDS, type Changes } from '@chagok/contract';
 import { instant } from '../clock';
-import { inSnapshot } from '../database/openDatabase';
+import { inSnapshot, type Database } from '../database/openDatabase';
+import { inOrder, readList, type List, type Page } from '../database/pages';
 import type { UserRow } from '../database/tables';
 import type { Caller, Context } from './Context';
 import { listDefects } from './defects';
@@ -9,7 +10,7 @@ import { listOffDays } from './offDays';
 import { listItems } from './planItems';
 import { listPlans } from './plans';
 import { listProcesses } from './processes';
-import { matching } from './records';
+import { matching, type Selection } from './records';
 import { listActiveShares } from './shares';
 import { loadUserRow, toUser } from './users';
 
@@ -25,12 +26,41 @@ function versionOf(cursor: string | undefined, account: UserRow): number | undef
     : undefined;
 }
 
-/** What changed in the account after `cursor`; undefined when nothing did. */
+type Deletion = Changes['deleted'][number];
+
+type PagedChanges = {
+  [Name in keyof Changes]: Changes[Name] extends (infer Item)[] ? List<Item> : Changes[Name];
+};
+
+function listDeletions(
+  db: Database,
+  selection: Selection,
+  { upTo, protocol }: { upTo: number; protocol: number },
+  page: Page<Deletion>,
+): Promise<Deletion[]> {
+  return (
+    db
+      .selectFrom('tombstones')
+      .select(['kind', 'id'])
+      .where(matching(selection))
+      .where('version', '<=', upTo)
+      // Version 1 refuses the whole answer over a kind that it does not know.
+      .$if(protocol < 2, (query) => query.where('kind', 'not in', ITEM_KINDS))
+      .$call(inOrder(['kind', 'id'], page))
+      .execute()
+  );
+}
+
+/**
+ * What changed in the account after `cursor`; undefined when nothing did. The plans, their
+ * processes and each list's first page are of the cursor's moment. A later page may be newer, and
+ * what is newer in it comes again with the next call.
+ */
 export async function readChanges(
   { db, clock }: Context,
   { userId, protocol = 1 }: Caller,
   cursor: string | undefined,
-): Promise<Changes | undefined> {
+): Promise<PagedChanges | undefined> {
   if (cursor === cursorOf(await loadUserRow(db, userId))) return undefined;
 
   return inSnapshot(db, async (trx) => {
@@ -38,29 +68,37 @@ export async function readChanges(
     const since = versionOf(cursor, account);
     const changed = { userId, since };
     const full = since === undefined;
+
+    const list = <Item>(
+      read: (from: Database, page: Page<Item>) => Promise<Item[]>,
+    ): Promise<List<Item>> =>
+      readList(async (page) => {
+        if (!page.after) return read(trx, page);
+        const items = await read(db, page);
+        // If the account was erased meanwhile, the answer must break off and not look whole.
+        await loadUserRow(db, userId);
+        return items;
+      });
+
     return {
       cursor: cursorOf(account),
       full,
       user: toUser(account),
       plans: await listPlans(trx, changed),
       processes: await listProcesses(trx, changed),
-      expenses: await listExpenses(trx, changed),
-      defects: await listDefects(trx, changed),
-      shares: await listActiveShares(trx, changed, instant(clock)),
-      offDays: await listOffDays(trx, changed),
-      quotes: await listItems(trx, 'quote', changed),
-      payments: await listItems(trx, 'payment', changed),
-      ticks: await listItems(trx, 'tick', changed),
-      calls: await listItems(trx, 'call', changed),
+      expenses: await list((from, page) => listExpenses(from, changed, page)),
+      defects: await list((from, page) => listDefects(from, changed, page)),
+      shares: await list((from, page) => listActiveShares(from, changed, instant(clock), page)),
+      offDays: await list((from, page) => listOffDays(from, changed, page)),
+      quotes: await list((from, page) => listItems(from, 'quote', changed, page)),
+      payments: await list((from, page) => listItems(from, 'payment', changed, page)),
+      ticks: await list((from, page) => listItems(from, 'tick', changed, page)),
+      calls: await list((from, page) => listItems(from, 'call', changed, page)),
       deleted: full
         ? []
-        : await trx
-            .selectFrom('tombstones')
-            .select(['kind', 'id'])
-            .where(matching(changed))
-            // Version 1 refuses the whole answer over a kind that it does not know.
-            .$if(protocol < 2, (query) => query.where('kind', 'not in', ITEM_KINDS))
-            .execute(),
+        : await list((from, page) =>
+            listDeletions(from, changed, { upTo: account.version, protocol }, page),
+          ),
     };
   });
 }

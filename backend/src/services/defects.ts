@@ -8,6 +8,7 @@ import {
 } from '@chagok/contract';
 import { sql } from 'kysely';
 import type { Database } from '../database/openDatabase';
+import { inOrder, type Page } from '../database/pages';
 import { Refusal } from '../Refusal';
 import { defectsNamingPhoto, trashPhotos } from './photoTrash';
 import {
@@ -21,13 +22,18 @@ import {
 } from './records';
 import type { Write } from './write';
 
-export async function listDefects(db: Database, selection: Selection): Promise<Defect[]> {
+export async function listDefects(
+  db: Database,
+  selection: Selection,
+  page?: Page<Defect>,
+): Promise<Defect[]> {
   const rows = await db
     .selectFrom(
       db
         .selectFrom('defects')
         .select(['id', 'planId', 'type', 'location', 'notes', 'status', 'createdAt'])
         .where(matching(selection))
+        .$call(inOrder(['createdAt', 'id'], page))
         .as('defect'),
     )
     .selectAll('defect')

@@ -6,6 +6,7 @@ import {
   type ExpensePatch,
 } from '@chagok/contract';
 import type { Database } from '../database/openDatabase';
+import { inOrder, type Page } from '../database/pages';
 import { Refusal } from '../Refusal';
 import {
   bury,
@@ -18,13 +19,16 @@ import {
 } from './records';
 import type { Write } from './write';
 
-export function listExpenses(db: Database, selection: Selection): Promise<Expense[]> {
+export function listExpenses(
+  db: Database,
+  selection: Selection,
+  page?: Page<Expense>,
+): Promise<Expense[]> {
   return db
     .selectFrom('expenses')
     .select(expenseSchema.keyof().options)
     .where(matching(selection))
-    .orderBy('createdAt')
-    .orderBy('id')
+    .$call(inOrder(['createdAt', 'id'], page))
     .execute();
 }
 

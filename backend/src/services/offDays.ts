@@ -1,16 +1,20 @@
 import { LIMITS, type OffDay, type OffDayCreate } from '@chagok/contract';
 import type { Database } from '../database/openDatabase';
+import { inOrder, type Page } from '../database/pages';
 import { Refusal } from '../Refusal';
 import { bury, countOf, isNew, isStillThere, matching, type Selection } from './records';
 import type { Write } from './write';
 
-export async function listOffDays(db: Database, selection: Selection): Promise<OffDay[]> {
+export async function listOffDays(
+  db: Database,
+  selection: Selection,
+  page?: Page<OffDay>,
+): Promise<OffDay[]> {
   const rows = await db
     .selectFrom('offDays')
     .select(['id', 'date', 'label'])
     .where(matching(selection))
-    .orderBy('date')
-    .orderBy('id')
+    .$call(inOrder(['date', 'id'], page))
     .execute();
   return rows.map((row) => ({ ...row, source: 'custom' }));
 }

@@ -1,18 +1,27 @@
 import { randomUUID } from 'node:crypto';
-import { firstPayment, LIMITS, paidSum, type Payment } from '@chagok/contract';
+import { firstPayment, LIMITS, paidSum } from '@chagok/contract';
 import { createItem, deleteItem, listItems, updateItem } from './planItems';
 import { isUnused } from './records';
 import type { Write } from './write';
 
 // A process's `paidKrw` is the sum of its paid payments. A caller may read it, or set it.
 
-/** By process id. */
-export async function paidSums({ db }: Write, planId: string): Promise<Map<string, number>> {
-  const byProcess = new Map<string, Payment[]>();
-  for (const payment of await listItems(db, 'payment', { planId })) {
-    byProcess.set(payment.processId, [...(byProcess.get(payment.processId) ?? []), payment]);
-  }
-  return new Map([...byProcess].map(([id, all]) => [id, Math.min(paidSum(all), LIMITS.maxKrw)]));
+export async function paidSumOf({ db }: Write, planId: string, processId: string): Promise<number> {
+  return Math.min(paidSum(await listItems(db, 'payment', { planId, processId })), LIMITS.maxKrw);
+}
+
+/** The ids of the plan's processes, present or removed, that have payments. */
+export async function processesWithPayments(
+  { db }: Write,
+  planId: string,
+): Promise<Set<string | null>> {
+  const rows = await db
+    .selectFrom('planItems')
+    .select('processId')
+    .distinct()
+    .where((eb) => eb.and({ planId, kind: 'payment' }))
+    .execute();
+  return new Set(rows.map(({ processId }) => processId));
 }
 
 /** More goes to the payment without a date; less comes off it first, and then off the newest. */

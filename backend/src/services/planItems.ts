@@ -6,6 +6,7 @@ import {
   type ItemPatch,
 } from '@chagok/contract';
 import type { Database } from '../database/openDatabase';
+import { inOrder, type Page } from '../database/pages';
 import { Refusal } from '../Refusal';
 import {
   bury,
@@ -28,17 +29,16 @@ export async function listItems<Kind extends ItemKind>(
   db: Database,
   kind: Kind,
   selection: Selection & { processId?: string },
+  page?: Page<ItemOf[Kind]>,
 ): Promise<ItemOf[Kind][]> {
   const rows = await db
     .selectFrom('planItems')
     .select('json')
     .where(matching(selection))
     .where('kind', '=', kind as ItemKind)
-    .orderBy('id')
+    .$call(inOrder(['createdAt', 'id'], page))
     .execute();
-  return rows
-    .map(({ json }): ItemOf[Kind] => JSON.parse(json))
-    .sort((first, second) => first.createdAt.localeCompare(second.createdAt));
+  return rows.map(({ json }) => JSON.parse(json));
 }
 
 function columnsOf(item: ItemOf[ItemKind]): { processId: string | null; json: string } {
@@ -59,7 +59,7 @@ export async function createItem<Kind extends ItemKind>(
   const item = { ...fields, planId, createdAt: now } as ItemOf[ItemKind];
   await db
     .insertInto('planItems')
-    .values({ ...stamp, id, planId, kind, ...columnsOf(item) })
+    .values({ ...stamp, id, planId, kind, createdAt: now, ...columnsOf(item) })
     .execute();
 }
 

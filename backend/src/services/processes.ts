@@ -9,7 +9,8 @@ import {
 import { compiledOnce } from '../database/compiledOnce';
 import type { Database } from '../database/openDatabase';
 import { Refusal } from '../Refusal';
-import { paidSums, setPaidSum } from './payments';
+import { paidSumOf, processesWithPayments, setPaidSum } from './payments';
+import { listItems } from './planItems';
 import { loadPlan, storePlan } from './plans';
 import { bury, matching, requireOwn, type Owner, type Selection } from './records';
 import type { Write } from './write';
@@ -68,23 +69,34 @@ async function storeProcesses({ db, stamp }: Write, processes: PlanProcess[]): P
   return stored.map(({ id }) => id);
 }
 
-/** Keeps each process's `paidKrw` equal to its payments. */
-export async function refreshPaidSums(write: Write, planId: string): Promise<void> {
-  const sums = await paidSums(write, planId);
-  const changed = (await listProcesses(write.db, { planId })).flatMap((process) => {
-    const paidKrw = sums.get(process.id) ?? 0;
-    return paidKrw === process.paidKrw ? [] : { ...process, paidKrw };
-  });
-  if (changed.length > 0) await storeProcesses(write, changed);
+async function refreshPaidSum(write: Write, planId: string, id: string): Promise<void> {
+  const [process] = await listProcesses(write.db, { planId, id });
+  const paidKrw = await paidSumOf(write, planId, id);
+  if (process && process.paidKrw !== paidKrw)
+    await storeProcesses(write, [{ ...process, paidKrw }]);
+}
+
+/** Changes one payment, and keeps `paidKrw` right on the process that it had and the one it has. */
+export async function changePayment(
+  write: Write,
+  payment: { planId: string; id: string },
+  change: () => Promise<void>,
+): Promise<void> {
+  const before = await listItems(write.db, 'payment', payment);
+  await change();
+  const after = await listItems(write.db, 'payment', payment);
+  for (const id of new Set([...before, ...after].map(({ processId }) => processId))) {
+    await refreshPaidSum(write, payment.planId, id);
+  }
 }
 
 /** A new process may have payments already, or bring a figure that becomes its first. */
 async function settlePayments(write: Write, planId: string, added: PlanProcess[]): Promise<void> {
-  const sums = await paidSums(write, planId);
+  const paidFor = await processesWithPayments(write, planId);
   for (const { id, paidKrw } of added) {
-    if (paidKrw > 0 && !sums.has(id)) await setPaidSum(write, planId, id, paidKrw);
+    if (paidFor.has(id)) await refreshPaidSum(write, planId, id);
+    else if (paidKrw > 0) await setPaidSum(write, planId, id, paidKrw);
   }
-  if (added.some(({ id }) => sums.has(id))) await refreshPaidSums(write, planId);
 }
 
 async function replaceProcesses(write: Write, planId: string, sent: SentProcess[]): Promise<void> {

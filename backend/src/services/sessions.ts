@@ -1,8 +1,9 @@
-import type { Session, User } from '@chagok/contract';
-import { DAY, instant } from '../clock';
+import { LIMITS, type Session, type User } from '@chagok/contract';
+import { DAY, HOUR, instant } from '../clock';
 import { compiledOnce } from '../database/compiledOnce';
 import { randomToken, sha256 } from '../secrets';
 import type { Context } from './Context';
+import { lockAccount } from './write';
 
 /** A session ends after this long without use. */
 export const SESSION_IDLE_MS = 180 * DAY;
@@ -11,12 +12,28 @@ const findSession = compiledOnce(['tokenHash'], (db, { tokenHash }) =>
   db.selectFrom('sessions').select(['userId', 'usedAt']).where('tokenHash', '=', tokenHash),
 );
 
+/** Past the limit, the sessions that were used longest ago end. */
 export async function openSession({ db, clock }: Context, user: User): Promise<Session> {
   const token = randomToken();
-  await db
-    .insertInto('sessions')
-    .values({ tokenHash: sha256(token), userId: user.id, usedAt: instant(clock) })
-    .execute();
+  const userId = user.id;
+  await db.transaction().execute(async (trx) => {
+    await lockAccount(trx, userId);
+    const kept = trx
+      .selectFrom('sessions')
+      .select('tokenHash')
+      .where('userId', '=', userId)
+      .orderBy('usedAt', 'desc')
+      .limit(LIMITS.sessionsPerUser - 1);
+    await trx
+      .deleteFrom('sessions')
+      .where('userId', '=', userId)
+      .where('tokenHash', 'not in', kept)
+      .execute();
+    await trx
+      .insertInto('sessions')
+      .values({ tokenHash: sha256(token), userId, usedAt: instant(clock) })
+      .execute();
+  });
   return { token, user };
 }
 
@@ -30,7 +47,7 @@ export async function userIdOfSession(
   if (!session) return undefined;
   const idleMs = clock().getTime() - Date.parse(session.usedAt);
   if (idleMs > SESSION_IDLE_MS) return undefined;
-  if (idleMs > DAY) {
+  if (idleMs > HOUR) {
     await db
       .updateTable('sessions')
       .set({ usedAt: instant(clock) })

@@ -1,6 +1,7 @@
 import { LIMITS, photoIdOf, type Defect, type PhotoSize, type ShareLink } from '@chagok/contract';
 import { DAY, instant } from '../clock';
 import type { Database } from '../database/openDatabase';
+import { inOrder, type Page } from '../database/pages';
 import type { ShareRow } from '../database/tables';
 import { Refusal } from '../Refusal';
 import { randomToken } from '../secrets';
@@ -34,13 +35,15 @@ export async function listActiveShares(
   db: Database,
   selection: Selection,
   now: string,
+  page?: Page<ShareLink>,
 ): Promise<ShareLink[]> {
+  const after = page?.after && { ...page.after, id: page.after.token };
   const rows = await db
     .selectFrom('shares')
     .selectAll()
     .where(matching(selection))
     .where('expiresAt', '>', now)
-    .orderBy('version')
+    .$call(inOrder(['createdAt', 'id'], page && { after }))
     .execute();
   return rows.map(toLink);
 }
@@ -81,6 +84,19 @@ async function requirePhotosUp(db: Database, defectIds: string[]): Promise<void>
   }
 }
 
+async function requireRoom({ db, userId, now }: Write): Promise<void> {
+  const { count } = await db
+    .selectFrom('shares')
+    .select((eb) => eb.fn.countAll<number>().as('count'))
+    .where('userId', '=', userId)
+    .where('expiresAt', '>', now)
+    .executeTakeFirstOrThrow();
+  if (count >= LIMITS.linksPerUser) {
+    const message = `An account holds at most ${LIMITS.linksPerUser} active links. Revoke one first.`;
+    throw new Refusal('link_limit', message);
+  }
+}
+
 export async function createShare(
   context: Context,
   caller: Caller,
@@ -91,6 +107,7 @@ export async function createShare(
   await write(context, caller, async (write) => {
     const planId = await planOfDefects(write, defectIds);
     await requirePhotosUp(write.db, defectIds);
+    await requireRoom(write);
     await write.db
       .insertInto('shares')
       .values({

@@ -14,6 +14,7 @@ export const ERROR_STATUS = {
   defect_limit: 409,
   off_day_limit: 409,
   item_limit: 409,
+  link_limit: 409,
   photo_missing: 409,
   photo_quota: 409,
   link_expired: 410,

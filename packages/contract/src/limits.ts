@@ -18,6 +18,8 @@ export const LIMITS = {
   defectsPerPlan: 1000,
   photosPerDefect: 10,
   offDaysPerUser: 1000,
+  linksPerUser: 50,
+  sessionsPerUser: 50,
   labelLength: 40,
   phoneLength: 30,
   locationLength: 100,

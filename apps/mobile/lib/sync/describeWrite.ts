@@ -19,6 +19,7 @@ const LIMIT_VALUES = {
   defects: LIMITS.defectsPerPlan,
   items: LIMITS.itemsPerPlan,
   offDays: LIMITS.offDaysPerUser,
+  links: LIMITS.linksPerUser,
   gigabytes: LIMITS.photoBytesPerUser / 1024 ** 3,
   megabytes: LIMITS.photoBytes / 1024 ** 2,
   megapixels: LIMITS.photoPixels / 1e6,

@@ -12,7 +12,7 @@ interface Row {
 type Database = Kysely<{
   plans: { id: string; createdAt: string };
   processes: Row;
-  planItems: Row & { kind: string; processId: string | null };
+  planItems: Row & { kind: string; processId: string | null; createdAt: string };
 }>;
 
 const PLAN_COLUMNS = [
@@ -33,6 +33,7 @@ async function addPlanItems(db: Database): Promise<void> {
     .addColumn('planId', 'text', (it) => it.notNull().references('plans.id').onDelete('cascade'))
     .addColumn('kind', 'text', (it) => it.notNull())
     .addColumn('processId', 'text')
+    .addColumn('createdAt', 'text', (it) => it.notNull())
     .addColumn('json', 'text', (it) => it.notNull())
     .execute();
   for (const columns of [
@@ -63,7 +64,7 @@ async function upgradeProcesses(db: Database): Promise<void> {
       const row = { id, userId, version, planId, kind: 'payment', processId: id };
       await db
         .insertInto('planItems')
-        .values({ ...row, json: JSON.stringify(payment) })
+        .values({ ...row, createdAt: plan.createdAt, json: JSON.stringify(payment) })
         .execute();
     }
   }

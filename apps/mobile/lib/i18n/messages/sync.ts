@@ -99,6 +99,7 @@ export const sync = defineMessages(
       expense_limit: 'A plan holds at most {{expenses}} expenses. Delete one, then retry.',
       defect_limit: 'A plan holds at most {{defects}} defects. Delete one, then retry.',
       item_limit: 'A plan holds at most {{items}} of these. Delete one, then retry.',
+      link_limit: 'An account holds at most {{links}} active links. Revoke one, then try again.',
       off_day_limit: 'An account holds at most {{offDays}} non-work days. Delete one, then retry.',
       photo_quota:
         'An account holds at most {{gigabytes}} GB of photos. Delete old defects, then retry.',
@@ -219,6 +220,7 @@ export const sync = defineMessages(
       defect_limit:
         '하자는 계획마다 {{defects}}건까지 적을 수 있어요. 하나를 삭제한 뒤 다시 시도해 주세요.',
       item_limit: '계획 하나에 {{items}}개까지 둘 수 있어요. 하나를 삭제한 뒤 다시 시도해 주세요.',
+      link_limit: '공유 링크는 {{links}}개까지 둘 수 있어요. 하나를 중지한 뒤 다시 시도해 주세요.',
       off_day_limit:
         '쉬는 날은 {{offDays}}개까지 넣을 수 있어요. 하나를 삭제한 뒤 다시 시도해 주세요.',
       photo_quota:

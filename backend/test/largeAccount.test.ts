@@ -1,0 +1,111 @@
+import { once } from 'node:events';
+import { get } from 'node:http';
+import { json } from 'node:stream/consumers';
+import { changesSchema, ITEM_KINDS, LIMITS } from '@chagok/contract';
+import { expect, test } from 'vitest';
+import { PAGE_ROWS } from '../src/database/pages';
+import { readChanges } from '../src/services/changes';
+import { Client } from '../testing/client';
+import { furnish } from '../testing/furnish';
+import { furnishedBackend, signedIn, startCommand } from './support/backend';
+import { addCopies, fill } from './support/fill';
+
+const NOTES = '가'.repeat(LIMITS.notesLength);
+const NEVER = '2099-01-01T00:00:00.000Z';
+
+/** Copies each of a furnished plan's records up to its limit, with the longest text. */
+async function fillPlan(db, planId) {
+  const rowsOf = (table) => db.selectFrom(table).selectAll().where('planId', '=', planId).execute();
+  const [[expense], [defect], [link], items] = await Promise.all(
+    ['expenses', 'defects', 'shares', 'planItems'].map(rowsOf),
+  );
+  await addCopies(db, 'expenses', { ...expense, memo: NOTES }, LIMITS.expensesPerPlan - 1);
+  const long = { ...defect, notes: NOTES };
+  const defectIds = await addCopies(db, 'defects', long, LIMITS.defectsPerPlan - 1);
+  const { userId } = defect;
+  const photos = defectIds.map((id) => ({ defectId: id, position: 0, photoId: id, userId }));
+  await db.insertInto('defectPhotos').values(photos).execute();
+  const wide = { ...link, defectIds: JSON.stringify(defectIds) };
+  await addCopies(db, 'shares', wide, LIMITS.linksPerUser / LIMITS.plans - 1, (id) => ({
+    id: id.slice(-22),
+  }));
+  for (const item of items) {
+    await addCopies(db, 'planItems', item, LIMITS.itemsPerPlan - 1, (id) => ({
+      json: JSON.stringify({ ...JSON.parse(item.json), id }),
+    }));
+  }
+}
+
+test('a server with a 128 MB heap gives a full account whole, while stalled readers hold up nobody', async () => {
+  const { db, owner, plan, storage } = await furnishedBackend();
+  const second = await furnish(owner, LIMITS.processesPerPlan);
+  for (const { id } of [plan, second.plan]) await fillPlan(db, id);
+  await db.updateTable('shares').set({ expiresAt: NEVER }).execute();
+  await db.updateTable('sessions').set({ usedAt: NEVER }).execute();
+  const { url } = await startCommand({ ...storage, NODE_OPTIONS: '--max-old-space-size=128' });
+  const headers = { authorization: `Bearer ${owner.token}` };
+  const stall = async (path) => (await once(get(url + path, { headers }), 'response'))[0];
+
+  const expenses = `/plans/${plan.id}/expenses`;
+  const stalled = await Promise.all([expenses, expenses, ...Array(4).fill('/changes')].map(stall));
+  await furnish(await signedIn(url, 'Neighbour'));
+  const changes = changesSchema.parse(await new Client(url, owner.token).ok('GET', '/changes'));
+
+  const distinct = (records) => new Set(records.map(({ id, token }) => id ?? token)).size;
+  expect(changes.expenses).toHaveLength(2 * LIMITS.expensesPerPlan);
+  expect(distinct(changes.expenses)).toBe(2 * LIMITS.expensesPerPlan);
+  expect(distinct(changes.defects)).toBe(2 * LIMITS.defectsPerPlan);
+  expect(distinct(changes.shares)).toBe(LIMITS.linksPerUser);
+  for (const kind of ITEM_KINDS)
+    expect(distinct(changes[`${kind}s`])).toBe(2 * LIMITS.itemsPerPlan);
+  expect(await json(stalled[0])).toHaveLength(LIMITS.expensesPerPlan);
+  for (const response of stalled) response.destroy();
+}, 180_000);
+
+test.each([PAGE_ROWS - 1, PAGE_ROWS, 2 * PAGE_ROWS + 1])(
+  '%i expenses are listed once each, in order, and so are their deletions',
+  async (count) => {
+    const { db, owner, plan } = await furnishedBackend();
+    const ids = await fill(db, 'expenses', count);
+    const { cursor, expenses, user } = await owner.ok('GET', '/changes');
+    const version = Number(cursor.split('.')[1]) + 1;
+    await addCopies(db, 'tombstones', { userId: user.id, kind: 'expense', version }, count);
+    await owner.ok('PATCH', '/me', { notificationsOn: true });
+
+    expect(expenses.map(({ id }) => id)).toEqual(ids.sort());
+    expect(await owner.ok('GET', `/plans/${plan.id}/expenses`)).toEqual(expenses);
+    expect((await owner.ok('GET', `/changes?cursor=${cursor}`)).deleted).toHaveLength(count);
+  },
+);
+
+async function halfRead() {
+  const backend = await furnishedBackend();
+  const ids = (await fill(backend.db, 'expenses', 2 * PAGE_ROWS)).sort();
+  const { id: userId } = await backend.owner.ok('GET', '/me');
+  const { cursor, expenses } = await readChanges(backend.api.context, { userId }, undefined);
+  async function rest() {
+    const all = [];
+    for await (const page of expenses) all.push(...page);
+    return all;
+  }
+  return { ...backend, ids, cursor, rest };
+}
+
+test('what is written while a long answer is read drops nothing from it, and comes next time', async () => {
+  const { owner, plan, ids, cursor, rest } = await halfRead();
+  await owner.ok('DELETE', `/plans/${plan.id}/expenses/${ids[0]}`);
+  await owner.ok('PATCH', `/plans/${plan.id}/expenses/${ids.at(-1)}`, { amountKrw: 1 });
+
+  expect((await rest()).map(({ id }) => id)).toEqual(ids);
+  expect(await owner.ok('GET', `/changes?cursor=${cursor}`)).toMatchObject({
+    expenses: [{ id: ids.at(-1), amountKrw: 1 }],
+    deleted: [{ id: ids[0] }],
+  });
+});
+
+test('a long answer breaks off if its account is erased meanwhile', async () => {
+  const { owner, rest } = await halfRead();
+  await owner.ok('DELETE', '/me');
+
+  await expect(rest()).rejects.toThrow('no longer exists');
+});
