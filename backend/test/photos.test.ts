@@ -236,3 +236,18 @@ test('a defect keeps its photos in the order given', async () => {
     { ...defect, photoPaths },
   );
 });
+
+test.each(['defect', 'plan'])('a photo taken off a defect goes with the %s', async (deleted) => {
+  const { user, photoFiles } = await startBackend();
+  const owner = await user();
+  const plan = await addPlan(owner);
+  const planUrl = `/plans/${plan.id}`;
+  const { id, photoPaths } = await addDefect(owner, plan.id, {}, 2);
+  const defectUrl = `${planUrl}/defects/${id}`;
+  await owner.ok('PATCH', defectUrl, { photoPaths: photoPaths.slice(1) });
+
+  await owner.ok('DELETE', deleted === 'plan' ? planUrl : defectUrl);
+
+  expect((await owner.call('GET', photoPaths[0])).status).toBe(404);
+  expect(await photoFiles()).toEqual([]);
+});

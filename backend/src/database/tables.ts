@@ -71,6 +71,8 @@ export interface PhotoRow {
   bytes: number;
   /** When it was uploaded or last taken off a defect. */
   touchedAt: string;
+  /** The defect that it was last taken off, which it must not outlive. */
+  takenOffId: string | null;
 }
 
 export interface SignInRow {

@@ -75,7 +75,7 @@ async function attachPhotos(write: Write, defectId: string, photoPaths: string[]
   // A photo taken off is kept for a while, since another device's queued edit may still name it.
   await db
     .updateTable('photos')
-    .set({ touchedAt: now })
+    .set({ touchedAt: now, takenOffId: defectId })
     .where(
       'id',
       'in',
@@ -121,7 +121,7 @@ export async function updateDefect(
   if (photoPaths) await attachPhotos(write, id, photoPaths);
 }
 
-/** Deletes the defects' rows, and those of their photos that no other defect names. */
+/** Deletes the defects' rows, and their photos, past or present, that no other defect names. */
 export async function deleteDefectsWithPhotos(write: Write, selection: Selection): Promise<void> {
   const { db, userId, now } = write;
   const defectIds = db.selectFrom('defects').select('id').where(matching(selection));
@@ -129,7 +129,7 @@ export async function deleteDefectsWithPhotos(write: Write, selection: Selection
   await trashPhotos(db, now, (eb) =>
     eb.and([
       eb('userId', '=', userId),
-      eb('id', 'in', named),
+      eb.or([eb('id', 'in', named), eb('takenOffId', 'in', defectIds)]),
       eb.not(eb.exists(defectsNamingPhoto(eb).where('defectId', 'not in', defectIds))),
     ]),
   );

@@ -77,6 +77,7 @@ export async function up(db: Database): Promise<void> {
       .addColumn(name, type, (column) => column.notNull().defaultTo(sql.lit(value)))
       .execute();
   }
+  await db.schema.alterTable('photos').addColumn('takenOffId', 'text').execute();
   await addPlanItems(db);
   await upgradeProcesses(db);
 }
