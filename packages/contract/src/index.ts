@@ -11,4 +11,6 @@ export * from './processUpdates';
 export * from './scheduleSave';
 export * from './share';
 export * from './sync';
-export * from './typedInput';
+export * from './typed/krw';
+export * from './typed/measures';
+export type { Parsed } from './typed/text';

@@ -6,16 +6,22 @@ import { scheduledProcessSchema } from './process';
 // Small records of a plan that two devices may each add to. They name a process without depending
 // on it, so they work on one that is only drafted, and outlast its removal and an undo.
 
-const quoteFieldsSchema = z.object({
+const jobSchema = scheduledProcessSchema.pick({ code: true, name: true, secondVisit: true });
+
+const costFieldsSchema = z.object({
   processId: idSchema,
+  /** What the process was, for when it is no longer in the plan. */
+  job: jobSchema.optional(),
+});
+
+const quoteFieldsSchema = costFieldsSchema.extend({
   crewName: textSchema(LIMITS.labelLength),
   phone: textSchema(LIMITS.phoneLength),
   amountKrw: krwSchema,
   note: textSchema(LIMITS.itemNoteLength),
 });
 
-const paymentFieldsSchema = z.object({
-  processId: idSchema,
+const paymentFieldsSchema = costFieldsSchema.extend({
   label: textSchema(LIMITS.labelLength),
   amountKrw: krwSchema,
   /** When it was paid or is due. Null for a figure that came as `paidKrw`. */
@@ -68,6 +74,31 @@ export type Quote = ItemOf['quote'];
 export type Payment = ItemOf['payment'];
 export type Tick = ItemOf['tick'];
 export type Call = ItemOf['call'];
+
+export type Job = z.infer<typeof jobSchema>;
+export type CostFields = z.infer<typeof costFieldsSchema>;
+
+/** What ties a quote or a payment to this process. */
+export function costFieldsOf({ id, code, name, secondVisit }: Job & { id: string }): CostFields {
+  return { processId: id, job: { code, name, secondVisit } };
+}
+
+/** The trade that a job is the first visit of. A plan has each at most once. */
+export function tradeOf(job: Job | undefined): string | undefined {
+  return job && !job.secondVisit && job.code !== 'own' ? job.code : undefined;
+}
+
+/** Its own process or, when that is gone, the same trade picked again. */
+export function processOfItem<Process extends Job & { id: string }>(
+  { processId, job }: CostFields,
+  processes: readonly Process[],
+): Process | undefined {
+  const trade = tradeOf(job);
+  return (
+    processes.find(({ id }) => id === processId) ??
+    (trade === undefined ? undefined : processes.find((process) => tradeOf(process) === trade))
+  );
+}
 
 /** A figure that came as `paidKrw`. It takes its process's id, so every device makes the same one. */
 export function firstPayment(processId: string, amountKrw: number): ItemCreate<'payment'> {

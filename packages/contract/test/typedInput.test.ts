@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { dateSchema, LIMITS, parseArea, parseDays, parseKrw, textSchema } from '../src';
+import { dateSchema, LIMITS, parseArea, parseDays, parseKrw, readKrw, textSchema, usualOwnArea } from '../src';
 import cases from './cases/typed-input.json';
 
 const CAUSES = {
@@ -11,6 +11,8 @@ const CAUSES = {
   'not an amount': 'not_amount',
   'a range': 'range',
   'above the limit': 'too_large',
+  'two amounts multiplied': 'multiplied',
+  unfinished: 'unfinished',
   empty: 'empty',
   'below 1': 'too_small',
   'above 1,000': 'too_large',
@@ -26,6 +28,44 @@ describe('parseKrw', () => {
 
   test.each([
     ['1,500,000', 1_500_000],
+    ['2,800,00', 280_000],
+    ['2,8500,000', 28_500_000],
+    [',800,000', 800_000],
+    ['2,,000', 2000],
+    ['2,800,00 +VAT', 308_000],
+    ['2,80만', 2_800_000],
+    ['35만 × 6', 2_100_000],
+    ['35만원 X 6품', 2_100_000],
+    ['6품*35만', 2_100_000],
+    ['35만 6품', 2_100_000],
+    ['３５만ｘ６＋２０만', 2_300_000],
+    ['35만✖️2명✖️3일', 2_100_000],
+    ['350000x6', 2_100_000],
+    ['35만x1.5품', 525_000],
+    ['평당 5만 x 32평', 1_600_000],
+    ['350만x1.1', 3_850_000],
+    ['35만x6=210만원', 2_100_000],
+    ['자재 180만 + 인건비: 250만', 4_300_000],
+    ['180만\n+250만', 4_300_000],
+    ['총 350만원입니다.', 3_500_000],
+    ['3만+3,000원', 33_000],
+    ['350만 정도', 3_500_000],
+    ['350만부가세별도', 3_850_000],
+    ['350만+VAT', 3_850_000],
+    ['350만 + 부가세 10%', 3_850_000],
+    ['350만+10%', 3_850_000],
+    ['350만원（ＶＡＴ별도）', 3_850_000],
+    ['350만원, 부가세는 별도입니다', 3_850_000],
+    ['350만 (부가세 10% 미포함)', 3_850_000],
+    ['부가세 별도 350만', 3_850_000],
+    ['₩3,500,000 excl. V.A.T.', 3_850_000],
+    ['3,500,000 incl. VAT', 3_500_000],
+    ['3,500,000 VAT not included', 3_850_000],
+    ['180만+250만 부가세 별도', 4_730_000],
+    ['(180만+250만)+VAT', 4_730_000],
+    ['350만+VAT=385만', 3_850_000],
+    ['350만 + 부가세 35만', 3_850_000],
+    ['12,345 +VAT', 13_580],
     ['만원', 10_000],
     ['천만원', 10_000_000],
     ['백오십만원', 1_500_000],
@@ -43,7 +83,21 @@ describe('parseKrw', () => {
   });
 
   test.each([
-    ['3,50', 'not_amount'],
+    ['1,5만', 'not_amount'],
+    ['350000x60000', 'multiplied'],
+    ['35만x', 'unfinished'],
+    ['35만x6=', 'unfinished'],
+    ['+VAT', 'unfinished'],
+    ['6품x2명', 'not_amount'],
+    ['180+250만', 'missing_unit'],
+    ['1,200+350만', 'missing_unit'],
+    ['35만x6=200만', 'wrong_total'],
+    ['평당 5만', 'needs_count'],
+    ['350만 부가세', 'vat_unclear'],
+    ['180만 부가세 별도 + 250만', 'vat_unclear'],
+    ['350만 부가세 포함 +VAT', 'vat_unclear'],
+    ['할인 20만', 'not_amount'],
+    ['100억 +VAT', 'too_large'],
     ['350 20', 'not_amount'],
     ['3 5만', 'not_amount'],
     ['3만 2억', 'not_amount'],
@@ -59,6 +113,47 @@ describe('parseKrw', () => {
     expect(parseKrw(text)).toEqual({ error });
   });
 
+  test('gives its working', () => {
+    expect(readKrw('6품 x 35만 + 20만 부가세 별도')).toEqual({
+      value: 2_530_000,
+      terms: [
+        { krw: 350_000, counts: [6] },
+        { krw: 200_000, counts: [] },
+      ],
+      vat: 'extra',
+      vatKrw: 230_000,
+      inMan: null,
+    });
+  });
+
+  test.each([
+    ['3천5백', 35_000_000],
+    ['350', 3_500_000],
+    ['35x6 +VAT', 2_310_000],
+    ['3천5백원', null],
+    ['₩3,500', null],
+    ['0', null],
+    ['10,000', null],
+  ])('wonders whether "%s" left out its 만', (text, inMan) => {
+    expect(readKrw(text)).toMatchObject({ inMan });
+  });
+
+  test('any sum of products comes to what arithmetic gives', () => {
+    const term = fc.tuple(fc.integer({ min: 1, max: 900 }), fc.integer({ min: 1, max: 40 }));
+    const terms = fc.array(term, { minLength: 1, maxLength: 5 });
+    const times = fc.constantFrom('x', ' X ', '×', '*');
+    fc.assert(
+      fc.property(terms, times, fc.boolean(), (rows, sign, vat) => {
+        const text = rows.map(([man, count]) => `${man}만${sign}${count}`).join('+');
+        const total = rows.reduce((sum, [man, count]) => sum + man * count, 0);
+        expect(parseKrw(vat ? `${text} 부가세별도` : text)).toEqual({
+          value: total * (vat ? 11_000 : 10_000),
+        });
+      }),
+      seeded,
+    );
+  });
+
   test('reads back any amount written with commas', () => {
     fc.assert(
       fc.property(fc.integer({ min: 0, max: LIMITS.maxKrw }), (value) => {
@@ -69,7 +164,7 @@ describe('parseKrw', () => {
   });
 
   test('never gives a value that the API would refuse', () => {
-    const unit = fc.constantFrom(...'0123456789,. 억만천백십원-~');
+    const unit = fc.constantFrom(...'0123456789,. 억만천백십원-~+x=품()');
     fc.assert(
       fc.property(fc.string({ unit }), (text) => {
         const { value = 0 } = parseKrw(text);
@@ -89,10 +184,23 @@ describe('parseArea', () => {
     ['84.85', 84.9],
     ['84.9m²', 84.9],
     ['84.', 84],
+    ['전용 25.7평', 85],
     ['32평형', 105.8],
   ])('reads "%s"', (text, value) => {
     expect(parseArea(text)).toEqual({ value });
   });
+});
+
+test.each([
+  [18, 46],
+  [26.5, 59],
+  [32, 84],
+  [36, 84],
+  [45, 114],
+  [50, 135],
+  [70, 189],
+])('a flat sold as %d평 has %d m² of its own', (pyeong, areaM2) => {
+  expect(usualOwnArea(pyeong)).toBe(areaM2);
 });
 
 test('parseDays keeps to its range', () => {

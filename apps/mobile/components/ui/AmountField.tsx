@@ -1,18 +1,88 @@
-import { parseKrw } from '@chagok/contract';
-import type { ReactNode } from 'react';
+import { readKrw, type TypedKrw } from '@chagok/contract';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import type { Format } from '@/lib/i18n/format';
 import { useFormat } from '@/lib/i18n/useFormat';
+import { Chip, chipRow } from './Chip';
 import { TextField, type TextFieldProps } from './TextField';
 
+interface Props extends TextFieldProps {
+  /** A budget or a crew's price, which is never small change and is spoken in 만. */
+  large?: boolean;
+  /** Offers to add VAT. */
+  taxable?: boolean;
+}
+
+const ADDED_VAT = ' +VAT';
+
+function reading(text: string): TypedKrw | null {
+  const read = readKrw(text);
+  return 'error' in read ? null : read;
+}
+
+/** `350,000 × 6 + VAT 210,000`, or nothing for a plain amount. */
+function working({ terms, vatKrw }: TypedKrw, { t, digits }: Format): string {
+  const parts = terms.map(({ krw, counts }) => [digits(krw), ...counts].join(' × '));
+  if (vatKrw > 0) parts.push(t('input.vat', { amount: digits(vatKrw) }));
+  return parts.length > 1 || terms[0]?.counts.length ? parts.join(' + ') : '';
+}
+
 /** Holds the text as typed, and says how it reads it. It keeps the full keyboard, for 만 and 억. */
-export function AmountField({ hint, ...props }: TextFieldProps): ReactNode {
+export function AmountField({ hint, large, taxable, trailing, ...field }: Props): ReactNode {
   const format = useFormat();
-  const parsed = parseKrw(props.value);
+  const { t, digits, krw } = format;
+  const [typed, setTyped] = useState('');
+  const onChange = (text: string): void => {
+    setTyped(text);
+    field.onChange(text);
+  };
+  // Once stored, a sum comes back as its result. It stays a sum here, to be checked or corrected.
+  const sum = reading(typed);
+  const keepsSum = sum && working(sum, format) && field.value === digits(sum.value);
+  const text = keepsSum ? typed : field.value;
+  const read = reading(text);
+  const inMan = large ? read?.inMan : null;
+  const hasVat = text.endsWith(ADDED_VAT);
+  const offersVat = taxable && read && read.value > 0 && (hasVat || read.vat === 'unsaid');
+  const result = read && `${working(read, format)} = ${format.krwSpelled(read.value)}`.trim();
+
   return (
-    <TextField
-      autoCapitalize="none"
-      autoCorrect={false}
-      {...props}
-      hint={'value' in parsed ? `= ${format.krwSpelled(parsed.value)}` : hint}
-    />
+    <View>
+      <TextField
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...field}
+        value={text}
+        onChange={onChange}
+        hint={inMan ? t('input.meantMan', { amount: krw(inMan) }) : (result ?? hint)}
+        trailing={
+          <>
+            {offersVat ? (
+              <Chip
+                role="checkbox"
+                label={t('input.addVat')}
+                selected={hasVat}
+                onPress={() =>
+                  onChange(hasVat ? text.slice(0, -ADDED_VAT.length) : text + ADDED_VAT)
+                }
+              />
+            ) : null}
+            {trailing}
+          </>
+        }
+      />
+      {read && inMan ? (
+        <View style={chipRow}>
+          <Chip
+            label={t('input.yesMan', { amount: krw(inMan) })}
+            onPress={() => onChange(digits(inMan))}
+          />
+          <Chip
+            label={t('input.noMan', { amount: krw(read.value) })}
+            onPress={() => onChange(krw(read.value))}
+          />
+        </View>
+      ) : null}
+    </View>
   );
 }

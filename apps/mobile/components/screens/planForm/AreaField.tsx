@@ -1,4 +1,4 @@
-import { readArea } from '@chagok/contract';
+import { readArea, usualOwnArea } from '@chagok/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,22 +8,13 @@ import { Chip, chipRow } from '@/components/ui/Chip';
 import { layout } from '@/components/ui/layout';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 
-/** Flats are advertised in 평 with their share of the stairs and lift; the work is on less. */
-const COMMON_FLATS = [
-  { areaM2: 59, fromPyeong: 23, toPyeong: 26 },
-  { areaM2: 74, fromPyeong: 28, toPyeong: 30 },
-  { areaM2: 84, fromPyeong: 31, toPyeong: 35 },
-  { areaM2: 101, fromPyeong: 37, toPyeong: 40 },
-  { areaM2: 114, fromPyeong: 42, toPyeong: 45 },
-];
+const COMMON_AREAS = [59, 74, 84, 101, 114];
 
 export function AreaField(field: Omit<TextFieldProps, 'label'>): ReactNode {
   const { t } = useTranslation();
   const typed = readArea(field.value);
   const { value, pyeong } = 'error' in typed ? { value: null, pyeong: null } : typed;
-  const usual = COMMON_FLATS.find(
-    ({ fromPyeong, toPyeong }) => pyeong !== null && pyeong >= fromPyeong && pyeong <= toPyeong,
-  );
+  const usual = pyeong && usualOwnArea(pyeong);
   const inM2 = (area: number): string => t('common.area', { area });
 
   return (
@@ -36,16 +27,16 @@ export function AreaField(field: Omit<TextFieldProps, 'label'>): ReactNode {
         hint={value === null ? t('planForm.areaHint') : `= ${inM2(value)}`}
       />
       {usual && pyeong ? (
-        <Banner text={t('planForm.pyeongNote', { pyeong, area: inM2(usual.areaM2) })}>
+        <Banner text={t('planForm.pyeongNote', { pyeong, area: inM2(usual) })}>
           <Button
             kind="outlined"
-            label={t('planForm.useArea', { area: inM2(usual.areaM2) })}
-            onPress={() => field.onChange(String(usual.areaM2))}
+            label={t('planForm.useArea', { area: inM2(usual) })}
+            onPress={() => field.onChange(String(usual))}
           />
         </Banner>
       ) : (
         <View style={chipRow}>
-          {COMMON_FLATS.map(({ areaM2 }) => (
+          {COMMON_AREAS.map((areaM2) => (
             <Chip
               key={areaM2}
               label={inM2(areaM2)}

@@ -1,0 +1,135 @@
+import { LIMITS } from '../limits';
+import { type FigureError, KOREAN_UNIT, parseFigure } from './figure';
+import { LONGEST_INPUT, type Parsed, plain } from './text';
+import { MENTIONS_VAT, splitVat, type Vat, VAT_PERCENT } from './vat';
+
+export type KrwError =
+  | FigureError
+  | 'empty'
+  | 'negative'
+  | 'range'
+  | 'not_whole'
+  | 'too_large'
+  | 'missing_unit'
+  | 'unfinished'
+  | 'multiplied'
+  | 'needs_count'
+  | 'wrong_total'
+  | 'vat_unclear';
+
+/** An amount, times any counts: `35만 x 2명 x 3일`. */
+export interface KrwTerm {
+  krw: number;
+  counts: number[];
+}
+
+export interface TypedKrw {
+  value: number;
+  /** What was added up, before VAT. */
+  terms: KrwTerm[];
+  vat: Vat;
+  /** What was added for VAT. */
+  vatKrw: number;
+  /** Prices are spoken in 만, so `3천5백` may mean this. Null when the text leaves no doubt. */
+  inMan: number | null;
+}
+
+type Refused = { error: KrwError };
+
+const MAN = 10_000;
+
+const CLOSING_WORDS = /\s*(?:정도|쯤|가량|선)?\s*(?:입니다|이에요|예요|이요|요)?[\s.!^]*$/;
+const OPENING_WORDS =
+  /^(?:(?:약|대략|총액?|합계|견적가?|금액|공사비|[자재][재료]비?|부자재|인건비|시공비|철거비|운반비|폐기물|식대|부가세|vat|about|approx\.?|total|materials?|labou?r)[은는]?\s*:?\s*)+/;
+const RATE_WORD = /^(?:[평일품개인롤자]당|단가)\s*:?\s*/;
+const COUNTER = String.raw`(?:품|명|인|일|평|개|자|롤|박스|장|회|대|칸|통|m2?|ea|days?|people)`;
+const COUNT = new RegExp(String.raw`^(\d+(?:\.\d+)?)\s*${COUNTER}$`);
+const UNSIGNED_COUNT = new RegExp(String.raw`([만원])\s+(?=\d+(?:\.\d+)?\s*${COUNTER}(?:\s|$))`);
+const TIMES = /[x×*✕✖]\uFE0F?/;
+// Korean Windows keyboards send a backslash for ₩, and quotes are written "금 …원정" or "…원-".
+const CURRENCY = /^(?:₩|\\|krw|일?금)\s*|\s*(?:원\s*정?|won|krw|₩)-?$/g;
+const NAMES_UNIT = /[만원₩\\]|won|krw/;
+/** A bare number from here up is money, not a count. */
+const LEAST_BARE_KRW = 1000;
+
+interface Factor {
+  value: number;
+  kind: 'money' | 'count' | 'bare';
+}
+
+function readFactor(text: string): Factor | Refused {
+  if (text === '') return { error: 'unfinished' };
+  const count = COUNT.exec(text)?.[1];
+  if (count) return { value: Number(count), kind: 'count' };
+  const figure = text.replace(CURRENCY, '');
+  if (/^[-−–]\s*₩?\s*\d|^\(.*\d.*\)$/.test(figure)) return { error: 'negative' };
+  if (/[\d십백천만억원]\s*[~〜–-]\s*₩?\d/.test(figure)) return { error: 'range' };
+  const parsed = parseFigure(figure);
+  if ('error' in parsed) return MENTIONS_VAT.test(text) ? { error: 'vat_unclear' } : parsed;
+  const isMoney = figure !== text || KOREAN_UNIT.test(figure) || parsed.value >= LEAST_BARE_KRW;
+  return { value: parsed.value, kind: isMoney ? 'money' : 'bare' };
+}
+
+function readTerm(text: string): KrwTerm | Refused {
+  const product = text.trim().replace(OPENING_WORDS, '');
+  const factors: Factor[] = [];
+  for (const part of product.replace(RATE_WORD, '').replace(UNSIGNED_COUNT, '$1x').split(TIMES)) {
+    const factor = readFactor(part.trim());
+    if ('error' in factor) return factor;
+    factors.push(factor);
+  }
+  const [money, second] = factors.filter(({ kind }) => kind === 'money');
+  if (second) return { error: 'multiplied' };
+  const amount = money ?? factors.find(({ kind }) => kind === 'bare');
+  if (!amount) return { error: 'not_amount' };
+  if (factors.length === 1 && RATE_WORD.test(product)) return { error: 'needs_count' };
+  if (amount.value > LIMITS.maxKrw) return { error: 'too_large' };
+  if (!Number.isInteger(amount.value)) return { error: 'not_whole' };
+  const counts = factors.filter((factor) => factor !== amount).map(({ value }) => value);
+  return { krw: amount.value, counts };
+}
+
+function readSum(text: string): TypedKrw | Refused {
+  const { sum, vat } = splitVat(text);
+  const terms: KrwTerm[] = [];
+  const parts = sum.split('+');
+  for (const part of parts) {
+    const term = readTerm(part);
+    if ('error' in term) return term;
+    terms.push(term);
+  }
+  // "180+250만" says its 만 once.
+  const lacksUnit = ({ krw }: KrwTerm, index: number): boolean =>
+    krw > 0 && krw < MAN && !NAMES_UNIT.test(parts[index] ?? '');
+  if (/[만억]/.test(sum) && terms.some(lacksUnit)) return { error: 'missing_unit' };
+
+  const exact = terms.reduce((all, it) => all + it.counts.reduce((a, b) => a * b, it.krw), 0);
+  const withVat = (net: number): number =>
+    Math.round(vat === 'extra' ? (Math.round(net) * (100 + VAT_PERCENT)) / 100 : net);
+  const value = withVat(exact);
+  if (value > LIMITS.maxKrw) return { error: 'too_large' };
+  const mayOmitMan = exact > 0 && exact < MAN && !NAMES_UNIT.test(sum);
+  const inMan = mayOmitMan ? withVat(exact * MAN) : null;
+  return { value, terms, vat, vatKrw: value - Math.round(exact), inMan };
+}
+
+/** Reads won as people type it and crews send it: `350만`, `35만x6+20만`, `350만 부가세 별도`. */
+export function readKrw(text: string): TypedKrw | Refused {
+  const typed = plain(text).replace(/\s+/g, ' ');
+  if (typed === '') return { error: 'empty' };
+  if (typed.length > LONGEST_INPUT) return { error: 'not_amount' };
+  const [working = '', total, ...more] = typed.replace(CLOSING_WORDS, '').split(/ ?= ?/);
+  if (more.length > 0) return { error: 'not_amount' };
+  const worked = readSum(working);
+  if (total === undefined || 'error' in worked) return worked;
+
+  const stated = readSum(total);
+  if ('error' in stated) return stated;
+  if (stated.value - stated.vatKrw !== worked.value) return { error: 'wrong_total' };
+  return worked.vat === 'unsaid' ? { ...stated, terms: worked.terms } : worked;
+}
+
+export function parseKrw(text: string): Parsed<KrwError> {
+  const read = readKrw(text);
+  return 'error' in read ? read : { value: read.value };
+}
