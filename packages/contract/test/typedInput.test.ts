@@ -1,6 +1,15 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { dateSchema, LIMITS, parseArea, parseDays, parseKrw, readKrw, textSchema, usualOwnArea } from '../src';
+import {
+  dateSchema,
+  LIMITS,
+  parseArea,
+  parseDays,
+  parseKrw,
+  readKrw,
+  textSchema,
+  usualOwnArea,
+} from '../src';
 import cases from './cases/typed-input.json';
 
 const CAUSES = {

@@ -57,7 +57,8 @@ export function jobAccounts(
     accounts.set(key, account);
     return account;
   };
-  for (const process of processes) open(process.id, { processId: process.id, job: process, process });
+  for (const process of processes)
+    open(process.id, { processId: process.id, job: process, process });
 
   const accountOf = (item: CostFields): JobAccount => {
     const { processId, job = UNNAMED_JOB } = item;

@@ -6,6 +6,7 @@ export {
   type ProcessInput,
   type Wait,
 } from './arrange';
+export * from './accounts';
 export * from './budget';
 export * from './catalogue';
 export * from './days';

@@ -65,4 +65,3 @@ function parseWithUnits(amount: string): Parsed<FigureError> {
   if (dropsMan || dropsCheon) return { error: 'ambiguous_unit' };
   return { value: eok + man + won };
 }
-

@@ -16,4 +16,3 @@ export function plain(text: string): string {
 export function shifted(digits: string, exponent: number): number {
   return Number(`${digits.replaceAll(',', '')}e${exponent}`);
 }
-
