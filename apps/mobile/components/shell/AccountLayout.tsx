@@ -5,7 +5,7 @@ import { DefectDraftResumer } from '@/components/screens/defects/DefectDraftResu
 import { Button } from '@/components/ui/Button';
 import { openAccount, useOpening } from '@/lib/session/openAccount';
 import { useSession } from '@/lib/session/session';
-import { useFirstLoad } from '@/lib/sync/useFirstLoad';
+import { useFirstLoad } from '@/lib/sync/useDeviceState';
 import { FullScreenMessage } from './FullScreenMessage';
 import { restart } from './restart';
 import { stackOptions } from './stackOptions';

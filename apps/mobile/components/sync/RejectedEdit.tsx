@@ -5,7 +5,7 @@ import { layout } from '@/components/ui/layout';
 import { dotted } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/i18n/useFormat';
-import { storeOrTell } from '@/lib/store/commit';
+import { withEngine } from '@/lib/sync/activeEngine';
 import type { QueuedWrite } from '@/lib/store/queuedWrite';
 import { describeData, describeReason } from '@/lib/sync/describeWrite';
 
@@ -51,7 +51,7 @@ export function RejectedEdit({ queued, dependentCount, onDiscard }: Props): Reac
         <Button
           kind="outlined"
           label={t('common.retry')}
-          onPress={() => void storeOrTell((engine) => engine.retry(id))}
+          onPress={() => void withEngine((engine) => engine.retry(id))}
           style={layout.fill}
         />
       </View>

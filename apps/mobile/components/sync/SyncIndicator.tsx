@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { beginSyncing } from '@/lib/sync/startEngine';
 import { useDeviceState } from '@/lib/sync/useDeviceState';
-import { ScheduleNotices } from './ScheduleNotices';
+import { OtherSaveNotice } from './OtherSaveNotice';
 import { SyncSheet } from './SyncSheet';
 import { SyncStrip } from './SyncStrip';
 import { useSyncCondition } from './useSyncSummary';
@@ -25,7 +25,7 @@ export function SyncIndicator(): ReactNode {
           onPress={() => setOpen(true)}
         />
       ) : null}
-      <ScheduleNotices />
+      <OtherSaveNotice />
       {isOpen ? (
         <SyncSheet condition={condition} rejected={rejected} onClose={() => setOpen(false)} />
       ) : null}

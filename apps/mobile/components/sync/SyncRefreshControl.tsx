@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { colors } from '@/constants/theme';
 import { showToast } from '@/lib/feedback/toast';
-import { requireAccount } from '@/lib/store/activeAccount';
+import { requireEngine } from '@/lib/sync/activeEngine';
 
 /** Pull to refresh. Its props come from the scroll view, which puts itself inside on Android. */
 export function SyncRefreshControl(props: Partial<RefreshControlProps>): ReactNode {
@@ -11,7 +11,7 @@ export function SyncRefreshControl(props: Partial<RefreshControlProps>): ReactNo
   const [isRefreshing, setRefreshing] = useState(false);
   const refresh = async (): Promise<void> => {
     setRefreshing(true);
-    if (!(await requireAccount().engine.refresh())) showToast(t('sync.refreshFailed'), 'failed');
+    if (!(await requireEngine().refresh())) showToast(t('sync.refreshFailed'), 'failed');
     setRefreshing(false);
   };
   return (

@@ -6,10 +6,9 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { layout } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { storeOrTell } from '@/lib/store/commit';
+import { syncNow, withEngine } from '@/lib/sync/activeEngine';
 import type { QueuedWrite } from '@/lib/store/queuedWrite';
 import { dependentsOf } from '@/lib/sync/rules/dependencies';
-import { syncNow } from '@/lib/sync/syncNow';
 import { useDeviceState } from '@/lib/sync/useDeviceState';
 import { RejectedEdit } from './RejectedEdit';
 import { type SyncCondition, useSyncSummary } from './useSyncSummary';
@@ -37,7 +36,7 @@ export function SyncSheet({ condition, rejected, onClose }: Props): ReactNode {
   };
   const discard = (): Promise<boolean> => {
     setDoomed([]);
-    return storeOrTell(async (engine) => {
+    return withEngine(async (engine) => {
       for (const { id } of doomed) await engine.discard(id);
     });
   };

@@ -22,14 +22,19 @@ export function copyFile(id: string, size: PhotoSize): File {
 
 /** The upload's `photo` part, or null if the file is gone. */
 export async function photoPart(id: string): Promise<Blob | null> {
-  const { exists, uri, name } = waitingFile(id);
+  const file = [waitingFile(id), copyFile(id, 'full')].find(({ exists }) => exists);
   // React Native's FormData takes a file by its address, which the DOM's types do not know.
-  return exists ? ({ uri, name, type: 'image/jpeg' } as unknown as Blob) : null;
+  return file ? ({ uri: file.uri, name: file.name, type: 'image/jpeg' } as unknown as Blob) : null;
 }
 
 export async function removePhotoFile(id: string): Promise<void> {
   const file = waitingFile(id);
   if (file.exists) file.delete();
+}
+
+export async function keepUploadedPhoto(id: string): Promise<void> {
+  const [file, copy] = [waitingFile(id), copyFile(id, 'full')];
+  if (file.exists && !copy.exists) await file.move(copy);
 }
 
 export async function savePhotoCopy(id: string, size: PhotoSize, jpeg: ArrayBuffer): Promise<void> {
@@ -43,7 +48,10 @@ export async function removePhotoCopies(): Promise<void> {
 
 /** An address for `Image`, or null if this device does not have the photo. */
 export async function localPhotoUri(id: string, size: PhotoSize): Promise<string | null> {
-  return [copyFile(id, size), waitingFile(id)].find(({ exists }) => exists)?.uri ?? null;
+  return (
+    [copyFile(id, size), waitingFile(id), copyFile(id, 'full')].find(({ exists }) => exists)?.uri ??
+    null
+  );
 }
 
 /** Only the web build has anything to give back. */

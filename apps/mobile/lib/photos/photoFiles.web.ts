@@ -12,7 +12,8 @@ export function saveWaitingPhoto(id: string, jpeg: ArrayBuffer): Promise<void> {
 }
 
 export async function photoPart(id: string): Promise<Blob | null> {
-  const bytes = await get<ArrayBuffer>(id, waiting);
+  const bytes =
+    (await get<ArrayBuffer>(id, waiting)) ?? (await get<ArrayBuffer>([id, 'full'], copies));
   return bytes ? asJpeg(bytes) : null;
 }
 
@@ -22,6 +23,11 @@ export function removePhotoFile(id: string): Promise<void> {
 
 export function savePhotoCopy(id: string, size: PhotoSize, jpeg: ArrayBuffer): Promise<void> {
   return set([id, size], jpeg, copies);
+}
+
+export async function keepUploadedPhoto(id: string): Promise<void> {
+  const bytes = await get<ArrayBuffer>(id, waiting);
+  if (bytes) await savePhotoCopy(id, 'full', bytes);
 }
 
 export function removePhotoCopies(): Promise<void> {

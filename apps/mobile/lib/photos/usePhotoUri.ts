@@ -1,7 +1,7 @@
 import { photoIdOf, type PhotoSize } from '@chagok/contract';
 import { useEffect, useState } from 'react';
 import { api } from '@/lib/api/client';
-import { useIsOnline } from '@/lib/sync/useIsOnline';
+import { useIsOnline } from '@/lib/sync/syncStatus';
 import { localPhotoUri, releasePhotoUri, savePhotoCopy } from './photoFiles';
 
 /** Another device may still be uploading the photo, so a missing one is asked for again. */

@@ -1,7 +1,12 @@
 import type { Session } from '@chagok/contract';
 import pLimit from 'p-limit';
 import { create } from 'zustand';
-import { removePhotoCopies } from '@/lib/photos/photoFiles';
+import {
+  keepUploadedPhoto,
+  photoPart,
+  removePhotoCopies,
+  removePhotoFile,
+} from '@/lib/photos/photoFiles';
 import { followReminders } from '@/lib/reminders/followReminders';
 import { AccountStore } from '@/lib/store/AccountStore';
 import { type DeviceDatabase, NewerDatabaseError } from '@/lib/store/DeviceDatabase';
@@ -16,6 +21,8 @@ export type Opening = 'opening' | 'inAnotherTab' | 'failed' | 'needsUpdate' | 'o
 
 /** How far the opening of this token's account has got. */
 export const useOpening = create<{ token?: string; step: Opening }>(() => ({ step: 'opening' }));
+
+const PHOTO_FILES = { part: photoPart, keepUploaded: keepUploadedPhoto, remove: removePhotoFile };
 
 const inTurn = pLimit(1);
 let opened:
@@ -55,7 +62,7 @@ async function open({ token, user }: Session): Promise<void> {
     if (hasOldMark) deletionMark.clear().catch(console.warn);
     hasOldMark = false;
   };
-  const stops = [startEngine(store, token, forgetOldMark), followReminders()];
+  const stops = [startEngine(store, token, PHOTO_FILES, forgetOldMark), followReminders()];
   opened = { token, database, store, stops };
   useOpening.setState({ step: 'open' });
 }

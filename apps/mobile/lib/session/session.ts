@@ -1,6 +1,8 @@
 import { type Session, sessionSchema } from '@chagok/contract';
+import { isAxiosError } from 'axios';
 import pLimit from 'p-limit';
 import { create } from 'zustand';
+import { api, authHeaders } from '@/lib/api/client';
 import { secrets } from './secrets';
 
 /** `expired` is any 401. */
@@ -54,3 +56,17 @@ export function endSession(token: string, end: SessionEnd): Promise<void> {
     await secrets.remove('session').catch(console.warn);
   });
 }
+
+api.interceptors.request.use((config) => {
+  const { session } = useSession.getState();
+  if (session) config.headers.set(authHeaders(session.token), false);
+  return config;
+});
+
+api.interceptors.response.use(undefined, (error: unknown) => {
+  if (isAxiosError(error) && error.response?.status === 401) {
+    const [, token = ''] = String(error.config?.headers.get('Authorization')).split(' ');
+    void endSession(token, 'expired');
+  }
+  throw error;
+});

@@ -1,5 +1,5 @@
 import { api, authHeaders } from '@/lib/api/client';
-import { errorCodeOf } from '@/lib/api/errorCodeOf';
+import { errorCodeOf } from '@/lib/api/apiErrorOf';
 import { secrets } from './secrets';
 import { endSession, useSession } from './session';
 

@@ -6,8 +6,8 @@ import {
   shareLinkSchema,
 } from '@chagok/contract';
 import { api } from '@/lib/api/client';
-import { errorCodeOf } from '@/lib/api/errorCodeOf';
-import { syncNow } from '@/lib/sync/syncNow';
+import { errorCodeOf } from '@/lib/api/apiErrorOf';
+import { syncNow } from '@/lib/sync/activeEngine';
 import { waitingPhotoIds } from '@/lib/sync/waitingPhotos';
 
 export type ShareProblem = 'unsent' | 'photoMissing' | 'gone' | 'failed';

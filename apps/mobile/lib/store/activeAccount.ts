@@ -1,9 +1,10 @@
 import { createStore } from 'zustand/vanilla';
-import type { SyncEngine } from '@/lib/sync/SyncEngine';
+import type { AccountData } from './accountData';
 import type { Snapshot } from './overlay';
+import type { Commit } from './write';
 
 interface ActiveAccount extends Snapshot {
-  engine: SyncEngine;
+  commit(change: (data: AccountData) => Commit): Promise<void>;
 }
 
 /** The account that was opened last. It outlasts sign-out, as its screens draw once more to leave. */

@@ -1,14 +1,13 @@
 import { showToast } from '@/lib/feedback/toast';
 import { i18n } from '@/lib/i18n/i18n';
-import type { SyncEngine } from '@/lib/sync/SyncEngine';
 import type { AccountData } from './accountData';
 import { requireAccount } from './activeAccount';
 import type { Commit } from './write';
 
 /** Runs something that writes to the device. A failure is shown to the user, and gives false. */
-export async function storeOrTell(action: (engine: SyncEngine) => Promise<void>): Promise<boolean> {
+export async function storeOrTell(action: () => Promise<void>): Promise<boolean> {
   try {
-    await action(requireAccount().engine);
+    await action();
     return true;
   } catch (error) {
     console.warn(error);
@@ -19,7 +18,7 @@ export async function storeOrTell(action: (engine: SyncEngine) => Promise<void>)
 
 /** Stores one user action. A function sees the result of every commit asked for before it. */
 export function commit(change: Commit | ((data: AccountData) => Commit)): Promise<boolean> {
-  return storeOrTell((engine) =>
-    engine.commit(typeof change === 'function' ? change : () => change),
+  return storeOrTell(() =>
+    requireAccount().commit(typeof change === 'function' ? change : () => change),
   );
 }

@@ -86,9 +86,15 @@ export function showsIn(write: Write, kind: RecordKind): boolean {
   return 'kind' in write ? write.kind === kind : CLASSES[write.type].kinds.includes(kind);
 }
 
+/** A write from a form, which may have been open while another device changed its record. */
+export type FormWrite = Write & {
+  /** The fields as the form showed them before the user's edit. By default, as they are now. */
+  seen?: object;
+};
+
 /** What one user action stores, in one transaction. */
 export interface Commit {
-  writes?: Write[];
+  writes?: FormWrite[];
   /** New drafts by plan id. */
   drafts?: Record<string, ScheduleDraft>;
 }

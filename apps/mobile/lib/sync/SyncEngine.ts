@@ -20,11 +20,19 @@ export interface Transport {
   refresh(cursor: string | null): Promise<{ changes: Changes | null } | Reply>;
 }
 
+export interface PhotoFiles {
+  /** The photo at full size, whether it waits or is a copy. Null if this device has neither. */
+  part(id: string): Promise<Blob | null>;
+  /** The server has it now, so the waiting file becomes a copy. */
+  keepUploaded(id: string): Promise<void>;
+  remove(id: string): Promise<void>;
+}
+
 export interface Surroundings extends Timers {
   transport: Transport;
   newId(): string;
   now(): Date;
-  removePhotoFile(id: string): Promise<void>;
+  photos: PhotoFiles;
   /** Told after each pass how it ended. */
   onPass(lane: LaneName, stall: Stall | null): void;
 }
@@ -152,6 +160,10 @@ export class SyncEngine {
     const verdict = verdictOn(queued.write, await this.world.transport.send(queued));
     if (verdict.type === 'stalled') return verdict.stall;
     if (verdict.type === 'stale') return this.pull((state) => takeBackSaves(state, queued.id));
+    if (verdict.type === 'accepted' && queued.write.type === 'uploadPhoto') {
+      // Without its copy, the photo is fetched again.
+      await this.world.photos.keepUploaded(queued.write.id).catch(() => undefined);
+    }
     await this.store.update(({ state }) =>
       verdict.type === 'accepted'
         ? accept(state, queued.id)
@@ -175,7 +187,7 @@ export class SyncEngine {
     const waiting = new Set(uploadIdsOf(state.queue));
     for (const id of uploadIdsOf(before.queue)) {
       // A file left behind costs only its space.
-      if (!waiting.has(id)) this.world.removePhotoFile(id).catch(() => undefined);
+      if (!waiting.has(id)) this.world.photos.remove(id).catch(() => undefined);
     }
   }
 }

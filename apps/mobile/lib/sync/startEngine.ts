@@ -1,12 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { api } from '@/lib/api/client';
-import { createTransport } from '@/lib/api/transport';
-import { photoPart, removePhotoFile } from '@/lib/photos/photoFiles';
 import type { AccountStore } from '@/lib/store/AccountStore';
 import { activeAccount } from '@/lib/store/activeAccount';
+import { activeEngine } from './activeEngine';
 import { keepInSync } from './keepInSync';
-import { SyncEngine } from './SyncEngine';
+import { type PhotoFiles, SyncEngine } from './SyncEngine';
 import { ALL_WELL, useSyncStatus } from './syncStatus';
+import { createTransport } from './transport';
 
 let firstSync: (() => void) | undefined;
 
@@ -17,11 +17,16 @@ export function beginSyncing(): void {
 }
 
 /** Makes this the account that the screens show. Gives the function that stops it. */
-export function startEngine(store: AccountStore, token: string, onSynced: () => void): () => void {
+export function startEngine(
+  store: AccountStore,
+  token: string,
+  photos: PhotoFiles,
+  onSynced: () => void,
+): () => void {
   useSyncStatus.setState(ALL_WELL);
   const engine = new SyncEngine(store, {
-    transport: createTransport(api, token, photoPart),
-    removePhotoFile,
+    transport: createTransport(api, token, photos.part),
+    photos,
     newId: randomUUID,
     now: () => new Date(),
     random: Math.random,
@@ -38,7 +43,8 @@ export function startEngine(store: AccountStore, token: string, onSynced: () => 
     },
   });
 
-  activeAccount.setState({ ...store.snapshot, engine });
+  activeEngine.setState(engine, true);
+  activeAccount.setState({ ...store.snapshot, commit: (change) => engine.commit(change) });
   const stopPublishing = store.subscribe((snapshot) => activeAccount.setState(snapshot));
   const stopTriggers = keepInSync(engine);
   firstSync = () => void engine.refresh();

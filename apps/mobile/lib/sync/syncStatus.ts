@@ -12,3 +12,8 @@ export type SyncStatus = Record<LaneName, Stall['cause'] | null> & {
 export const ALL_WELL: SyncStatus = { edits: null, photos: null, isConnected: true, isSlow: false };
 
 export const useSyncStatus = create<SyncStatus>(() => ALL_WELL);
+
+/** False with no network, and also with one on which the backend did not answer. */
+export function useIsOnline(): boolean {
+  return useSyncStatus(({ isConnected, edits }) => isConnected && edits !== 'unreachable');
+}

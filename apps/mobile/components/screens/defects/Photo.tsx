@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { colors, radius, space } from '@/constants/theme';
 import { usePhotoUri } from '@/lib/photos/usePhotoUri';
-import { useIsOnline } from '@/lib/sync/useIsOnline';
+import { useIsOnline } from '@/lib/sync/syncStatus';
 
 interface Props {
   /** Give it as the key too: a `Photo` shows one photo for life. */

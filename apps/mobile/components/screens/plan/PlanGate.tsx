@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { PlanIdContext } from '@/lib/plan/usePlanData';
 import { planDataOf } from '@/lib/store/accountData';
 import { useAccount } from '@/lib/store/useAccount';
-import { useFirstLoad } from '@/lib/sync/useFirstLoad';
+import { useFirstLoad } from '@/lib/sync/useDeviceState';
 
 /** Gives a plan's screens their plan, and stands in for them when it is not there. */
 export function PlanGate(): ReactNode {

@@ -24,7 +24,7 @@ import { calendarOf } from '@/lib/schedule/namedCalendar';
 import { storedSchedule } from '@/lib/schedule/scheduleCommits';
 import type { PlanData } from '@/lib/store/accountData';
 import { useAccount } from '@/lib/store/useAccount';
-import { useIsRefusedPlan } from '@/lib/sync/useIsRefusedPlan';
+import { useIsRefusedPlan } from '@/lib/sync/useDeviceState';
 import { DeletePlanSheet } from '../plan/DeletePlanSheet';
 import { PlanMenu } from '../plan/PlanMenu';
 import { SwipeToDelete } from './SwipeToDelete';

@@ -12,8 +12,8 @@ import { layout } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useAccount } from '@/lib/store/useAccount';
-import { syncNow } from '@/lib/sync/syncNow';
-import { useFirstLoad } from '@/lib/sync/useFirstLoad';
+import { syncNow } from '@/lib/sync/activeEngine';
+import { useFirstLoad } from '@/lib/sync/useDeviceState';
 import { PlanCard } from './PlanCard';
 
 function NoPlans(): ReactNode {

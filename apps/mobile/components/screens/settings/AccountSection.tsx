@@ -6,7 +6,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { signOut } from '@/lib/session/signOut';
 import { useAccount } from '@/lib/store/useAccount';
-import { useUnsentCount } from '@/lib/sync/useUnsentCount';
+import { useUnsentCount } from '@/lib/sync/useDeviceState';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 
 export function AccountSection(): ReactNode {

@@ -6,7 +6,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { deleteAccount } from '@/lib/session/deleteAccount';
-import { useIsOnline } from '@/lib/sync/useIsOnline';
+import { useIsOnline } from '@/lib/sync/syncStatus';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();

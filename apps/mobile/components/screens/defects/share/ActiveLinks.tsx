@@ -12,7 +12,7 @@ import { useFormat } from '@/lib/i18n/useFormat';
 import { usePlanData } from '@/lib/plan/usePlanData';
 import { useActiveLinks } from '@/lib/shares/useActiveLinks';
 import { commit } from '@/lib/store/commit';
-import { useIsOnline } from '@/lib/sync/useIsOnline';
+import { useIsOnline } from '@/lib/sync/syncStatus';
 
 export function ActiveLinks({ onOpen }: { onOpen: (link: ShareLink) => void }): ReactNode {
   const { t, instant } = useFormat();

@@ -10,7 +10,7 @@ import { API_URL } from '@/lib/api/apiUrl';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { usePlanData } from '@/lib/plan/usePlanData';
 import { createShareLink, type ShareProblem } from '@/lib/shares/createShareLink';
-import { useIsOnline } from '@/lib/sync/useIsOnline';
+import { useIsOnline } from '@/lib/sync/syncStatus';
 import { DefectChoices } from './DefectChoices';
 import { SendButtons } from './SendButtons';
 

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Touchable } from '@/components/ui/Touchable';
 import { reviewSchedule } from '@/lib/schedule/scheduleActions';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
-import { useIsRefusedPlan } from '@/lib/sync/useIsRefusedPlan';
+import { useIsRefusedPlan } from '@/lib/sync/useDeviceState';
 import { WarningSheet } from '../risks/WarningSheet';
 
 function HolidayNotice({ view }: { view: ScheduleView }): ReactNode {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { signIn } from '@chagok/backend/testing';
 import type { Session } from '@chagok/contract';
-import { createTransport } from '@/lib/api/transport';
+import { createTransport } from '@/lib/sync/transport';
 import { type AccountData, planDataOf } from '@/lib/store/accountData';
 import { AccountStore } from '@/lib/store/AccountStore';
 import { DeviceDatabase } from '@/lib/store/DeviceDatabase';
@@ -14,6 +14,7 @@ import { settle, type Wire } from './Wire';
 /** The app's real store, queue and transport, on a disk, a network and timers that a test runs. */
 export class Device {
   readonly photoFiles = new Map<string, Uint8Array>();
+  readonly photoCopies = new Map<string, Uint8Array>();
   readonly timers = new Set<{ delayMs: number; callback: () => void }>();
   session!: Session;
   engine!: SyncEngine;
@@ -55,14 +56,22 @@ export class Device {
       await DeviceDatabase.open(this.disk.connect()),
       this.session.user,
     );
-    const photoPart = async (id: string) =>
-      this.photoFiles.has(id) ? new Blob([this.photoFiles.get(id)!]) : null;
+    const part = async (id: string) => {
+      const bytes = this.photoFiles.get(id) ?? this.photoCopies.get(id);
+      return bytes ? new Blob([bytes]) : null;
+    };
     this.engine = new SyncEngine(store, {
-      transport: createTransport(this.wire.http, this.session.token, photoPart),
+      transport: createTransport(this.wire.http, this.session.token, part),
       newId: this.newId,
       now: () => new Date(Date.UTC(2027, 0, 6) + this.ticks++),
       random: () => 0,
-      removePhotoFile: async (id) => void this.photoFiles.delete(id),
+      photos: {
+        part,
+        keepUploaded: async (id) => {
+          if (this.photoFiles.has(id)) this.photoCopies.set(id, this.photoFiles.get(id)!);
+        },
+        remove: async (id) => void this.photoFiles.delete(id),
+      },
       onPass: (_lane, stall) => (this.stall = stall),
       after: (delayMs, callback) => {
         const timer = { delayMs, callback };

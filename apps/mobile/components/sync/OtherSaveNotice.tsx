@@ -6,7 +6,7 @@ import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { space, tones } from '@/constants/theme';
 import { planDataOf } from '@/lib/store/accountData';
-import { storeOrTell } from '@/lib/store/commit';
+import { withEngine } from '@/lib/sync/activeEngine';
 import type { Notice } from '@/lib/store/deviceState';
 import { useAccount } from '@/lib/store/useAccount';
 import { useDeviceState } from '@/lib/sync/useDeviceState';
@@ -24,14 +24,14 @@ function ScheduleNotice({ planId, notice }: { planId: string; notice: Notice }):
         icon="close"
         ink="note"
         label={t('sync.dismiss')}
-        onPress={() => void storeOrTell((engine) => engine.dismissNotice(planId))}
+        onPress={() => void withEngine((engine) => engine.dismissNotice(planId))}
       />
     </View>
   );
 }
 
 /** What another device's save did to a schedule. Each stays until it is answered or dismissed. */
-export function ScheduleNotices(): ReactNode {
+export function OtherSaveNotice(): ReactNode {
   const notices = useDeviceState((state) => state.notices);
   return [...notices].map(([planId, notice]) => (
     <ScheduleNotice key={planId} planId={planId} notice={notice} />

@@ -1,9 +1,9 @@
 import { changesSchema, PROTOCOL_VERSION, VERSION_HEADER, WRITE_ID_HEADER } from '@chagok/contract';
 import { type AxiosInstance, type AxiosRequestConfig, isAxiosError } from 'axios';
+import { apiErrorOf } from '@/lib/api/apiErrorOf';
 import type { Write } from '@/lib/store/write';
-import type { Reply } from '@/lib/sync/rules/verdict';
-import type { Transport } from '@/lib/sync/SyncEngine';
-import { apiErrorOf } from './apiErrorOf';
+import type { Reply } from './rules/verdict';
+import type { Transport } from './SyncEngine';
 
 const REFRESH_TIMEOUT_MS = 30_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
