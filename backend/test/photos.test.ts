@@ -3,7 +3,7 @@ import { LIMITS } from '@chagok/contract';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { newDefect, plainImage, plainJpeg } from '../testing/samples';
-import { addDefect } from '../testing/furnish';
+import { addDefect, addPlan } from '../testing/furnish';
 import { furnishedBackend, refusal, startBackend } from './support/backend';
 
 async function uploaded(user, bytes, size = 'full') {
