@@ -28,7 +28,9 @@ test('acceptance 4: Flooring waits two days for the wallpaper', async ({ app, de
     /Wallpaper.*Mon 8 Mar – Tue 9 Mar/,
     /Flooring.*Thu 11 Mar ·/,
   ]);
-  await expect(app.row('Wallpaper')).toContainText('Wallpaper paste dries, until Thu 11 Mar');
+  await expect(app.row('Wallpaper')).toContainText(
+    'dries for 2 days; work may follow from Thu 11 Mar',
+  );
 });
 
 test('acceptance 5: pinning the third process five days later shifts only what follows', async ({

@@ -73,7 +73,7 @@ test('a draft survives a restart, moves no saved date, and is discarded', async 
   await expect(again.sheet).toContainText('What you entered for Lights and switches is lost too');
   await again.sheetButton('Discard').click();
   await expect(again.rows).toHaveCount(5);
-  await expect(again.button('Save')).toBeDisabled();
+  await expect(again.button('Save')).toBeHidden();
 });
 
 test('a new off day asks for a review and moves nothing by itself', async ({

@@ -16,6 +16,10 @@ interface Props extends HeaderProps {
   docked?: boolean;
 }
 
+export function Footer({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.footer}>{children}</View>;
+}
+
 export function Screen({ children, footer, scroll = true, docked, ...header }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
@@ -30,7 +34,7 @@ export function Screen({ children, footer, scroll = true, docked, ...header }: P
         ) : (
           <View style={layout.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <Footer>{footer}</Footer> : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { layout } from '@/components/ui/layout';
+import { Footer } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { type CrewChange, crewChanges } from '@/lib/crews/crewChanges';
 import { useFormat } from '@/lib/i18n/useFormat';
@@ -31,11 +32,14 @@ function DiscardSheet({ view, onClose }: { view: ScheduleView; onClose: () => vo
   );
 }
 
-/** Says what is unsaved, and runs a save: warnings first, then who has to be told. */
+/**
+ * Says what is unsaved, and runs a save: warnings first, then who has to be told. With nothing to
+ * save, undo or redo, it takes no room.
+ */
 export function SaveBar({ view, today }: { view: ScheduleView; today: IsoDate }): ReactNode {
   const format = useFormat();
   const { t } = format;
-  const { plan, risks, stored, schedule } = view;
+  const { plan, draft, risks, stored, schedule } = view;
   const [sheet, setSheet] = useState<'warnings' | 'discard' | null>(null);
   const [toTell, setToTell] = useState<CrewChange[]>([]);
   const [saving, setSaving] = useState(false);
@@ -56,21 +60,31 @@ export function SaveBar({ view, today }: { view: ScheduleView; today: IsoDate })
 
   return (
     <>
-      <Text role="status" variant="detail" ink={summary ? 'note' : 'secondary'}>
-        {summary ?? t(neverSaved ? 'schedule.neverSaved' : 'schedule.saved')}
-      </Text>
-      <View style={layout.wrap}>
-        <UndoButtons view={view} />
-        {summary ? (
-          <Button kind="outlined" label={t('common.discard')} onPress={() => setSheet('discard')} />
-        ) : null}
-        <Button
-          label={t('common.save')}
-          disabled={!canSave || saving}
-          style={layout.grow}
-          onPress={() => (hasNewRisks ? setSheet('warnings') : void save())}
-        />
-      </View>
+      {canSave || draft.undo.length + draft.redo.length > 0 ? (
+        <Footer>
+          <Text role="status" variant="detail" ink={summary ? 'note' : 'secondary'}>
+            {summary ?? t(neverSaved ? 'schedule.neverSaved' : 'schedule.nothingUnsaved')}
+          </Text>
+          <View style={layout.wrap}>
+            <UndoButtons view={view} />
+            {summary ? (
+              <Button
+                kind="outlined"
+                label={t('common.discard')}
+                onPress={() => setSheet('discard')}
+              />
+            ) : null}
+            {canSave ? (
+              <Button
+                label={t('common.save')}
+                disabled={saving}
+                style={layout.grow}
+                onPress={() => (hasNewRisks ? setSheet('warnings') : void save())}
+              />
+            ) : null}
+          </View>
+        </Footer>
+      ) : null}
       {sheet === 'warnings' ? (
         <WarningSheet view={view} today={today} onClose={closeSheet} onSave={() => void save()} />
       ) : null}

@@ -35,7 +35,6 @@ export function ScheduleScreen(): ReactNode {
 
   return (
     <PlanScreen
-      footer={<SaveBar view={view} today={today} />}
       actions={
         view.stored.processes.length > 0 ? (
           <IconButton
@@ -69,7 +68,7 @@ export function ScheduleScreen(): ReactNode {
           </View>
         </>
       ) : (
-        <View style={layout.page}>
+        <View style={[layout.page, layout.fill]}>
           <EmptyState title={t('schedule.empty')} hint={t('schedule.emptyHint')}>
             <Button
               label={t('plans.menu.pick')}
@@ -78,6 +77,7 @@ export function ScheduleScreen(): ReactNode {
           </EmptyState>
         </View>
       )}
+      <SaveBar view={view} today={today} />
       {sharing ? <ShareScheduleSheet view={view} onClose={() => setSharing(false)} /> : null}
     </PlanScreen>
   );

@@ -16,6 +16,7 @@ import { schedule } from './schedule';
 import { settings } from './settings';
 import { signIn } from './signIn';
 import { sync } from './sync';
+import { timeline } from './timeline';
 
 export const areas = {
   bars,
@@ -36,4 +37,5 @@ export const areas = {
   settings,
   signIn,
   sync,
+  timeline,
 };

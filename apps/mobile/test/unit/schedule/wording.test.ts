@@ -7,7 +7,9 @@ import { en, ko, pin, viewOf } from './support';
 
 const reasons = (view, format) => view.risks.map((risk) => riskReason(risk, format));
 const gaps = (view) =>
-  view.schedule.processes.map((it, index) => timelineItem(it, index, view, '2027-01-06', en).gap);
+  view.schedule.processes.map(
+    (it) => timelineItem(it, false, { view, today: '2027-01-06', format: en }).gap,
+  );
 
 describe('a reason', () => {
   test('states the requirement and the shortfall', () => {
@@ -53,7 +55,7 @@ describe('a reason', () => {
 });
 
 describe('a gap', () => {
-  test('names a weekend, a holiday and days left free by a pin', () => {
+  test('names a holiday and days left free by a pin', () => {
     const view = viewOf(
       ['plumbing', 'windows', 'aircon_piping', 'bathroom'],
       pin('plumbing', '2027-02-26'),
@@ -62,7 +64,7 @@ describe('a gap', () => {
     expect(gaps(view)).toEqual([
       'Independence Movement Day, Mon 1 Mar',
       '2 free work days before the next date',
-      'Weekend',
+      '',
       '',
     ]);
   });
@@ -72,7 +74,7 @@ describe('a gap', () => {
       ['waterproofing', 'aircon_piping', 'tiling'],
       pin('aircon_piping', '2027-03-09'),
     );
-    expect(gaps(view)[1]).toBe('Waterproofing cures, until Thu 11 Mar (3 days)');
+    expect(gaps(view)[1]).toBe('Waterproofing cures for 3 days; work may follow from Thu 11 Mar');
   });
 });
 

@@ -1,10 +1,11 @@
 import type { ScheduledProcess } from '@chagok/contract';
 import type { IsoDate } from '@chagok/scheduler';
-import { startTransition, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 import type { PanGesture } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { pinHaptic } from '@/lib/feedback/pinHaptic';
 import type { TabProps } from '../tabProps';
+import { useEachFrame } from '../useEachFrame';
 import { dateAfter, daysCarried, edgeSpeed } from './dragMath';
 import { extentOf, type Geometry } from './geometry';
 import { useHoldGesture } from './useHoldGesture';
@@ -40,7 +41,6 @@ interface Grip {
 }
 
 const CLICK_AFTER_RELEASE_MS = 200;
-const MAX_FRAME_MS = 50;
 
 export function useBarDrag(options: Options): BarDrag {
   const { processes, geometry, width, scrollX, scrollAcross, onPin } = options;
@@ -75,27 +75,13 @@ export function useBarDrag(options: Options): BarDrag {
     if (!grip.current) setHeld(null);
   };
 
-  const scrollAtEdge = useEffectEvent((elapsedMs: number) => {
+  useEachFrame(held !== null, (seconds) => {
     if (!grip.current) return;
     const { x, fromX } = grip.current;
-    const step = Math.round((edgeSpeed(x, fromX, width) * elapsedMs) / 1000);
+    const step = Math.round(edgeSpeed(x, fromX, width) * seconds);
     if (step !== 0) scrollAcross(scrollX.get() + step, false);
     carry(x);
   });
-  const isHolding = held !== null;
-  useEffect(() => {
-    if (!isHolding) return;
-    let last = performance.now();
-    let frame = 0;
-    const tick = (): void => {
-      const now = performance.now();
-      scrollAtEdge(Math.min(now - last, MAX_FRAME_MS));
-      last = now;
-      frame = requestAnimationFrame(tick);
-    };
-    frame = requestAnimationFrame(tick);
-    return () => cancelAnimationFrame(frame);
-  }, [isHolding]);
 
   const gesture = useHoldGesture({
     extents: processes.map((process) => extentOf(geometry, process)),

@@ -1,3 +1,4 @@
+import { isNeverSaved } from '@chagok/contract';
 import {
   budgetSums,
   firstDayOnSite,
@@ -8,13 +9,13 @@ import {
 } from '@chagok/scheduler';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
 import { dotted } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
-import { Tiles } from '@/components/ui/Tiles';
+import { type Ink, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { colors, space } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { planRoute } from '@/lib/plan/planRoutes';
 import { usePlanData } from '@/lib/plan/usePlanData';
@@ -40,14 +41,14 @@ function MoveIn({ view: { plan, schedule, calendar }, today }: Props): ReactNode
         : 'latestStart';
   return (
     <View>
-      <Text variant="strong" ink={spareDays < 0 ? 'bad' : 'good'}>
+      <Text variant="label" ink={spareDays < 0 ? 'bad' : 'good'}>
         {t(`schedule.moveIn.${margin}`, {
           date: date(plan.moveInDate),
           count: Math.abs(spareDays),
         })}
       </Text>
       {latestStart ? (
-        <Text variant="detail" ink="secondary">
+        <Text variant="caption" ink="secondary">
           {t(`schedule.moveIn.${latest}`, { date: date(latestStart) })}
         </Text>
       ) : null}
@@ -55,53 +56,84 @@ function MoveIn({ view: { plan, schedule, calendar }, today }: Props): ReactNode
   );
 }
 
-export function SummaryCard({ view, today }: Props): ReactNode {
-  const format = useFormat();
-  const { t, date, krw } = format;
-  const { plan, calendar } = view;
-  const { processes } = view.schedule;
+function Figure({ text, ink }: { text: string; ink: Ink }): ReactNode {
+  return (
+    <Text role="group" aria-label={text} variant="detail" ink={ink}>
+      {text}
+    </Text>
+  );
+}
+
+function Costs({ view: { plan, schedule } }: Pick<Props, 'view'>): ReactNode {
+  const { t, krw } = useFormat();
   const { expenses } = usePlanData();
   const { estimatesKrw, remainingKrw, unpricedCount } = budgetSums(
     plan.budgetKrw,
-    processes,
+    schedule.processes,
     expenses,
   );
+  return (
+    <Touchable onPress={() => router.push(planRoute(plan.id, 'estimates'))} style={styles.costs}>
+      <View style={layout.fill}>
+        <View style={layout.wrap}>
+          <Figure text={`${t('estimates.total')} ${krw(estimatesKrw)}`} ink="text" />
+          <Figure
+            text={`${t('estimates.left')} ${krw(remainingKrw)}`}
+            ink={remainingKrw < 0 ? 'bad' : 'secondary'}
+          />
+        </View>
+        {unpricedCount > 0 ? (
+          <Text variant="caption" ink="link">
+            {t('estimates.unpriced', { count: unpricedCount })}
+          </Text>
+        ) : null}
+      </View>
+      <Icon name="chevron-forward" size={16} ink="secondary" />
+    </Touchable>
+  );
+}
+
+export function SummaryCard({ view, today }: Props): ReactNode {
+  const format = useFormat();
+  const { t, date } = format;
+  const { plan, draft, calendar } = view;
+  const { processes } = view.schedule;
   const span = spanOf(processes);
   const onSite = firstDayOnSite(processes);
+  const isSaved = !isNeverSaved(plan) && !draft.change;
 
   return (
-    <View style={layout.card}>
-      <View style={layout.tight}>
-        <Text variant="sheetTitle">{span && format.span(span.start, span.end, today)}</Text>
-        <Text variant="detail" ink="secondary">
-          {dotted(
-            t('common.processes', { count: processes.length }),
-            t('common.workDays', { count: totalWorkDays(processes, calendar) }),
-            onSite && t('schedule.onSite', { date: date(onSite) }),
-          )}
-        </Text>
-      </View>
-      <MoveIn view={view} today={today} />
-      <Touchable onPress={() => router.push(planRoute(plan.id, 'estimates'))} style={layout.stack}>
-        <Tiles
-          figures={[
-            { label: t('estimates.total'), value: krw(estimatesKrw) },
-            {
-              label: t('estimates.left'),
-              value: krw(remainingKrw),
-              ink: remainingKrw < 0 ? 'bad' : 'text',
-            },
-          ]}
-        />
-        <View style={layout.row}>
-          <Text variant="label" ink="link" style={layout.fill}>
-            {unpricedCount > 0
-              ? t('estimates.unpriced', { count: unpricedCount })
-              : t('estimates.edit')}
+    <View style={[layout.card, styles.card]}>
+      <View style={styles.dates}>
+        <Text variant="heading">{span && format.span(span.start, span.end, today)}</Text>
+        <View style={layout.wrap}>
+          <Text variant="caption" ink="secondary">
+            {dotted(
+              t('common.processes', { count: processes.length }),
+              t('common.workDays', { count: totalWorkDays(processes, calendar) }),
+              onSite && onSite > today && t('schedule.onSite', { date: date(onSite) }),
+            )}
           </Text>
-          <Icon name="chevron-forward" size={16} ink="link" />
+          <Text role="status" variant="caption" ink="good">
+            {isSaved ? t('schedule.saved') : ''}
+          </Text>
         </View>
-      </Touchable>
+        <MoveIn view={view} today={today} />
+      </View>
+      <Costs view={view} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 0, gap: 0 },
+  dates: { gap: space.xxs, paddingVertical: space.sm },
+  costs: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.xs,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.line,
+  },
+});

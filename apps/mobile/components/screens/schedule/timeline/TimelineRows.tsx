@@ -1,9 +1,15 @@
 import type { IsoDate } from '@chagok/scheduler';
-import { memo, type ReactNode, useDeferredValue } from 'react';
+import { memo, type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '@/constants/theme';
+import { Icon } from '@/components/ui/Icon';
+import { layout } from '@/components/ui/layout';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { colors, space } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
+import { LinkButton } from '../LinkButton';
+import { foldedWork, openWork } from './folding';
 import { timelineItem } from './timelineItem';
 import { TimelineRow } from './TimelineRow';
 
@@ -13,41 +19,98 @@ interface SharedProps {
   onOpen: (processId: string) => void;
 }
 
-const ProcessRow = memo(function ProcessRow(props: SharedProps & { id: string }): ReactNode {
-  const { id, view, today, onOpen } = props;
+const ProcessRow = memo(function ProcessRow(
+  props: SharedProps & { id: string; isOpen: boolean },
+): ReactNode {
+  const { id, isOpen, view, today, onOpen } = props;
   const format = useFormat();
-  const index = view.schedule.processes.findIndex((process) => process.id === id);
-  const process = view.schedule.processes[index];
+  const process = view.schedule.processes.find((it) => it.id === id);
   return (
     process && (
-      <TimelineRow {...timelineItem(process, index, view, today, format)} onOpen={onOpen} />
+      <TimelineRow {...timelineItem(process, isOpen, { view, today, format })} onOpen={onOpen} />
     )
   );
 });
 
-const ROWS_IN_SIGHT = 3;
+interface Props extends SharedProps {
+  /** How far the rows have been scrolled up the screen. It is negative while the summary shows. */
+  rowsAbove: number;
+  rowsOnScreen: number;
+  /** Missing where the order cannot be changed. */
+  onReorder: (() => void) | undefined;
+}
 
-/**
- * An early pin rewrites every row. Those in sight are drawn at once, and the rest just after the
- * paint. `centre` is roughly the row in the middle of the screen.
- */
-export function TimelineRows({
-  view,
-  centre,
-  ...shared
-}: SharedProps & { centre: number }): ReactNode {
+/** An early pin rewrites every row. Those in sight are drawn at once, and the rest after the paint. */
+export function TimelineRows(props: Props): ReactNode {
+  const { view, today, rowsAbove, rowsOnScreen, onOpen, onReorder } = props;
   const { t } = useFormat();
+  const [showsTasks, setShowsTasks] = useState(false);
+  const [showsFinished, setShowsFinished] = useState(false);
   const lagging = useDeferredValue<ScheduleView | null>(view, null);
+  const order = view.schedule.processes;
+  const folded = foldedWork(order, today);
+  const open = openWork(order, today);
+  const listed = showsFinished ? order : order.filter((process) => !folded.includes(process));
+
   return (
-    <View role="list" aria-label={t('schedule.order')} style={styles.list}>
-      {view.schedule.processes.map(({ id }, index) => {
-        const shown = Math.abs(index - centre) <= ROWS_IN_SIGHT ? view : lagging;
-        return shown && <ProcessRow key={id} id={id} view={shown} {...shared} />;
-      })}
-    </View>
+    <>
+      <View style={[styles.tools, layout.hairline]}>
+        {folded.length > 0 ? (
+          <Touchable
+            aria-expanded={showsFinished}
+            onPress={() => setShowsFinished(!showsFinished)}
+            style={styles.fold}
+          >
+            <Text variant="label" ink="good" style={layout.shrink}>
+              {t('timeline.finished', { count: folded.length })}
+            </Text>
+            <Icon name={showsFinished ? 'chevron-up' : 'chevron-down'} size={16} ink="good" />
+          </Touchable>
+        ) : null}
+        <LinkButton
+          label={t(showsTasks ? 'timeline.tasks.hide' : 'timeline.tasks.show')}
+          onPress={() => setShowsTasks(!showsTasks)}
+        />
+        {onReorder ? <LinkButton label={t('timeline.reorder.open')} onPress={onReorder} /> : null}
+      </View>
+      <View role="list" aria-label={t('schedule.order')} style={styles.list}>
+        {listed.map((process, index) => {
+          const { id } = process;
+          const isInSight = index >= rowsAbove && index < rowsAbove + rowsOnScreen;
+          const shown = isInSight ? view : lagging;
+          const isOpen = showsTasks || open.includes(process);
+          return (
+            shown && (
+              <ProcessRow
+                key={id}
+                id={id}
+                isOpen={isOpen}
+                view={shown}
+                today={today}
+                onOpen={onOpen}
+              />
+            )
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.line },
+  tools: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+  },
+  fold: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: space.xs,
+    marginRight: 'auto',
+  },
+  list: { backgroundColor: colors.panel },
 });

@@ -1,12 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import {
-  type NativeScrollEvent,
-  type NativeSyntheticEvent,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
@@ -17,37 +11,59 @@ import { planRoute } from '@/lib/plan/planRoutes';
 import type { TabProps } from '../tabProps';
 import { AddProcessSheet } from './AddProcessSheet';
 import { CurrentWorkCard } from './CurrentWorkCard';
+import { ReorderList } from './reorder/ReorderList';
 import { ScheduleNotices } from './ScheduleNotices';
 import { SummaryCard } from './SummaryCard';
 import { TimelineRows } from './TimelineRows';
 
-// The summary takes about as much room as three rows.
-const SUMMARY_ROWS = 3;
+// Enough to tell which rows are in sight. Taller rows only mean that a few more are drawn first.
+const ROW_HEIGHT = 60;
+const SUMMARY_HEIGHT = 240;
+const ROWS_ON_SCREEN = 11;
+
+function rowsAboveAt(y: number): number {
+  return Math.floor((y - SUMMARY_HEIGHT) / ROW_HEIGHT);
+}
 
 export function TimelineTab({ view, today, onOpen }: TabProps): ReactNode {
   const { t } = useFormat();
   const [adding, setAdding] = useState(false);
-  const [centre, setCentre] = useState(-1);
-  const rowCount = view.schedule.processes.length + SUMMARY_ROWS;
+  const [reordering, setReordering] = useState(false);
+  const [rowsAbove, setRowsAbove] = useState(rowsAboveAt(0));
+  const canReorder =
+    view.plan.arrangement === 'inOrder' &&
+    view.schedule.processes.filter(({ status }) => status === 'todo').length > 1;
 
-  const followScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void => {
-    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent;
-    const share = (contentOffset.y + layoutMeasurement.height / 2) / contentSize.height;
-    setCentre(Math.round(share * rowCount) - SUMMARY_ROWS);
-  };
-
+  if (reordering && canReorder) {
+    return (
+      <ReorderList
+        view={view}
+        onClose={() => {
+          setReordering(false);
+          setRowsAbove(rowsAboveAt(0));
+        }}
+      />
+    );
+  }
   return (
     <ScrollView
       refreshControl={<SyncRefreshControl />}
-      onScroll={followScroll}
+      onScroll={({ nativeEvent }) => setRowsAbove(rowsAboveAt(nativeEvent.contentOffset.y))}
       scrollEventThrottle={200}
     >
-      <View style={[layout.page, styles.top]}>
+      <View style={styles.top}>
         <ScheduleNotices view={view} today={today} />
         <SummaryCard view={view} today={today} />
         <CurrentWorkCard view={view} today={today} onOpen={onOpen} />
       </View>
-      <TimelineRows view={view} today={today} centre={centre} onOpen={onOpen} />
+      <TimelineRows
+        view={view}
+        today={today}
+        rowsAbove={rowsAbove}
+        rowsOnScreen={ROWS_ON_SCREEN}
+        onOpen={onOpen}
+        onReorder={canReorder ? () => setReordering(true) : undefined}
+      />
       <View style={[layout.page, layout.stack]}>
         <Button
           kind="outlined"
@@ -65,5 +81,5 @@ export function TimelineTab({ view, today, onOpen }: TabProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  top: { gap: space.md },
+  top: { gap: space.sm, paddingTop: space.md, paddingHorizontal: space.lg },
 });

@@ -1,15 +1,11 @@
 import type { ProcessStatus, ScheduledProcess } from '@chagok/contract';
-import {
-  daysBetween,
-  type IsoDate,
-  isOverdue,
-  offDatesBetween,
-  orderByDate,
-} from '@chagok/scheduler';
+import { type IsoDate, isOverdue, orderByDate, tasksOf } from '@chagok/scheduler';
+import { dotted } from '@/components/ui/Row';
 import type { Format } from '@/lib/i18n/format';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import { holidaysBetween, pinNotes } from '@/lib/schedule/whyThisDate';
 import { riskReason, waitText } from '@/lib/schedule/wording';
+import { gapLines } from './timelineGap';
 
 /** A row in words. It holds only plain values, so an edit redraws just the texts that it changes. */
 export interface TimelineItem {
@@ -17,84 +13,87 @@ export interface TimelineItem {
   code: string;
   number: number;
   name: string;
-  dates: string;
-  workDays: number;
+  /** Its dates and length. */
+  when: string;
+  /** The saved dates, while a draft moves them. */
+  was: string;
   status: ProcessStatus;
   estimateKrw: number | null;
   pinned: boolean;
   overdue: boolean;
-  orderBy: string;
-  /** The saved dates, while a draft moves them. */
-  was: string;
+  /** What the user should look at before saving. */
+  caution: string;
+  hasAcceptedRisk: boolean;
   notes: string;
-  risk: string;
-  riskSettled: boolean;
+  /** Empty unless the row is open. */
+  tasks: string;
   wait: string;
   /** What else lies between this process and the next. */
   gap: string;
 }
 
-// In a longer pause, a holiday more or less explains nothing.
-const MOST_FREE_DAYS_WITH_HOLIDAYS = 10;
+export interface TimelineContext {
+  view: ScheduleView;
+  today: IsoDate;
+  format: Format;
+}
 
-/** What fills the days between a process and the next, apart from its own wait. */
-function gapLines(index: number, { calendar, schedule }: ScheduleView, format: Format): string[] {
-  const process = schedule.processes[index];
-  const next = schedule.processes[index + 1];
-  if (!process || !next || daysBetween(process.end, next.start) <= 1) return [];
+/** Where only the dates move, the old start takes the place of the length, so the row stays short. */
+function datesOf(
+  process: ScheduledProcess,
+  { view, format }: TimelineContext,
+): Pick<TimelineItem, 'when' | 'was'> {
+  const { t, range } = format;
+  const { id, start, end, workDays } = process;
+  const when = dotted(range(start, end), t('common.workDays', { count: workDays }));
+  const saved = view.stored.processes.find((it) => it.id === id);
+  if (!saved || (saved.start === start && saved.end === end)) return { when, was: '' };
+  return saved.workDays === workDays && saved.start !== start
+    ? { when: range(start, end), was: t('schedule.was', { dates: format.date(saved.start) }) }
+    : { when, was: t('schedule.was', { dates: range(saved.start, saved.end) }) };
+}
 
-  // After an early pin, an older process can be what the next one is waiting for.
-  const holder = schedule.processes
-    .slice(0, index)
-    .reduce((latest, it) => (it.waitUntil > latest.waitUntil ? it : latest), process);
-  const offDays = offDatesBetween(holder.waitUntil, next.start, calendar).length;
-  const freeDays = daysBetween(holder.waitUntil, next.start) - 1 - offDays;
-  const lines = [
-    ...(holder !== process && holder.waitDays > 0 ? [waitText(holder, format)] : []),
-    ...(freeDays > MOST_FREE_DAYS_WITH_HOLIDAYS
-      ? []
-      : holidaysBetween(process.end, next.start, calendar, format)),
-    ...(freeDays > 0 ? [format.t('schedule.freeDays', { count: freeDays })] : []),
-  ];
-  return lines.length === 0 && offDays > 0 ? [format.t('schedule.weekend')] : lines;
+function tasksText(process: ScheduledProcess, { view, format }: TimelineContext): string {
+  const orderBy =
+    process.status === 'todo' && !process.orderedOn && orderByDate(process, view.calendar);
+  return dotted(
+    orderBy && format.t('schedule.orderBy', { date: format.date(orderBy) }),
+    ...tasksOf(process).map(format.text),
+  );
 }
 
 export function timelineItem(
   process: ScheduledProcess,
-  index: number,
-  view: ScheduleView,
-  today: IsoDate,
-  format: Format,
+  isOpen: boolean,
+  context: TimelineContext,
 ): TimelineItem {
-  const { t } = format;
-  const { id, code, start, end, workDays, status, estimateKrw } = process;
-  const stored = view.stored.processes.find((it) => it.id === id);
-  const moved = stored && (stored.start !== start || stored.end !== end);
+  const { view, today, format } = context;
+  const order = view.schedule.processes;
+  const { id, code, start, end, status, estimateKrw } = process;
+  const number = order.indexOf(process) + 1;
+  const next = order[number];
   const risks = view.risks.filter((risk) => risk.process.id === id);
-  const risk = risks.find(({ settled }) => !settled) ?? risks[0];
-  const orderBy = status === 'todo' ? orderByDate(process, view.calendar) : null;
+  const risk = risks.find(({ settled }) => !settled);
   const skipped = holidaysBetween(start, end, view.calendar, format);
 
   return {
     id,
     code,
-    workDays,
     status,
     estimateKrw,
-    number: index + 1,
+    number,
+    ...datesOf(process, context),
     name: format.processName(process),
-    dates: format.range(start, end),
-    pinned: process.pinnedStart !== null,
+    pinned: process.pinnedStart !== null && status === 'todo',
     overdue: isOverdue(process, today),
-    orderBy: orderBy ? t('schedule.orderBy', { date: format.date(orderBy) }) : '',
-    was: moved ? t('schedule.was', { dates: format.range(stored.start, stored.end) }) : '',
+    caution: risk ? riskReason(risk, format) : '',
+    hasAcceptedRisk: !risk && risks.length > 0 && status !== 'done',
     notes: [
       ...pinNotes(process, view, format),
-      ...skipped.map((holiday) => t('schedule.skips', { holiday })),
+      ...skipped.map((holiday) => format.t('schedule.skips', { holiday })),
     ].join('\n'),
-    risk: risk ? riskReason(risk, format) : '',
-    riskSettled: risk?.settled ?? false,
+    tasks: isOpen ? tasksText(process, context) : '',
     wait: process.waitDays > 0 ? waitText(process, format) : '',
-    gap: gapLines(index, view, format).join('\n'),
+    gap: next ? gapLines(order.slice(0, number), next, view, format).join('\n') : '',
   };
 }
