@@ -1,4 +1,4 @@
-import type { Wait } from '../arrange';
+import type { Dates, Wait } from '../arrange';
 import type { IsoDate } from '../days';
 
 /** A process with every rule that bears on it, so that the search knows nothing of the catalogue. */
@@ -9,6 +9,8 @@ export interface ReplanProcess extends Wait {
   start: IsoDate;
   /** It stays where it is. Rules between two fixed processes are not checked. */
   fixed: boolean;
+  /** The dates of fixed work where they do not follow from its days, as with what really happened. */
+  keptDates?: Dates;
   /** Its crew's first free day, or the end of an item's lead time. */
   notBefore: IsoDate | null;
   worksSaturdays: boolean;
