@@ -16,10 +16,7 @@ interface Props {
   checked?: boolean;
 }
 
-/** The parts of a row's second line, with dots between. */
-export function dotted(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
+export { dotted } from '@/lib/i18n/dotted';
 
 export function Row({ title, detail, leading, trailing, onPress, checked }: Props): ReactNode {
   const content = (

@@ -1,6 +1,6 @@
 import type { ProcessStatus, ScheduledProcess } from '@chagok/contract';
 import { type IsoDate, isOverdue, orderByDate, tasksOf } from '@chagok/scheduler';
-import { dotted } from '@/components/ui/Row';
+import { dotted } from '@/lib/i18n/dotted';
 import type { Format } from '@/lib/i18n/format';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import { holidaysBetween, pinNotes } from '@/lib/schedule/whyThisDate';
