@@ -9,13 +9,13 @@ import type { Api } from './http/Api';
 import { requireSignIn } from './http/authentication';
 import { sendError } from './http/errors';
 import { logging, type LogOptions } from './http/logging';
-import { requireLoopbackHost } from './http/loopback';
+import { refuseProxies, requireLoopbackHost } from './http/loopback';
 import { openApi } from './http/openApi';
 import { rateLimits } from './http/rateLimits';
 import { securityHeaders } from './http/securityHeaders';
 import { webApp } from './http/webApp';
 import { kakaoClient, type KakaoSettings } from './kakao/kakaoClient';
-import { localKakaoClient, localKakaoRoutes } from './kakao/localKakao';
+import { ANY_NAME_ROUTES, localKakaoClient, localKakaoRoutes } from './kakao/localKakao';
 import { accountRoutes } from './routes/account';
 import { defectRoutes } from './routes/defects';
 import { deletionPageRoutes } from './routes/deletionPage';
@@ -100,13 +100,14 @@ export async function buildServer(options: ServerOptions): Promise<Api> {
   api.setErrorHandler(sendError);
   securityHeaders(api, publicUrl?.startsWith('https:') === true);
   if (!options.isStandIn && !(kakao && publicUrl)) requireLoopbackHost(api);
+  if (!options.isStandIn && !kakao) refuseProxies(api, ANY_NAME_ROUTES);
   await api.register(accepts);
   await openApi(api);
 
   api.register(healthRoutes);
   api.register((scope: Api) => apiRoutes(scope, options));
   if (kakao) api.register(kakaoWebhookRoutes, kakao);
-  else api.register(localKakaoRoutes, { onlyName: options.demoName, isStandIn: options.isStandIn });
+  else api.register(localKakaoRoutes, { onlyName: options.demoName });
   api.register((scope: Api) => webApp(scope, options.webDir));
   return api;
 }

@@ -14,6 +14,7 @@ Usage
   chagok stand-in          serve from memory, with a clock that tests can move
   chagok backup <folder>   copy all rows and photos to a new folder, also while serving
   chagok restore <folder>  load a backup into empty storage
+    --skip-missing-photos  even if some of its photo files are missing or cut short
   chagok --help | --version
 
 Settings, from the environment
@@ -32,7 +33,9 @@ function misuse(message: string): never {
   throw new PlainError(`${message}\nRun "chagok --help" for usage.`);
 }
 
-function readArguments(): { words: string[]; help?: boolean; version?: boolean; demo?: boolean } {
+type Flag = 'help' | 'version' | 'demo' | 'skip-missing-photos';
+
+function readArguments(): { words: string[] } & Partial<Record<Flag, boolean>> {
   try {
     const { values, positionals } = parseArgs({
       allowPositionals: true,
@@ -40,6 +43,7 @@ function readArguments(): { words: string[]; help?: boolean; version?: boolean; 
         help: { type: 'boolean', short: 'h' },
         version: { type: 'boolean', short: 'v' },
         demo: { type: 'boolean' },
+        'skip-missing-photos': { type: 'boolean' },
       },
     });
     return { ...values, words: positionals };
@@ -70,10 +74,17 @@ async function main(): Promise<void> {
 
   const [command, ...rest] = words;
   if (flags.demo && command) misuse(`--demo does not go with "${command}".`);
+  const skipMissingPhotos = flags['skip-missing-photos'];
+  if (skipMissingPhotos && command !== 'restore')
+    misuse('--skip-missing-photos goes with "restore".');
   if (command === 'backup' || command === 'restore') {
     const [folder, extra] = rest;
     if (!folder || extra) misuse(`"${command}" takes one folder.`);
-    return (await import('./commands/backup'))[command](readSettings(process.env), resolve(folder));
+    return (await import('./commands/backup'))[command](
+      readSettings(process.env),
+      resolve(folder),
+      { skipMissingPhotos },
+    );
   }
   if (command === undefined) {
     const settings = withWebDir(readSettings(process.env));

@@ -1,7 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { describe, expect, test } from 'vitest';
+import { sql } from 'kysely';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { MINUTE } from '../src/clock';
+import { emptyWriteAheadLog, inSnapshot, openSqlite } from '../src/database/openDatabase';
 import { answerOf } from '../testing/client';
 import { formPost, locationOf, send } from '../testing/signIn';
 import { furnish } from '../testing/furnish';
@@ -42,18 +44,45 @@ test('another account is untouched', async () => {
   expect((await owner.call('GET', defect.photoPaths[0])).status).toBe(200);
 });
 
-test('no text of the account stays readable in the SQLite files', async () => {
-  const DATA_DIR = tempFolder();
-  const { owner, processes } = await furnishedBackend({ storage: { DATA_DIR } });
-  const isOnDisk = () =>
-    readdirSync(DATA_DIR)
-      .filter((name) => name.startsWith('chagok.db') && !name.endsWith('-shm'))
-      .some((name) => readFileSync(join(DATA_DIR, name)).includes(processes[0].contactPhone));
-  expect(isOnDisk()).toBe(true);
+describe('in the SQLite files', () => {
+  async function onDisk() {
+    const DATA_DIR = tempFolder();
+    const backend = await furnishedBackend({ storage: { DATA_DIR } });
+    const isOnDisk = () =>
+      readdirSync(DATA_DIR)
+        .filter((name) => name.startsWith('chagok.db') && !name.endsWith('-shm'))
+        .some((name) =>
+          readFileSync(join(DATA_DIR, name)).includes(backend.processes[0].contactPhone),
+        );
+    expect(isOnDisk()).toBe(true);
+    return { ...backend, isOnDisk, file: join(DATA_DIR, 'chagok.db') };
+  }
 
-  await owner.ok('DELETE', '/me');
+  test('no text of the account stays readable', async () => {
+    const { owner, isOnDisk } = await onDisk();
 
-  expect(isOnDisk()).toBe(false);
+    await owner.ok('DELETE', '/me');
+
+    expect(isOnDisk()).toBe(false);
+  });
+
+  test('a backup under way holds up nobody, and the text goes when it ends', async () => {
+    const { owner, db, isOnDisk, file } = await onDisk();
+    const backup = openSqlite(file);
+    onTestFinished(() => backup.destroy());
+
+    await inSnapshot(backup, async (snapshot) => {
+      await snapshot.selectFrom('users').select('id').execute();
+      await owner.ok('DELETE', '/me');
+      // Waiting for the reader would take five seconds.
+      const started = performance.now();
+      expect(await emptyWriteAheadLog(db)).toBe(false);
+      expect(performance.now() - started).toBeLessThan(4000);
+    });
+
+    await expect.poll(isOnDisk, { timeout: 20_000 }).toBe(false);
+    expect((await sql`pragma busy_timeout`.execute(db)).rows).toEqual([{ timeout: 5000 }]);
+  });
 });
 
 test('a deletion cut short by outages and a restart is finished afterwards', async () => {

@@ -1,9 +1,9 @@
-import { existsSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, rmSync, truncateSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { BACKED_UP_TABLES } from '../src/backup/backupFormat';
 import { restoreBackup } from '../src/backup/restoreBackup';
-import { countLostPhotos, writeBackup } from '../src/backup/writeBackup';
+import { writeBackup } from '../src/backup/writeBackup';
 import { Client } from '../testing/client';
 import { newExpense } from '../testing/samples';
 import { addDefect } from '../testing/furnish';
@@ -87,17 +87,24 @@ test('a photo deleted during the backup is left out, and one that was lost is re
   };
   const [folder, target] = [tempFolder(), await startBackend()];
 
-  expect(
-    await countLostPhotos(source.db, await writeBackup({ ...source, files: deleting }, folder)),
-  ).toBe(0);
+  expect((await writeBackup({ ...source, files: deleting }, folder)).lostFileKeys).toEqual([]);
   await restoreBackup(target, folder);
   expect((await target.rows()).photos).toEqual([]);
 
   await addDefect(owner, plan.id);
   for (const name of await source.photoFiles()) await files.remove(name.split('/').at(-1));
-  expect(await runCommand(['backup', tempFolder()], source.storage)).toEqual({
+  const [lacking, storage] = [tempFolder(), await newStorage()];
+  expect(await runCommand(['backup', lacking], source.storage)).toEqual({
     code: 1,
     output: expect.stringContaining('were not found'),
+  });
+  expect(await runCommand(['restore', lacking], storage)).toEqual({
+    code: 1,
+    output: expect.stringContaining('is missing'),
+  });
+  expect(await runCommand(['restore', lacking, '--skip-missing-photos'], storage)).toEqual({
+    code: 0,
+    output: expect.stringContaining('plans: 1, photos: 0, photos left out: 1'),
   });
 });
 
@@ -117,6 +124,11 @@ test('neither command overwrites anything', async () => {
   expect(await inUse.photoFiles()).toEqual(files);
 });
 
+function cutPhoto(folder, length) {
+  const name = readdirSync(folder, { recursive: true }).find((path) => path.endsWith('.full.jpg'));
+  truncateSync(join(folder, name), length);
+}
+
 test.each([
   ['its manifest', (folder) => rmSync(join(folder, 'manifest.json')), /not a finished/],
   [
@@ -129,6 +141,8 @@ test.each([
     (folder) => rmSync(join(folder, 'photos'), { recursive: true }),
     /photo .* is missing/,
   ],
+  ['the bytes of a photo', (folder) => cutPhoto(folder, 0), /missing or cut short/],
+  ['the end of a photo', (folder) => cutPhoto(folder, 100), /missing or cut short/],
 ])('a backup that has lost %s restores nothing', async (_, damage, message) => {
   const [folder, target] = [tempFolder(), await startBackend()];
   await writeBackup(await furnishedBackend(), folder);

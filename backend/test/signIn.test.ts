@@ -189,9 +189,13 @@ describe('without Kakao keys', () => {
     ]) {
       expect(await statusWith(START, { host })).toBe(400);
     }
-    expect(
-      await statusWith(await locationOf(send(api, START)), { 'x-forwarded-for': '203.0.113.1' }),
-    ).toBe(400);
+    const page = await locationOf(send(api, START));
+    const callback = `/auth/kakao/callback?code=YQ&state=${new URL(page).searchParams.get('state')}`;
+    for (const url of [page, callback]) {
+      expect(await statusWith(url, { 'x-forwarded-for': '203.0.113.1' })).toBe(400);
+      expect(await statusWith(url, { connection: 'close' })).toBe(400);
+    }
+    expect(await statusWith(callback, {})).toBe(302);
   });
 });
 

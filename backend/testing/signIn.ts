@@ -28,7 +28,7 @@ export async function send(
   const reply = await target.inject({
     ...request,
     url: pathname + search,
-    headers: { host, ...request.headers },
+    headers: { host, connection: 'keep-alive', ...request.headers },
   });
   const headers = Object.entries(reply.headers).map(([name, value]): [string, string] => [
     name,

@@ -14,7 +14,7 @@ import { folderStore } from '../storage/folderStore';
 
 export type Row = Record<string, string | number | null>;
 
-/** Each table with its key, parents first. Sign-ins under way and files to erase are left out. */
+/** Each table with its key, parents first. What only this storage needs is left out. */
 export const BACKED_UP_TABLES = {
   users: ['id'],
   sessions: ['tokenHash'],
@@ -30,7 +30,11 @@ export const BACKED_UP_TABLES = {
   shares: ['id'],
   photos: ['id'],
   kakaoUnlinks: ['kakaoId'],
-} satisfies { [Table in Exclude<keyof Tables, 'signIns' | 'photoTrash'>]: (keyof Tables[Table])[] };
+} satisfies {
+  [
+    Table in Exclude<keyof Tables, 'signIns' | 'photoTrash' | 'photoStore'>
+  ]: (keyof Tables[Table])[];
+};
 
 export const manifestSchema = z.object({
   format: z.literal(1),
@@ -39,8 +43,10 @@ export const manifestSchema = z.object({
   migration: z.string(),
   /** Row counts by table, in the order in which to load them. */
   rows: z.record(z.string().regex(/^\w+$/), z.int()),
-  /** Photos whose files were deleted before they were copied. Their rows are not restored. */
+  /** Photos whose files could not be copied. Their rows are not restored. */
   goneFileKeys: z.array(z.string()),
+  /** Those of them that their owners had not deleted meanwhile. */
+  lostFileKeys: z.array(z.string()).default([]),
 });
 
 export type Manifest = z.infer<typeof manifestSchema>;
@@ -68,7 +74,7 @@ export async function* readRows<Shape = Row>(
   if (batch.length > 0) yield batch;
 }
 
-/** Copies the files of the backup's photos, and gives the keys of those that `from` lacks. */
+/** Copies the files of the backup's photos, and gives the keys of those that `from` lacks whole. */
 export async function copyPhotos(
   folder: string,
   from: FileStore,
@@ -76,12 +82,13 @@ export async function copyPhotos(
 ): Promise<string[]> {
   const missing = new Set<string>();
   for await (const photos of readRows<PhotoRow>(folder, 'photos')) {
-    await pLimit(8).map(photos, async ({ fileKey }) => {
-      for (const name of PHOTO_SIZES.map((size) => photoFileName(fileKey, size))) {
-        const bytes = await from.get(name);
-        if (bytes) await to.put(name, bytes);
-        else missing.add(fileKey);
-      }
+    await pLimit(8).map(photos, async ({ fileKey, bytes }) => {
+      const names = PHOTO_SIZES.map((size) => photoFileName(fileKey, size));
+      const files = await Promise.all(
+        names.map(async (name) => ({ name, data: (await from.get(name)) ?? Buffer.alloc(0) })),
+      );
+      if (files.reduce((sum, { data }) => sum + data.length, 0) !== bytes) missing.add(fileKey);
+      else for (const { name, data } of files) await to.put(name, data);
     });
   }
   return [...missing];

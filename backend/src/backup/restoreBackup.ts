@@ -14,6 +14,11 @@ import {
   type Manifest,
 } from './backupFormat';
 
+export interface RestoreOptions {
+  /** Accepts a backup whose photos are not all whole, and leaves those out. */
+  skipMissingPhotos?: boolean;
+}
+
 export async function readManifest(folder: string): Promise<Manifest> {
   const manifest = await readFile(manifestFile(folder), 'utf8')
     .then((text) => manifestSchema.parse(JSON.parse(text)))
@@ -49,28 +54,40 @@ async function loadTable(trx: Database, folder: string, table: string): Promise<
 }
 
 /** Loads a backup into unused storage. Its rows appear all at once, or not at all. */
-export async function restoreBackup({ db, files }: Storage, folder: string): Promise<Manifest> {
+export async function restoreBackup(
+  { db, files }: Storage,
+  folder: string,
+  { skipMissingPhotos }: RestoreOptions = {},
+): Promise<Manifest> {
   const manifest = await readManifest(folder);
   await requireEmpty(db, manifest);
   await migrate(db, manifest.migration);
 
-  await db.transaction().execute(async (trx) => {
+  const deleted = new Set(manifest.goneFileKeys);
+  for (const fileKey of manifest.lostFileKeys) deleted.delete(fileKey);
+
+  const goneFileKeys = await db.transaction().execute(async (trx) => {
     for (const [table, count] of Object.entries(manifest.rows)) {
       if ((await loadTable(trx, folder, table)) !== count) {
         throw new PlainError(`The backup is damaged: ${table}.jsonl should have ${count} rows.`);
       }
     }
-    for (const fileKey of await copyPhotos(folder, photosOf(folder), files)) {
-      if (!manifest.goneFileKeys.includes(fileKey)) {
-        throw new PlainError(`The backup is damaged: photo ${fileKey} is missing.`);
-      }
+    const gone = await copyPhotos(folder, photosOf(folder), files);
+    const lost = gone.filter((fileKey) => !deleted.has(fileKey));
+    if (lost.length > 0 && !skipMissingPhotos) {
+      throw new PlainError(
+        `The backup is damaged: photo ${lost[0]} is missing or cut short (${lost.length} in all). Nothing was restored. Use another backup, or add --skip-missing-photos.`,
+      );
+    }
+    for (const fileKey of gone) {
       await trx.deleteFrom('photos').where('fileKey', '=', fileKey).execute();
     }
     // Devices hold cursors into a history that went on after the backup. This voids them.
     for (const { id } of await trx.selectFrom('users').select('id').execute()) {
       await trx.updateTable('users').set({ epoch: randomUUID() }).where('id', '=', id).execute();
     }
+    return gone;
   });
   await migrate(db);
-  return manifest;
+  return { ...manifest, goneFileKeys };
 }

@@ -1,8 +1,8 @@
 import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { sql } from 'kysely';
 import { lastMigration } from '../database/migrate';
 import { inSnapshot, type Database } from '../database/openDatabase';
+import { inOrder } from '../database/pages';
 import { PlainError } from '../PlainError';
 import type { Storage } from '../storage/openStorage';
 import {
@@ -16,24 +16,20 @@ import {
   type Row,
 } from './backupFormat';
 
-const PAGE_ROWS = 2000;
-
 async function writeTable(
   db: Database,
   folder: string,
   table: string,
   key: string[],
 ): Promise<number> {
-  const columns = sql.join(key.map((column) => sql.ref(column)));
-  const all = anySchema(db).selectFrom(table).selectAll().orderBy(columns).limit(PAGE_ROWS);
-  const after = (row: Row): typeof all =>
-    all.where(sql<boolean>`(${columns}) > (${sql.join(key.map((column) => row[column]))})`);
+  const read = (after: Row | undefined): Promise<Row[]> =>
+    anySchema(db).selectFrom(table).selectAll().$call(inOrder(key, { after })).execute();
 
   let count = 0;
   async function* lines(): AsyncGenerator<string> {
     let last: Row | undefined;
     do {
-      const page: Row[] = await (last ? after(last) : all).execute();
+      const page: Row[] = await read(last);
       count += page.length;
       last = page.at(-1);
       yield page.map((row) => `${JSON.stringify(row)}\n`).join('');
@@ -41,6 +37,14 @@ async function writeTable(
   }
   await writeFile(rowsFile(folder, table), lines(), { mode: 0o600, flush: true });
   return count;
+}
+
+/** The keys of those photos that the database still lists. */
+async function stillListed(db: Database, fileKeys: string[]): Promise<string[]> {
+  if (fileKeys.length === 0) return [];
+  const photos = await db.selectFrom('photos').select('fileKey').execute();
+  const listed = new Set(photos.map(({ fileKey }) => fileKey));
+  return fileKeys.filter((fileKey) => listed.has(fileKey));
 }
 
 async function writeAll(
@@ -59,7 +63,8 @@ async function writeAll(
 
   // Files are copied after the snapshot, so that a slow store holds up no writer.
   const goneFileKeys = await copyPhotos(folder, files, photosOf(folder));
-  const manifest: Manifest = { format: 1, createdAt, migration, rows, goneFileKeys };
+  const lostFileKeys = await stillListed(db, goneFileKeys);
+  const manifest: Manifest = { format: 1, createdAt, migration, rows, goneFileKeys, lostFileKeys };
   await writeFile(manifestFile(folder), JSON.stringify(manifest, null, 2), { flush: true });
   return manifest;
 }
@@ -78,12 +83,4 @@ export async function writeBackup(storage: Storage, folder: string): Promise<Man
     for (const name of await readdir(folder)) await rm(join(folder, name), { recursive: true });
     throw error;
   }
-}
-
-/** How many of the photos that the backup lacks were not deleted by their owners, but lost. */
-export async function countLostPhotos(db: Database, { goneFileKeys }: Manifest): Promise<number> {
-  if (goneFileKeys.length === 0) return 0;
-  const gone = new Set(goneFileKeys);
-  const photos = await db.selectFrom('photos').select('fileKey').execute();
-  return photos.filter(({ fileKey }) => gone.has(fileKey)).length;
 }

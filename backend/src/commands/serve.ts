@@ -5,6 +5,7 @@ import { failWith, PlainError } from '../PlainError';
 import { publicSetting, type Settings } from '../settings';
 import { createStandIn } from '../standIn';
 import { openStorage } from '../storage/openStorage';
+import { requireSharedPhotos } from '../storage/requireSharedPhotos';
 import { listen } from './listen';
 
 function requireSafeSignIn(settings: Settings): void {
@@ -27,6 +28,7 @@ export async function serve(settings: Settings): Promise<void> {
   await migrate(storage.db).catch(
     failWith('The database cannot be migrated (a newer Chagok may have used it)'),
   );
+  if (settings.databaseUrl) await requireSharedPhotos(storage);
   const api = await buildServer({
     ...settings,
     ...storage,

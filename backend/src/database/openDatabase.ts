@@ -14,9 +14,12 @@ import type { Tables } from './tables';
 
 export type Database = Kysely<Tables>;
 
+/** How long a write waits for another process's. */
+const SQLITE_WAIT_MS = 5_000;
+
 /** Opens a SQLite file, or `:memory:`. */
 export function openSqlite(file: string): Database {
-  const sqlite = new Sqlite(file);
+  const sqlite = new Sqlite(file, { timeout: SQLITE_WAIT_MS });
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
@@ -69,7 +72,19 @@ export function inSnapshot<T>(db: Database, read: (trx: Database) => Promise<T>)
   return db.transaction().setIsolationLevel('repeatable read').execute(read);
 }
 
-/** SQLite's log keeps deleted rows readable until it is emptied. */
-export async function emptyWriteAheadLog(db: Database): Promise<void> {
-  if (isSqlite(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
+/**
+ * SQLite's log keeps deleted rows readable until it is emptied. Gives false while a backup reads
+ * it, since waiting for that would stop the whole process.
+ */
+export async function emptyWriteAheadLog(db: Database): Promise<boolean> {
+  if (!isSqlite(db)) return true;
+  return db.connection().execute(async (connection) => {
+    await sql`pragma busy_timeout = 0`.execute(connection);
+    try {
+      const checkpoint = sql<{ busy: number }>`pragma wal_checkpoint(truncate)`;
+      return (await checkpoint.execute(connection)).rows[0]?.busy === 0;
+    } finally {
+      await sql`pragma busy_timeout = ${sql.lit(SQLITE_WAIT_MS)}`.execute(connection);
+    }
+  });
 }

@@ -104,6 +104,8 @@ export interface Tables {
   photos: PhotoRow;
   /** Files to erase. A row outlives a crash, so no file is left behind. */
   photoTrash: { fileKey: string; dueAt: string };
+  /** One row, naming the file by which instances know that they share a photo store. */
+  photoStore: { id: 1; marker: string };
   /** Deleted accounts that Kakao has not yet confirmed as unlinked. */
   kakaoUnlinks: { kakaoId: string; dueAt: string };
 }

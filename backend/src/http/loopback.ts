@@ -1,7 +1,7 @@
 import { Refusal } from '../Refusal';
 import type { Api } from './Api';
 
-const PROXY_HEADERS = ['forwarded', 'x-forwarded-for', 'x-real-ip'];
+const PROXY_HEADERS = ['forwarded', 'x-forwarded-for', 'x-real-ip', 'via'];
 
 /** Whether a host name or address can only mean this machine. */
 export function isLoopback(host: string): boolean {
@@ -18,11 +18,18 @@ export function requireLoopbackHost(api: Api): void {
   });
 }
 
-/** Nor does it keep out a tunnel or proxy on the same machine. */
-export function refuseProxies(api: Api): void {
-  api.addHook('onRequest', async ({ headers }) => {
-    const header = PROXY_HEADERS.find((name) => name in headers);
-    if (header)
-      throw new Refusal('invalid', 'The local sign-in is not served through a proxy.', header);
+/**
+ * Nor does it keep out a proxy on the same machine, which need add no header of its own. But
+ * browsers send `Connection: keep-alive`, and a proxy does not pass that header on.
+ */
+export function refuseProxies(api: Api, routes: string[]): void {
+  api.addHook('onRequest', ({ headers, routeOptions }, _, done) => {
+    if (!routes.includes(routeOptions.url ?? '')) return done();
+    const isKeptAlive = headers.connection?.toLowerCase() === 'keep-alive';
+    const header = isKeptAlive ? PROXY_HEADERS.find((name) => name in headers) : 'connection';
+    if (!header) return done();
+    const message =
+      'The local sign-in is not served through a proxy. A script on this machine must send "Connection: keep-alive".';
+    done(new Refusal('invalid', message, header));
   });
 }

@@ -5,7 +5,6 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Api } from '../http/Api';
 import { bearerToken } from '../http/authentication';
-import { refuseProxies } from '../http/loopback';
 import { localSignInPage } from '../pages/localSignInPage';
 import { sendPage } from '../pages/sendPage';
 import { Refusal } from '../Refusal';
@@ -16,6 +15,9 @@ import { kakaoClient, type KakaoClient } from './kakaoClient';
 // give any name, so its codes and tokens need no secrecy and simply carry the name.
 
 const PREFIX = '/local-kakao';
+
+/** A name is given on the page, or as a code at the callback. */
+export const ANY_NAME_ROUTES = [`${PREFIX}/oauth/authorize`, CALLBACK_PATH];
 
 const nameSchema = textSchema(LIMITS.labelLength).min(1);
 const authorizeSchema = z.object({ redirect_uri: z.string(), state: z.string() });
@@ -51,14 +53,9 @@ function callback(
 interface LocalKakaoOptions {
   /** The page is skipped, and everyone signs in as this user. */
   onlyName?: string;
-  isStandIn?: boolean;
 }
 
-export async function localKakaoRoutes(
-  api: Api,
-  { onlyName, isStandIn }: LocalKakaoOptions,
-): Promise<void> {
-  if (!isStandIn) refuseProxies(api);
+export async function localKakaoRoutes(api: Api, { onlyName }: LocalKakaoOptions): Promise<void> {
   await api.register(formbody);
   const authorize = { hide: true, querystring: authorizeSchema };
 

@@ -1,5 +1,5 @@
 import { instant, MINUTE } from '../clock';
-import { emptyWriteAheadLog, type Database } from '../database/openDatabase';
+import type { Database } from '../database/openDatabase';
 import type { Context } from './Context';
 import { trashPhotos } from './photoTrash';
 import { lockAccount } from './write';
@@ -34,7 +34,6 @@ export async function eraseAccount(
       .executeTakeFirstOrThrow();
     if (unlink) await oweUnlink(trx, kakaoId, now);
   });
-  await emptyWriteAheadLog(db);
 }
 
 /** Sends the next unlink that is due, and says whether there was one. */

@@ -1,5 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { MINUTE } from '../clock';
+import { emptyWriteAheadLog } from '../database/openDatabase';
 import { clearOldData } from './clearOldData';
 import type { Context } from './Context';
 import { sendNextUnlink } from './eraseAccount';
@@ -7,6 +8,7 @@ import { emptyTrash } from './photoTrash';
 
 const INTERVAL_MS = 10 * MINUTE;
 const PATIENCE_MS = 2_000;
+const LOG_RETRY_MS = 250;
 
 export interface Housekeeping {
   /** Does a round now and at every interval. */
@@ -16,6 +18,12 @@ export interface Housekeeping {
   /** Finishes deletions. Resolves when done, or after a moment with the work going on behind. */
   afterDeletion(): Promise<void>;
   stop(): Promise<void>;
+}
+
+/** Says whether to try again, as a backup was reading the log. */
+async function emptyLog({ db }: Context): Promise<boolean> {
+  if (await emptyWriteAheadLog(db)) return false;
+  return delay(LOG_RETRY_MS, true);
 }
 
 /** The work that no request waits for. It is safe on several instances at once. */
@@ -37,7 +45,7 @@ export function housekeeping(context: Context): Housekeeping {
   }
 
   async function finishDeletions(): Promise<void> {
-    await Promise.all([track(drain(emptyTrash)), track(drain(sendNextUnlink))]);
+    await Promise.all([emptyTrash, sendNextUnlink, emptyLog].map((step) => track(drain(step))));
   }
 
   async function round(): Promise<void> {

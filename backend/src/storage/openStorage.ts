@@ -1,4 +1,5 @@
-import { mkdir } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { appendFile, chmod, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { openPostgres, openSqlite, type Database } from '../database/openDatabase';
@@ -16,9 +17,18 @@ export function sqliteFile({ dataDir }: StorageSettings): string {
   return join(dataDir, 'chagok.db');
 }
 
+/** SQLite would follow the umask. It gives its other files the mode of the database. */
+async function makePrivate(file: string): Promise<void> {
+  if (!existsSync(file)) await appendFile(file, '', { mode: 0o600 });
+  for (const path of [file, `${file}-wal`, `${file}-shm`].filter(existsSync)) {
+    await chmod(path, 0o600);
+  }
+}
+
 async function openDatabase(settings: StorageSettings): Promise<Database> {
   if (!settings.databaseUrl) {
     await mkdir(settings.dataDir, { recursive: true, mode: 0o700 });
+    await makePrivate(sqliteFile(settings));
     return openSqlite(sqliteFile(settings));
   }
   const db = openPostgres(settings.databaseUrl);

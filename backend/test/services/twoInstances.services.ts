@@ -6,9 +6,9 @@ import { furnish } from '../../testing/furnish';
 import { startPostgres } from '../../testing/postgres';
 import { newPlan } from '../../testing/samples';
 import { locationOf, send } from '../../testing/signIn';
-import { refusal, signedIn, startCommand } from '../support/backend';
+import { refusal, runCommand, signedIn, startCommand } from '../support/backend';
 import { passKakao, redeem, startKakao } from '../support/fakeKakao';
-import { newStorage, photoFilesIn } from '../support/storage';
+import { newStorage, photoFilesIn, tempFolder } from '../support/storage';
 
 /** Both start at once on an empty database, so they race to migrate it. */
 async function twoInstances(env = {}) {
@@ -62,6 +62,16 @@ test('what one instance stores or erases, the other sees at once, and neither ke
   await tablet.ok('DELETE', '/me');
   expect((await send(one, `/s/${share.token}`)).status).toBe(410);
   await expect.poll(() => photoFilesIn(storage)).toEqual([]);
+});
+
+test('instances may share a photo folder, and one with its own refuses to start', async () => {
+  const { DATABASE_URL, DATA_DIR } = await newStorage();
+  await Promise.all([1, 2].map(() => startCommand({ DATABASE_URL, DATA_DIR })));
+
+  expect(await runCommand([], { DATABASE_URL, DATA_DIR: tempFolder() })).toEqual({
+    code: 1,
+    output: expect.stringContaining('keeps its photos elsewhere'),
+  });
 });
 
 test('while the database is down, health says so and nobody is signed out', async () => {

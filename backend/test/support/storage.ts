@@ -24,10 +24,10 @@ export async function newStorage() {
 }
 
 export async function photoFilesIn(storage) {
-  if (storage.S3_BUCKET) return namesInBucket(storage.S3_ENDPOINT, storage.S3_BUCKET);
-  return readdirSync(join(storage.DATA_DIR, 'photos'), { recursive: true }).filter((name) =>
-    name.endsWith('.jpg'),
-  );
+  const names = storage.S3_BUCKET
+    ? await namesInBucket(storage.S3_ENDPOINT, storage.S3_BUCKET)
+    : readdirSync(join(storage.DATA_DIR, 'photos'), { recursive: true });
+  return names.filter((name) => name.endsWith('.jpg'));
 }
 
 /** Every row of every table, in a fixed order. */

@@ -78,6 +78,11 @@ export async function up(db: Database): Promise<void> {
       .execute();
   }
   await db.schema.alterTable('photos').addColumn('takenOffId', 'text').execute();
+  await db.schema
+    .createTable('photoStore')
+    .addColumn('id', 'integer', (it) => it.notNull().primaryKey())
+    .addColumn('marker', 'text', (it) => it.notNull())
+    .execute();
   await addPlanItems(db);
   await upgradeProcesses(db);
 }
