@@ -14,7 +14,11 @@ export default defineConfig({
       {
         extends: true,
         resolve: { alias: [{ find: /^@\//, replacement: appRoot }] },
-        test: { name: 'app', include: ['apps/mobile/test/unit/**/*.test.ts'] },
+        test: {
+          name: 'app',
+          include: ['apps/mobile/test/unit/**/*.test.ts'],
+          setupFiles: 'apps/mobile/test/unit/setup.ts',
+        },
       },
     ],
   },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
 import { colors, radius, size, space, tones } from '@/constants/theme';
+import { tapHandler } from '@/lib/feedback/taps';
 import { Icon, type IconName } from './Icon';
 import { type Ink, inkColor, Text } from './Text';
 
@@ -46,7 +47,7 @@ export function Button(props: Props): ReactNode {
       aria-label={accessibilityLabel ?? label}
       aria-busy={busy}
       disabled={disabled === true || busy === true}
-      onPress={() => onPress()}
+      onPress={tapHandler(onPress)}
       borderless
       rippleColor={kind === 'filled' ? colors.outline : colors.pressed}
       style={[styles.button, { backgroundColor: fill, borderColor: border }, style]}

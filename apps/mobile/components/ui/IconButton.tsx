@@ -11,17 +11,14 @@ interface Props {
   onPress: () => void;
   outlined?: boolean;
   disabled?: boolean;
+  /** Takes every tap of a quick run. */
+  rapid?: boolean;
   ink?: Ink;
 }
 
-export function IconButton({ icon, label, onPress, outlined, disabled, ink }: Props): ReactNode {
+export function IconButton({ icon, label, outlined, ink, ...press }: Props): ReactNode {
   return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      disabled={disabled}
-      style={[styles.button, outlined && styles.outlined]}
-    >
+    <Touchable aria-label={label} {...press} style={[styles.button, outlined && styles.outlined]}>
       <Icon name={icon} size={22} ink={ink} />
     </Touchable>
   );

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space } from '@/constants/theme';
 import { useSheetLayer } from '@/lib/feedback/sheetLayers';
-import { useReducedMotion } from '@/lib/feedback/useReducedMotion';
 import { IconButton } from './IconButton';
 import { layout } from './layout';
+import { SheetLayer } from './SheetLayer';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
@@ -24,32 +23,17 @@ interface Props {
   scroll?: boolean;
 }
 
-const SLIDE_MS = 180;
-
 /** Open for as long as it is rendered. iOS shows a second sheet only if it is inside the first. */
 export function Sheet({ title, onClose, children, footer, busy, scroll = true }: Props): ReactNode {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const slideMs = useReducedMotion() ? 1 : SLIDE_MS;
-  const onTop = useSheetLayer();
   const close = (): void => {
     if (!busy) onClose();
   };
+  const onTop = useSheetLayer(close);
 
   return (
-    <Modal
-      isVisible
-      aria-label={title}
-      aria-hidden={!onTop}
-      onBackButtonPress={close}
-      onBackdropPress={close}
-      backdropColor={colors.scrim}
-      backdropOpacity={0.45}
-      animationInTiming={slideMs}
-      backdropTransitionInTiming={slideMs}
-      statusBarTranslucent
-      style={styles.modal}
-    >
+    <SheetLayer title={title} isCovered={!onTop} onClose={close}>
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardLayer}>
         <View
           accessibilityViewIsModal
@@ -78,12 +62,11 @@ export function Sheet({ title, onClose, children, footer, busy, scroll = true }:
         </View>
       </KeyboardAvoidingView>
       {onTop ? <ToastHost inSheet /> : null}
-    </Modal>
+    </SheetLayer>
   );
 }
 
 const styles = StyleSheet.create({
-  modal: { margin: 0 },
   keyboardLayer: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     width: '100%',

@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { colors, tones, typography } from '@/constants/theme';
+import { SHOWN_DATE } from '@/lib/i18n/shownDate';
+import { unbroken } from './unbroken';
 
 // Declared ahead, since on the web a style made while drawing costs several times as much.
 const variants = StyleSheet.create(typography);
@@ -27,12 +29,27 @@ interface Props extends TextProps {
   ink?: Ink;
 }
 
-export function Text({ variant = 'body', ink = 'text', style, ...props }: Props): ReactNode {
+/** A weekday never wraps away from its date. Done here, so that texts sent to crews stay plain. */
+function withWholeDates(child: ReactNode): ReactNode {
+  if (Array.isArray(child)) return Children.map(child, withWholeDates);
+  if (typeof child !== 'string' || !SHOWN_DATE.test(child)) return child;
+  return child.split(SHOWN_DATE).map((part, at) => (at % 2 ? unbroken(part, at) : part));
+}
+
+export function Text({
+  variant = 'body',
+  ink = 'text',
+  style,
+  children,
+  ...props
+}: Props): ReactNode {
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
       {...props}
       style={[variants[variant], inks[ink], style]}
-    />
+    >
+      {withWholeDates(children)}
+    </NativeText>
   );
 }

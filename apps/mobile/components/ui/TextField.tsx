@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { type TextInput as NativeInput, StyleSheet, type TextInputProps, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { colors, size, space } from '@/constants/theme';
@@ -28,6 +28,13 @@ export interface TextFieldProps extends FieldProps, Pick<TextInputProps, InputPr
 /** It has no `maxLength`, which would cut pasted text silently. Too long a text gets an error. */
 export function TextField(props: TextFieldProps): ReactNode {
   const { label, hint, error, onChange, onBlur, onSubmit, trailing, ref, ...input } = props;
+  // In an inner sheet, `value` arrives a render late, and the old text would undo a half-made syllable.
+  const [echo, setEcho] = useState<string | null>(null);
+  const change = (text: string): void => {
+    setEcho(text);
+    onChange(text);
+    queueMicrotask(() => setEcho(null));
+  };
   return (
     <FieldFrame label={label} hint={hint} error={error}>
       <View style={layout.row}>
@@ -36,12 +43,15 @@ export function TextField(props: TextFieldProps): ReactNode {
             autoComplete="off"
             {...input}
             ref={ref as Ref<NativeInput>}
+            value={echo ?? input.value}
+            // iOS brings a field out from under the keyboard only if it does not scroll by itself.
+            scrollEnabled={false}
             mode="outlined"
             dense
             aria-label={label}
             aria-invalid={error !== undefined}
             error={error !== undefined}
-            onChangeText={onChange}
+            onChangeText={change}
             onBlur={() => onBlur?.()}
             onSubmitEditing={() => onSubmit?.()}
             style={styles.input}

@@ -1,38 +1,75 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, size, space, tones } from '@/constants/theme';
+import { colors, radius, size, space, tones } from '@/constants/theme';
 import { useIsSheetOpen } from '@/lib/feedback/sheetLayers';
 import { dismissToast, useToast } from '@/lib/feedback/toast';
-
-const SHOWN_MS = { done: 2500, failed: 8000 };
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 /** One is at the root. A sheet covers that one, so the top sheet has its own. */
 export function ToastHost({ inSheet = false }: { inSheet?: boolean }): ReactNode {
+  const { t } = useTranslation();
   const covered = useIsSheetOpen() && !inSheet;
   const { top } = useSafeAreaInsets();
-  const toast = useToast((state) => state.toast);
+  const toast = useToast((state) => (covered ? null : state.toast));
+  useEffect(() => {
+    if (toast) AccessibilityInfo.announceForAccessibility(toast.text);
+  }, [toast]);
 
-  if (!toast || covered) return null;
+  if (!toast) return null;
+  const { key, text, outcome, onUndo } = toast;
   return (
-    <Snackbar
-      key={toast.key}
-      visible
-      role="alert"
-      elevation={0}
-      duration={SHOWN_MS[toast.outcome]}
-      onDismiss={dismissToast}
-      wrapperStyle={[styles.wrapper, { top: top + size.header }]}
-      style={[styles.toast, toast.outcome === 'failed' && styles.failed]}
-    >
-      {toast.text}
-    </Snackbar>
+    <View style={[styles.place, { top: top + size.header }]}>
+      <View key={key} role="alert" style={[styles.toast, outcome === 'failed' && styles.failed]}>
+        <View style={styles.message}>
+          <Text ink="onPrimary">{text}</Text>
+        </View>
+        {onUndo ? (
+          <Touchable
+            aria-label={t('common.undoThis', { text })}
+            onPress={() => {
+              dismissToast(key);
+              onUndo();
+            }}
+            style={styles.undo}
+          >
+            <Text variant="strong" ink="onPrimary" style={styles.undoLabel}>
+              {t('common.undo')}
+            </Text>
+          </Touchable>
+        ) : null}
+      </View>
+    </View>
   );
 }
 
+// Only Undo takes touches, so that the screen beneath stays usable.
 const styles = StyleSheet.create({
-  wrapper: { bottom: 'auto', maxWidth: size.column, alignSelf: 'center', pointerEvents: 'none' },
-  toast: { borderRadius: radius.md, marginHorizontal: space.lg },
+  place: {
+    position: 'absolute',
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.md,
+    backgroundColor: colors.active,
+    pointerEvents: 'box-none',
+  },
   failed: { backgroundColor: tones.bad.text },
+  message: {
+    flex: 1,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    pointerEvents: 'none',
+  },
+  undo: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: space.lg },
+  undoLabel: { textDecorationLine: 'underline' },
 });

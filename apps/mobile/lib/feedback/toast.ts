@@ -1,21 +1,36 @@
 import { create } from 'zustand';
 
+type Outcome = 'done' | 'failed';
+
 interface Toast {
   key: number;
   text: string;
-  outcome: 'done' | 'failed';
+  outcome: Outcome;
+  onUndo?: () => unknown;
 }
 
-export const useToast = create<{ toast: Toast | null }>(() => ({
-  toast: null,
-}));
+const SHOWN_MS = { done: 2500, failed: 8000, undoable: 8000 };
+
+export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
 let nextKey = 0;
 
-export function showToast(text: string, outcome: Toast['outcome'] = 'done'): void {
-  useToast.setState({ toast: { key: nextKey++, text, outcome } });
+export function dismissToast(key: number): void {
+  if (useToast.getState().toast?.key === key) useToast.setState({ toast: null });
 }
 
-export function dismissToast(): void {
-  useToast.setState({ toast: null });
+function show(toast: Omit<Toast, 'key'>, ms: number): number {
+  const key = nextKey++;
+  useToast.setState({ toast: { ...toast, key } });
+  setTimeout(() => dismissToast(key), ms);
+  return key;
+}
+
+export function showToast(text: string, outcome: Outcome = 'done'): void {
+  show({ text, outcome }, SHOWN_MS[outcome]);
+}
+
+/** Says what was done, with a way back. Dismiss it by the key once `onUndo` would no longer work. */
+export function showUndoToast(text: string, onUndo: () => unknown): number {
+  return show({ text, outcome: 'done', onUndo }, SHOWN_MS.undoable);
 }

@@ -1,5 +1,4 @@
-import { use, useEffect, useEffectEvent, useState } from 'react';
-import { HoldScreenContext } from './AutoSaveScope';
+import { createContext, use, useEffect, useEffectEvent, useState } from 'react';
 import type { Typed } from './typedSchemas';
 
 interface Options<Value> {
@@ -27,6 +26,9 @@ interface Typing<Value> {
   before: Value;
   state: 'typing' | 'paused' | 'failed';
 }
+
+/** A field calls this while it holds text that could not be stored, and then what it returns. */
+export const HoldScreenContext = createContext<() => () => void>(() => () => undefined);
 
 const PAUSE_MS = 700;
 

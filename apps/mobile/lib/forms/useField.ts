@@ -20,3 +20,12 @@ export function useField<Values extends FieldValues, Name extends FieldPath<Valu
   const { field, fieldState } = useController({ control, name });
   return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
 }
+
+/** Binds a `DateField`, so that a false date blocks the form rather than saving the one before. */
+export function useDateField<Values extends FieldValues, Name extends FieldPath<Values>, Output>(
+  control: Control<Values, unknown, Output>,
+  name: Name,
+): Field<FieldPathValue<Values, Name>> & { onFalseDate: () => void } {
+  const field = useField(control, name);
+  return { ...field, onFalseDate: () => field.onChange('' as FieldPathValue<Values, Name>) };
+}

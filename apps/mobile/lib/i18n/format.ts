@@ -4,6 +4,7 @@ import dayjs from 'dayjs';
 import 'dayjs/locale/ko';
 import utc from 'dayjs/plugin/utc';
 import type { TFunction } from 'i18next';
+import { localDateOf } from '../dates/localDate';
 import { i18n, type Language } from './i18n';
 
 dayjs.extend(utc);
@@ -12,7 +13,7 @@ dayjs.extend(utc);
 export interface Format {
   language: Language;
   t: TFunction;
-  /** `Thu 11 Mar` */
+  /** `Thu 11 Mar`, with its year unless that is this one. */
   date(date: IsoDate): string;
   dateWithYear(date: IsoDate): string;
   /** `Thu 11 Mar – Fri 12 Mar`, or one date if they are the same. */
@@ -65,7 +66,7 @@ function remembering(t: TFunction): TFunction {
   }) as TFunction;
 }
 
-function createFormat(language: Language): Format {
+function createFormat(language: Language, thisYear: number): Format {
   const t = remembering(i18n.getFixedT(language));
   // A schedule shows a hundred dates, and each edit shows most of them again.
   const formatted = new Map<string, string>();
@@ -77,8 +78,9 @@ function createFormat(language: Language): Format {
   };
   const datePattern = t('common.pattern.date');
   const rangeMark = t('common.rangeMark');
-  const date = (day: IsoDate): string => pattern(day, datePattern);
   const dateWithYear = (day: IsoDate): string => pattern(day, t('common.pattern.dateWithYear'));
+  const date = (day: IsoDate): string =>
+    day.startsWith(`${thisYear}`) ? pattern(day, datePattern) : dateWithYear(day);
   const range = (start: IsoDate, end: IsoDate, write = date): string =>
     start === end ? write(start) : `${write(start)} ${rangeMark} ${write(end)}`;
   const krw = (amount: number): string =>
@@ -97,7 +99,11 @@ function createFormat(language: Language): Format {
       const isThisYear = [start, end].every((day) => day.slice(0, 4) === today?.slice(0, 4));
       return range(start, end, isThisYear ? date : dateWithYear);
     },
-    instant: (instant) => dayjs(instant).locale(language).format(t('common.pattern.instant')),
+    instant: (instant) =>
+      t('common.instant', {
+        date: date(localDateOf(new Date(instant))),
+        time: dayjs(instant).format('HH:mm'),
+      }),
     krwSpelled: (amount) =>
       amount < 1e4
         ? krw(amount)
@@ -111,8 +117,8 @@ function createFormat(language: Language): Format {
   };
 }
 
-const formats: Record<Language, Format> = { en: createFormat('en'), ko: createFormat('ko') };
+const formats: Record<string, Format> = {};
 
-export function formatFor(language: string): Format {
-  return language === 'ko' ? formats.ko : formats.en;
+export function formatFor(language: string, thisYear = new Date().getFullYear()): Format {
+  return (formats[language + thisYear] ??= createFormat(language === 'ko' ? 'ko' : 'en', thisYear));
 }

@@ -5,7 +5,7 @@ import { PlanScreen } from '@/components/screens/plan/PlanScreen';
 import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { longList, longListHeader } from '@/components/ui/longList';
+import { longList, longListHeader } from '@/components/ui/layout';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/i18n/useFormat';

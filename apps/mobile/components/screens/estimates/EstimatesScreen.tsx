@@ -1,6 +1,7 @@
 import { budgetSums, estimateSums, groupByStage, stages } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { AutoSaveScope } from '@/components/ui/AutoSaveScope';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { goBack } from '@/components/ui/Header';
@@ -11,7 +12,6 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { Tiles } from '@/components/ui/Tiles';
-import { AutoSaveScope } from '@/lib/forms/AutoSaveScope';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { planRoute } from '@/lib/plan/planRoutes';
 import { usePlanData } from '@/lib/plan/usePlanData';

@@ -17,7 +17,7 @@ import { Chip, chipRow } from '@/components/ui/Chip';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { useLeaveGuard } from '@/lib/forms/useLeaveGuard';
+import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { planRoute } from '@/lib/plan/planRoutes';
 import { stepSchedule } from '@/lib/schedule/scheduleActions';

@@ -33,6 +33,7 @@ export function DaysField({ label, hint, days, min, max, onChange }: Props): Rea
       trailing={
         <>
           <IconButton
+            rapid
             outlined
             icon="remove"
             label={t('process.fewer', { label })}
@@ -40,6 +41,7 @@ export function DaysField({ label, hint, days, min, max, onChange }: Props): Rea
             onPress={() => setValue(shown - 1)}
           />
           <IconButton
+            rapid
             outlined
             icon="add"
             label={t('process.more', { label })}

@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { AutoSaveScope } from '@/components/ui/AutoSaveScope';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { goBack } from '@/components/ui/Header';
@@ -7,7 +8,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/lib/dates/useToday';
-import { AutoSaveScope } from '@/lib/forms/AutoSaveScope';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { planRoute } from '@/lib/plan/planRoutes';
 import { draftSummary } from '@/lib/schedule/draftSummary';

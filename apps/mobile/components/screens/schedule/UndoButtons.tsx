@@ -27,6 +27,7 @@ export function UndoButtons({
   return (
     <>
       <IconButton
+        rapid
         outlined
         icon="arrow-undo-outline"
         label={t('schedule.undo')}
@@ -34,6 +35,7 @@ export function UndoButtons({
         onPress={() => (names ? setConfirming(true) : undo())}
       />
       <IconButton
+        rapid
         outlined
         icon="arrow-redo-outline"
         label={t('schedule.redo')}

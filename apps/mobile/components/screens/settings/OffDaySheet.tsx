@@ -10,8 +10,7 @@ import { DateField } from '@/components/ui/DateField';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { TextField } from '@/components/ui/TextField';
 import { typedText } from '@/lib/forms/typedSchemas';
-import { useDateField } from '@/lib/forms/useDateField';
-import { useField } from '@/lib/forms/useField';
+import { useDateField, useField } from '@/lib/forms/useField';
 import { commit } from '@/lib/store/commit';
 
 const rules = offDayCreateSchema.shape;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { ChoiceField } from '@/components/ui/ChoiceField';
-import { longList } from '@/components/ui/longList';
+import { longList } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';

@@ -3,7 +3,7 @@ import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { CheckMark } from '@/components/ui/CheckMark';
-import { longList } from '@/components/ui/longList';
+import { longList } from '@/components/ui/layout';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { DefectRow } from '../DefectRow';

@@ -2,6 +2,7 @@ import { type IsoDate, isOverdue } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { colors } from '@/constants/theme';
+import { tapHandler } from '@/lib/feedback/taps';
 import type { Format } from '@/lib/i18n/format';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { waitText } from '@/lib/schedule/wording';
@@ -42,7 +43,7 @@ function RowTarget({ row, id, label, rowHeight, onOpen }: TargetProps): ReactNod
     <Pressable
       role="button"
       aria-label={label}
-      onPress={() => onOpen(id)}
+      onPress={tapHandler(() => onOpen(id))}
       style={({ pressed }) => [
         styles.target,
         { top: row * rowHeight, height: rowHeight },

@@ -60,12 +60,14 @@ export function MonthCard({ month, agendas, today, onMonth, onDay }: Props): Rea
             </Touchable>
           )}
           <IconButton
+            rapid
             icon="chevron-back"
             label={t('calendar.previous')}
             disabled={month <= monthOf(LIMITS.firstDate)}
             onPress={() => onMonth(month - 1)}
           />
           <IconButton
+            rapid
             icon="chevron-forward"
             label={t('calendar.next')}
             disabled={month >= monthOf(LIMITS.lastDate)}

@@ -6,8 +6,8 @@ import {
 } from 'expo-router/react-navigation';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { useBrowserBack } from './useBrowserBack';
+import { useBrowserBack } from '@/lib/forms/useBrowserBack';
+import { ConfirmSheet } from './ConfirmSheet';
 
 interface LeaveGuard {
   /** Render it anywhere in the screen. */

@@ -1,8 +1,6 @@
-import { createContext, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
+import { HoldScreenContext } from '@/lib/forms/useAutoSave';
 import { useLeaveGuard } from './useLeaveGuard';
-
-/** A field calls this while it holds text that could not be stored, and then what it returns. */
-export const HoldScreenContext = createContext<() => () => void>(() => () => undefined);
 
 /** Wraps a screen whose fields store themselves, and asks before one's unstored text is dropped. */
 export function AutoSaveScope({ children }: { children: ReactNode }): ReactNode {

@@ -1,0 +1,12 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+const folder = (): Directory => new Directory(Paths.cache, 'exports');
+
+/** Every file that is made for another app goes here, so that signing out can erase it. */
+export function writeExport(name: string, content: string | Uint8Array): File {
+  folder().create({ idempotent: true, intermediates: true });
+  const file = new File(folder(), name);
+  file.create({ overwrite: true });
+  file.write(content);
+  return file;
+}
