@@ -1,27 +1,30 @@
-import type { Plan } from '@chagok/contract';
+import { isNeverSaved, type Plan } from '@chagok/contract';
 import { noisyDates, type Schedule, spanOf, type WorkCalendar } from '@chagok/scheduler';
 import type { Format } from '@/lib/i18n/format';
 import { waitText } from '@/lib/schedule/wording';
+import { type Site, siteLines } from './crewMessage';
+import { daysText, inDateOrder, onSiteText } from './workDays';
 
 /** For a group chat, so it holds no prices, phone numbers or notes. */
 export function scheduleText(
-  plan: Pick<Plan, 'name' | 'status'>,
+  plan: Site & Pick<Plan, 'status'>,
   { processes }: Schedule,
   calendar: WorkCalendar,
   format: Format,
 ): string {
   const { t } = format;
   const span = spanOf(processes);
-  const noisy = noisyDates(processes, calendar).map(format.date);
+  const noisy = daysText(noisyDates(processes, calendar), format);
   const heading = [
-    plan.status === 'draft' ? t('crews.text.provisional', { name: plan.name }) : plan.name,
+    isNeverSaved(plan) ? t('crews.text.provisional', { name: plan.name }) : plan.name,
     span ? format.span(span.start, span.end) : [],
+    siteLines(plan, format),
   ].flat();
-  const steps = processes.flatMap((process, index) => [
-    `${index + 1}. ${format.processName(process)}: ${format.range(process.start, process.end)}`,
+  const steps = inDateOrder(processes).flatMap((process, index) => [
+    `${index + 1}. ${format.processName(process)}: ${onSiteText(process, calendar, format)}`,
     ...(process.waitDays > 0 ? [`   ${waitText(process, format)}`] : []),
   ]);
-  const notice = noisy.length > 0 ? [t('crews.text.noisy', { dates: noisy.join(', ') })] : [];
+  const notice = noisy ? [t('crews.text.noisy', { dates: noisy })] : [];
   return [heading, steps, notice]
     .filter((lines) => lines.length > 0)
     .map((lines) => lines.join('\n'))

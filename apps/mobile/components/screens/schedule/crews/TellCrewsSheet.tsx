@@ -1,53 +1,62 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { Booking, IsoDate } from '@chagok/scheduler';
+import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/ui/Button';
-import { layout } from '@/components/ui/layout';
-import { dotted } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { space } from '@/constants/theme';
-import { changeLine, changeMessage, type CrewChange } from '@/lib/crews/crewChanges';
+import { crewsOf } from '@/lib/crews/crewsOf';
+import { recordCalls } from '@/lib/crews/recordCalls';
+import { useLeftToTell } from '@/lib/crews/useLeftToTell';
 import { useFormat } from '@/lib/i18n/useFormat';
-import { ContactButtons } from './ContactButtons';
+import type { ScheduleView } from '@/lib/schedule/scheduleView';
+import { CrewToTell } from './CrewToTell';
 
 interface Props {
-  planName: string;
-  changes: CrewChange[];
+  view: ScheduleView;
+  today: IsoDate;
+  afterSave?: boolean;
   onClose: () => void;
 }
 
-export function TellCrewsSheet({ planName, changes, onClose }: Props): ReactNode {
-  const format = useFormat();
-  const { t } = format;
+export function TellCrewsSheet({ view, today, afterSave, onClose }: Props): ReactNode {
+  const { t } = useFormat();
+  const { plan, calendar } = view;
+  const left = useLeftToTell(calendar, today);
+  // A crew that is ticked off keeps its place and its old dates, so the tick can be taken back.
+  const [listed, setListed] = useState<readonly Booking[]>(left);
+  const pending = (job: Booking): Booking | undefined =>
+    left.find(({ processId }) => processId === job.processId);
+  const jobs = [
+    ...listed.map((job) => pending(job) ?? job),
+    ...left.filter((job) => !listed.some(({ processId }) => processId === job.processId)),
+  ];
+  const leftCount = crewsOf(left).length;
+
+  const setTold = (ofCrew: Booking[], isTold: boolean): void => {
+    setListed(jobs);
+    const told = ofCrew.map((job) => ({ ...job, toldDates: job.dates, toldOn: today }));
+    void recordCalls(plan.id, isTold ? told : ofCrew);
+  };
+
   return (
     <Sheet
-      title={t('crews.title')}
+      title={t(afterSave ? 'crews.title' : 'crews.listTitle')}
       onClose={onClose}
       footer={<Button label={t('common.done')} onPress={onClose} />}
     >
-      <Text ink="secondary">{t('crews.intro', { count: changes.length })}</Text>
-      {changes.map((change) => {
-        const { id, contactName, contactPhone } = change.process;
-        const name = format.processName(change.process);
-        return (
-          <View key={id} style={[layout.stack, layout.hairline, styles.crew]}>
-            <View style={layout.tight}>
-              <Text variant="rowTitle">{name}</Text>
-              <Text>{changeLine(change, format)}</Text>
-              <Text variant="detail" ink="secondary">
-                {dotted(contactName, contactPhone || t('crews.noPhone'))}
-              </Text>
-            </View>
-            <ContactButtons
-              name={name}
-              typedPhone={contactPhone}
-              message={changeMessage(change, planName, format)}
-            />
-          </View>
-        );
-      })}
+      <Text role="status" ink="secondary">
+        {leftCount > 0
+          ? `${t('crews.left', { count: leftCount })}. ${t('crews.intro')}`
+          : t('crews.allTold')}
+      </Text>
+      {crewsOf(jobs).map((crew) => (
+        <CrewToTell
+          key={crew.jobs[0]?.processId}
+          crew={crew}
+          site={plan}
+          isTold={!crew.jobs.some(pending)}
+          onChange={(isTold) => setTold(crew.jobs, isTold)}
+        />
+      ))}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ crew: { paddingBottom: space.md } });

@@ -1,0 +1,57 @@
+import { pickFields, type Plan, planDetailsSchema } from '@chagok/contract';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useState } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { TextField } from '@/components/ui/TextField';
+import { changedFields } from '@/lib/forms/changedFields';
+import { typedText } from '@/lib/forms/typedSchemas';
+import { useField } from '@/lib/forms/useField';
+import { commit } from '@/lib/store/commit';
+
+const FIELDS = ['address', 'workHours', 'siteContact'] as const;
+
+/** What the notice and the crews' messages say of the site. All of it is optional. */
+export function SiteSheet({ plan, onClose }: { plan: Plan; onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const [opened] = useState(() => pickFields(plan, FIELDS));
+  const { shape } = planDetailsSchema;
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(
+      z.object({
+        address: typedText(t, shape.address),
+        workHours: typedText(t, shape.workHours),
+        siteContact: typedText(t, shape.siteContact),
+      }),
+    ),
+    defaultValues: opened,
+  });
+  const { isDirty, isSubmitting } = useFormState({ control });
+
+  const save = handleSubmit(async (fields) => {
+    const body = changedFields(opened, fields);
+    if (!body || (await commit({ writes: [{ type: 'updatePlan', planId: plan.id, body }] }))) {
+      onClose();
+    }
+  });
+  const texts = (name: (typeof FIELDS)[number]): { label: string; hint: string } => ({
+    label: t(`pages.site.${name}`),
+    hint: t(`pages.site.${name}Hint`),
+  });
+
+  return (
+    <FormSheet
+      title={t('pages.site.open')}
+      dirty={isDirty}
+      busy={isSubmitting}
+      onSave={save}
+      onClose={onClose}
+    >
+      <TextField {...useField(control, 'address')} {...texts('address')} />
+      <TextField {...useField(control, 'workHours')} {...texts('workHours')} />
+      <TextField {...useField(control, 'siteContact')} {...texts('siteContact')} onSubmit={save} />
+    </FormSheet>
+  );
+}

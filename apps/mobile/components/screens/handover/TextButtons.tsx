@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { layout } from '@/components/ui/layout';
+import { exportCalendar } from '@/lib/crews/exportCalendar';
+import type { Format } from '@/lib/i18n/format';
+import { copyText } from '@/lib/outside/copyText';
+import { shareText } from '@/lib/outside/shareText';
+import type { ScheduleView } from '@/lib/schedule/scheduleView';
+
+interface Props {
+  text: string;
+  view: ScheduleView;
+  /** The language of what is handed over. */
+  format: Format;
+}
+
+export function TextButtons({ text, view, format }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View style={layout.wrap}>
+        <Button
+          kind="outlined"
+          label={t('crews.copySchedule')}
+          style={layout.grow}
+          onPress={() => void copyText(text)}
+        />
+        <Button
+          icon="share-outline"
+          label={t('crews.shareText')}
+          style={layout.grow}
+          onPress={() => void shareText(text)}
+        />
+      </View>
+      <Button
+        kind="outlined"
+        label={t('crews.exportCalendar')}
+        onPress={() => void exportCalendar(view, format)}
+      />
+    </>
+  );
+}

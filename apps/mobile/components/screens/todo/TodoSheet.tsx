@@ -1,0 +1,108 @@
+import { addDays, inTodoOrder, type IsoDate, isOpenOn, type Todo, todosOf, urgencyOf } from '@chagok/scheduler';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { dotted } from '@/components/ui/Row';
+import { Section } from '@/components/ui/Section';
+import { Sheet } from '@/components/ui/Sheet';
+import { useFormat } from '@/lib/i18n/useFormat';
+import { usePlanData } from '@/lib/plan/usePlanData';
+import type { ScheduleView } from '@/lib/schedule/scheduleView';
+import { plannedOn } from '@/lib/todo/plannedOn';
+import { setTodoDone } from '@/lib/todo/setTodoDone';
+import { todoReason, todoTitle } from '@/lib/todo/todoText';
+import { ShareScheduleSheet } from '../handover/ShareScheduleSheet';
+import { TodoRow } from './TodoRow';
+
+/** The list opens on this many, and the rest of the last one's day. */
+const FIRST_SHOWN = 8;
+
+interface Props {
+  view: ScheduleView;
+  today: IsoDate;
+  onClose: () => void;
+}
+
+export function TodoSheet({ view, today, onClose }: Props): ReactNode {
+  const format = useFormat();
+  const { t, date } = format;
+  const { plan, schedule, calendar } = view;
+  const { ticks, payments } = usePlanData();
+  const [showsLater, setShowsLater] = useState(false);
+  const [showsDone, setShowsDone] = useState(false);
+  const [makingNotice, setMakingNotice] = useState(false);
+  // What is tapped keeps its place until the sheet closes, so that nothing slides under a finger.
+  const [tapped, setTapped] = useState<ReadonlyMap<string, Todo>>(new Map());
+
+  const live = todosOf({ processes: schedule.processes, ticks, payments }, calendar);
+  // A payment leaves `todosOf` when it is paid.
+  const paid = [...tapped.values()].filter(({ key }) => !live.some((todo) => todo.key === key));
+  const todos = inTodoOrder([...live, ...paid.map((todo) => ({ ...todo, isDone: true }))]);
+  const wasDone = (todo: Todo): boolean => (tapped.get(todo.key) ?? todo).isDone;
+  const done = todos.filter(wasDone);
+  const open = todos.filter((todo) => isOpenOn({ ...todo, isDone: wasDone(todo) }, today));
+  const lastShown = open[FIRST_SHOWN - 1]?.date;
+  const shown = open.filter((it) => showsLater || !lastShown || it.date <= lastShown || it.date <= today);
+  const yesterday = addDays(today, -1);
+  const dayOf = (todo: Todo): IsoDate => (todo.date < today ? yesterday : todo.date);
+  const titleOf = (day: IsoDate): string =>
+    day < today ? t('todo.overdue') : dotted(day === today && t('common.today'), date(day));
+
+  const rowOf = (todo: Todo): ReactNode => {
+    const showsDay = todo.date < today && todo.kind !== 'task' && !wasDone(todo);
+    return (
+      <TodoRow
+        key={todo.key}
+        title={todoTitle(todo, format)}
+        detail={dotted(showsDay && t('todo.by', { date: date(todo.date) }), todoReason(todo, format))}
+        isDone={todo.isDone}
+        isLate={urgencyOf(todo, today, plannedOn(plan)) === 'late'}
+        onPress={() => {
+          setTapped(new Map([[todo.key, todo], ...tapped]));
+          void setTodoDone(plan.id, todo, !todo.isDone);
+        }}
+      />
+    );
+  };
+
+  return (
+    <Sheet
+      title={t('todo.title')}
+      onClose={onClose}
+      footer={<Button label={t('common.done')} onPress={onClose} />}
+    >
+      {open.length === 0 ? <EmptyState title={t('todo.empty')} hint={t('todo.emptyHint')} /> : null}
+      {[...new Set(shown.map(dayOf))].map((day) => (
+        <Section key={day} title={titleOf(day)}>
+          <View>{shown.filter((todo) => dayOf(todo) === day).map(rowOf)}</View>
+        </Section>
+      ))}
+      {shown.length < open.length ? (
+        <Button
+          kind="text"
+          label={t('todo.showLater', { count: open.length - shown.length })}
+          onPress={() => setShowsLater(true)}
+        />
+      ) : null}
+      {open.some(({ key }) => key === 'notice') ? (
+        <Button kind="outlined" label={t('todo.makeNotice')} onPress={() => setMakingNotice(true)} />
+      ) : null}
+      {showsDone ? (
+        <Section title={t('todo.done')}>
+          <View>{done.map(rowOf)}</View>
+        </Section>
+      ) : null}
+      {!showsDone && done.length > 0 ? (
+        <Button
+          kind="text"
+          label={t('todo.showDone', { count: done.length })}
+          onPress={() => setShowsDone(true)}
+        />
+      ) : null}
+      {makingNotice ? (
+        <ShareScheduleSheet view={view} firstTab="notice" onClose={() => setMakingNotice(false)} />
+      ) : null}
+    </Sheet>
+  );
+}
