@@ -9,11 +9,11 @@ import { scheduleCalendar } from './scheduleCalendar';
 if (!('crypto' in globalThis)) Object.assign(globalThis, { crypto: { randomUUID } });
 
 export async function exportCalendar(
-  { plan, stored }: ScheduleView,
+  { plan, stored, calendar }: ScheduleView,
   format: Format,
 ): Promise<void> {
   try {
-    const content = scheduleCalendar(plan, stored, format, new Date());
+    const content = scheduleCalendar(plan, stored, calendar, format, new Date());
     await shareCalendarFile(`chagok-${stored.startDate}.ics`, content);
   } catch {
     showToast(format.t('crews.exportFailed'), 'failed');

@@ -1,6 +1,7 @@
 import { AppState } from 'react-native';
 import { i18n } from '@/lib/i18n/i18n';
 import { currentFormat } from '@/lib/i18n/useFormat';
+import { calendarOf } from '@/lib/schedule/namedCalendar';
 import { currentAccount, subscribeToAccount } from '@/lib/store/useAccount';
 import {
   cancelReminders,
@@ -16,9 +17,9 @@ const SETTLE_MS = 300;
 function reset(): void {
   const permission = useNotifyPermission.getState();
   if (permission === null) return;
-  const { user, plans } = currentAccount();
+  const { user, plans, offDays } = currentAccount();
   const isOn = user.notificationsOn && permission === 'granted';
-  void setReminders(isOn ? upcomingReminders(plans, new Date(), currentFormat()) : []);
+  void setReminders(isOn ? upcomingReminders(plans, calendarOf(offDays), new Date(), currentFormat()) : []);
 }
 
 /**

@@ -1,6 +1,7 @@
 import { LIMITS, type ProcessPatch } from '@chagok/contract';
 import type { DraftStep, IsoDate, WorkCalendar } from '@chagok/scheduler';
 import { randomUUID } from 'expo-crypto';
+import { withCalls } from '@/lib/crews/callWrites';
 import { pinHaptic } from '@/lib/feedback/pinHaptic';
 import { showToast } from '@/lib/feedback/toast';
 import { i18n } from '@/lib/i18n/i18n';
@@ -45,7 +46,10 @@ export async function pinProcess(planId: string, id: string, date: IsoDate): Pro
 }
 
 export function saveSchedule(planId: string): Promise<boolean> {
-  return commitToPlan(planId, (data, calendar) => saveCommit(data, calendar, randomUUID()));
+  return commitToPlan(planId, (data, calendar) => {
+    const save = saveCommit(data, calendar, randomUUID());
+    return 'refusal' in save ? save : withCalls(save, data, calendar, randomUUID);
+  });
 }
 
 export function discardDraft(planId: string): Promise<boolean> {

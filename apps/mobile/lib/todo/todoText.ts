@@ -17,8 +17,13 @@ export function todoReason(todo: Todo, format: Format): string | null {
   if (todo.kind === 'paperwork') return t('todo.beforeWork');
   if (todo.kind === 'task') return format.processName(todo.process);
   if (todo.kind === 'payment') return null;
-  const { orderedOn, start } = todo.process;
-  return orderedOn
-    ? t('todo.orderedOn', { date: date(orderedOn) })
-    : t('todo.fittedFrom', { date: date(start) });
+  return t('todo.fittedFrom', { date: date(todo.process.start) });
+}
+
+/** `By Mon 8 Mar` for a deadline, and the day itself for a task or for what is settled. */
+export function todoDay(todo: Todo, { t, date }: Format): string {
+  const orderedOn = todo.kind === 'order' && todo.process.orderedOn;
+  if (orderedOn) return t('todo.orderedOn', { date: date(orderedOn) });
+  const isDeadline = todo.kind !== 'task' && !(todo.kind === 'payment' && todo.isDone);
+  return isDeadline ? t('todo.by', { date: date(todo.date) }) : date(todo.date);
 }

@@ -10,6 +10,8 @@ import { changedFields } from '@/lib/forms/changedFields';
 import { typedText } from '@/lib/forms/typedSchemas';
 import { useField } from '@/lib/forms/useField';
 import { commit } from '@/lib/store/commit';
+import { useOpenForm } from '@/lib/store/openForms';
+import type { FormWrite } from '@/lib/store/write';
 
 const FIELDS = ['address', 'workHours', 'siteContact'] as const;
 
@@ -18,7 +20,7 @@ export function SiteSheet({ plan, onClose }: { plan: Plan; onClose: () => void }
   const { t } = useTranslation();
   const [opened] = useState(() => pickFields(plan, FIELDS));
   const { shape } = planDetailsSchema;
-  const { control, handleSubmit } = useForm({
+  const { control, getValues, handleSubmit } = useForm({
     resolver: zodResolver(
       z.object({
         address: typedText(t, shape.address),
@@ -29,12 +31,14 @@ export function SiteSheet({ plan, onClose }: { plan: Plan; onClose: () => void }
     defaultValues: opened,
   });
   const { isDirty, isSubmitting } = useFormState({ control });
+  const writesOf = (fields: typeof opened): FormWrite[] => {
+    const body = changedFields(opened, fields);
+    return body ? [{ type: 'updatePlan', planId: plan.id, body, seen: opened }] : [];
+  };
+  useOpenForm(() => writesOf(getValues()));
 
   const save = handleSubmit(async (fields) => {
-    const body = changedFields(opened, fields);
-    if (!body || (await commit({ writes: [{ type: 'updatePlan', planId: plan.id, body }] }))) {
-      onClose();
-    }
+    if (await commit({ writes: writesOf(fields) })) onClose();
   });
   const texts = (name: (typeof FIELDS)[number]): { label: string; hint: string } => ({
     label: t(`pages.site.${name}`),

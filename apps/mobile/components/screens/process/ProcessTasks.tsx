@@ -1,26 +1,30 @@
-import { catalogueEntry, tasksByDate } from '@chagok/scheduler';
+import { orderTodos, taskTodos } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { dotted, Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { useFormat } from '@/lib/i18n/useFormat';
+import { usePlanData } from '@/lib/plan/usePlanData';
+import { setTodoDone } from '@/lib/todo/setTodoDone';
+import { todoDay, todoTitle } from '@/lib/todo/todoText';
+import { TodoRow } from '../todo/TodoRow';
 import type { ProcessProps } from './processProps';
 
-export function ProcessTasks({ process, view }: ProcessProps): ReactNode {
-  const { t, text, range } = useFormat();
-  if (!catalogueEntry(process.code)) return null;
-
-  // A task that lasts several days gets one row.
-  const spans = new Map<string, { start: string; end: string }>();
-  for (const [date, tasks] of tasksByDate(process, view.calendar)) {
-    const detail = dotted(...tasks.map(text));
-    spans.set(detail, { start: spans.get(detail)?.start ?? date, end: date });
-  }
+export function ProcessTasks({ process, view: { plan, calendar } }: ProcessProps): ReactNode {
+  const format = useFormat();
+  const { ticks } = usePlanData();
+  const todos = [...orderTodos(process, ticks, calendar), ...taskTodos(process, ticks, calendar)];
+  if (todos.length === 0) return null;
   return (
-    <Section title={t('process.tasks')}>
+    <Section title={format.t('process.tasks')}>
       <View>
-        {[...spans].map(([detail, { start, end }]) => (
-          <Row key={detail} title={range(start, end)} detail={detail} />
+        {todos.map((todo) => (
+          <TodoRow
+            key={todo.key}
+            title={todoTitle(todo, format)}
+            detail={todoDay(todo, format)}
+            isDone={todo.isDone}
+            onPress={() => void setTodoDone(plan.id, todo, !todo.isDone)}
+          />
         ))}
       </View>
     </Section>

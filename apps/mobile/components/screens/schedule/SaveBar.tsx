@@ -6,11 +6,13 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { layout } from '@/components/ui/layout';
 import { Footer } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { type CrewChange, crewChanges } from '@/lib/crews/crewChanges';
+import { leftToTell } from '@/lib/crews/leftToTell';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { draftSummary } from '@/lib/schedule/draftSummary';
 import { discardDraft, saveSchedule } from '@/lib/schedule/scheduleActions';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
+import { planDataOf } from '@/lib/store/accountData';
+import { currentAccount } from '@/lib/store/useAccount';
 import { TellCrewsSheet } from './crews/TellCrewsSheet';
 import { WarningSheet } from './risks/WarningSheet';
 import { UndoButtons } from './UndoButtons';
@@ -39,9 +41,8 @@ function DiscardSheet({ view, onClose }: { view: ScheduleView; onClose: () => vo
 export function SaveBar({ view, today }: { view: ScheduleView; today: IsoDate }): ReactNode {
   const format = useFormat();
   const { t } = format;
-  const { plan, draft, risks, stored, schedule } = view;
-  const [sheet, setSheet] = useState<'warnings' | 'discard' | null>(null);
-  const [toTell, setToTell] = useState<CrewChange[]>([]);
+  const { plan, draft, risks, schedule } = view;
+  const [sheet, setSheet] = useState<'warnings' | 'discard' | 'crews' | null>(null);
   const [saving, setSaving] = useState(false);
   const closeSheet = (): void => setSheet(null);
 
@@ -51,10 +52,10 @@ export function SaveBar({ view, today }: { view: ScheduleView; today: IsoDate })
   const canSave = summary !== null || hasNewRisks || (neverSaved && schedule.processes.length > 0);
 
   const save = async (): Promise<void> => {
-    const changes = neverSaved ? [] : crewChanges(stored, schedule);
     closeSheet();
     setSaving(true);
-    if (await saveSchedule(plan.id)) setToTell(changes);
+    const saved = (await saveSchedule(plan.id)) && planDataOf(currentAccount(), plan.id);
+    if (saved && leftToTell(saved, view.calendar, today).length > 0) setSheet('crews');
     setSaving(false);
   };
 
@@ -89,8 +90,8 @@ export function SaveBar({ view, today }: { view: ScheduleView; today: IsoDate })
         <WarningSheet view={view} today={today} onClose={closeSheet} onSave={() => void save()} />
       ) : null}
       {sheet === 'discard' ? <DiscardSheet view={view} onClose={closeSheet} /> : null}
-      {toTell.length > 0 ? (
-        <TellCrewsSheet planName={plan.name} changes={toTell} onClose={() => setToTell([])} />
+      {sheet === 'crews' ? (
+        <TellCrewsSheet view={view} today={today} afterSave onClose={closeSheet} />
       ) : null}
     </>
   );

@@ -8,12 +8,12 @@ import { type Ink, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
 import { crewsOf } from '@/lib/crews/crewsOf';
-import { useLeftToTell } from '@/lib/crews/useLeftToTell';
+import { leftToTell } from '@/lib/crews/leftToTell';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { usePlanData } from '@/lib/plan/usePlanData';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import { plannedOn } from '@/lib/todo/plannedOn';
-import { todoTitle } from '@/lib/todo/todoText';
+import { todoDay, todoTitle } from '@/lib/todo/todoText';
 import { TellCrewsSheet } from '../schedule/crews/TellCrewsSheet';
 import { TodoSheet } from './TodoSheet';
 
@@ -54,11 +54,12 @@ export function NextUp({ view, today }: { view: ScheduleView; today: IsoDate }):
   const format = useFormat();
   const { t } = format;
   const { plan, schedule, calendar } = view;
-  const { ticks, payments } = usePlanData();
+  const data = usePlanData();
+  const { ticks, payments } = data;
   const [sheet, setSheet] = useState<'todos' | 'crews' | null>(null);
   const close = (): void => setSheet(null);
 
-  const crewCount = crewsOf(useLeftToTell(calendar, today)).length;
+  const crewCount = crewsOf(leftToTell(data, calendar, today)).length;
   const open = deadlinesOf({ processes: schedule.processes, ticks, payments }, calendar)
     .filter((todo) => isOpenOn(todo, today))
     .map((todo) => ({ todo, urgency: urgencyOf(todo, today, plannedOn(plan)) }));
@@ -69,7 +70,7 @@ export function NextUp({ view, today }: { view: ScheduleView; today: IsoDate }):
   const when =
     next &&
     (next.urgency === 'soon' || next.urgency === 'later'
-      ? t('todo.by', { date: format.date(next.todo.date) })
+      ? todoDay(next.todo, format)
       : t(`todo.urgency.${next.urgency}`));
   const hasWorkLeft = schedule.processes.some(({ status }) => status !== 'done');
 

@@ -1,4 +1,4 @@
-import { addDays, inTodoOrder, type IsoDate, isOpenOn, type Todo, todosOf, urgencyOf } from '@chagok/scheduler';
+import { addDays, type IsoDate, isOpenOn, type Todo, todosOf, urgencyOf } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -11,12 +11,25 @@ import { usePlanData } from '@/lib/plan/usePlanData';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import { plannedOn } from '@/lib/todo/plannedOn';
 import { setTodoDone } from '@/lib/todo/setTodoDone';
-import { todoReason, todoTitle } from '@/lib/todo/todoText';
+import { todoDay, todoReason, todoTitle } from '@/lib/todo/todoText';
 import { ShareScheduleSheet } from '../handover/ShareScheduleSheet';
 import { TodoRow } from './TodoRow';
 
 /** The list opens on this many, and the rest of the last one's day. */
 const FIRST_SHOWN = 8;
+
+/**
+ * The list as it opened, ticked as it is now, so that nothing slides under a finger. Paying changes
+ * a payment's date, and ordering takes the measuring off the list.
+ */
+function keptInPlace(opened: readonly Todo[], live: readonly Todo[]): Todo[] {
+  const kept = opened.map((todo) => {
+    const now = live.find(({ key }) => key === todo.key) ?? { ...todo, isDone: true };
+    return now.kind === 'payment' && now.isDone ? { ...now, date: todo.date } : now;
+  });
+  const added = live.filter((todo) => !opened.some(({ key }) => key === todo.key));
+  return [...kept, ...added].sort((first, second) => first.date.localeCompare(second.date));
+}
 
 interface Props {
   view: ScheduleView;
@@ -32,14 +45,11 @@ export function TodoSheet({ view, today, onClose }: Props): ReactNode {
   const [showsLater, setShowsLater] = useState(false);
   const [showsDone, setShowsDone] = useState(false);
   const [makingNotice, setMakingNotice] = useState(false);
-  // What is tapped keeps its place until the sheet closes, so that nothing slides under a finger.
-  const [tapped, setTapped] = useState<ReadonlyMap<string, Todo>>(new Map());
 
   const live = todosOf({ processes: schedule.processes, ticks, payments }, calendar);
-  // A payment leaves `todosOf` when it is paid.
-  const paid = [...tapped.values()].filter(({ key }) => !live.some((todo) => todo.key === key));
-  const todos = inTodoOrder([...live, ...paid.map((todo) => ({ ...todo, isDone: true }))]);
-  const wasDone = (todo: Todo): boolean => (tapped.get(todo.key) ?? todo).isDone;
+  const [opened] = useState(live);
+  const todos = keptInPlace(opened, live);
+  const wasDone = (todo: Todo): boolean => (opened.find(({ key }) => key === todo.key) ?? todo).isDone;
   const done = todos.filter(wasDone);
   const open = todos.filter((todo) => isOpenOn({ ...todo, isDone: wasDone(todo) }, today));
   const lastShown = open[FIRST_SHOWN - 1]?.date;
@@ -50,18 +60,15 @@ export function TodoSheet({ view, today, onClose }: Props): ReactNode {
     day < today ? t('todo.overdue') : dotted(day === today && t('common.today'), date(day));
 
   const rowOf = (todo: Todo): ReactNode => {
-    const showsDay = todo.date < today && todo.kind !== 'task' && !wasDone(todo);
+    const showsDay = todo.date < today || wasDone(todo);
     return (
       <TodoRow
         key={todo.key}
         title={todoTitle(todo, format)}
-        detail={dotted(showsDay && t('todo.by', { date: date(todo.date) }), todoReason(todo, format))}
+        detail={dotted(showsDay && todoDay(todo, format), todoReason(todo, format))}
         isDone={todo.isDone}
         isLate={urgencyOf(todo, today, plannedOn(plan)) === 'late'}
-        onPress={() => {
-          setTapped(new Map([[todo.key, todo], ...tapped]));
-          void setTodoDone(plan.id, todo, !todo.isDone);
-        }}
+        onPress={() => void setTodoDone(plan.id, todo, !todo.isDone)}
       />
     );
   };

@@ -6,6 +6,7 @@ import { crews } from './crews';
 import { defects } from './defects';
 import { estimates } from './estimates';
 import { input } from './input';
+import { pages } from './pages';
 import { picker } from './picker';
 import { planForm } from './planForm';
 import { plans } from './plans';
@@ -16,6 +17,7 @@ import { schedule } from './schedule';
 import { settings } from './settings';
 import { signIn } from './signIn';
 import { sync } from './sync';
+import { todo } from './todo';
 import { timeline } from './timeline';
 
 export const areas = {
@@ -27,6 +29,7 @@ export const areas = {
   defects,
   estimates,
   input,
+  pages,
   picker,
   planForm,
   plans,
@@ -37,5 +40,6 @@ export const areas = {
   settings,
   signIn,
   sync,
+  todo,
   timeline,
 };

@@ -1,19 +1,30 @@
+import { PROCESS_DEFAULTS } from '@chagok/contract';
 import dayjs from 'dayjs';
 import { describe, expect, it } from 'vitest';
 import { formatFor } from '@/lib/i18n/format';
 import { createReminderSetter } from '@/lib/reminders/createReminderSetter';
 import { upcomingReminders } from '@/lib/reminders/upcomingReminders';
+import { calendar } from '../schedule/support';
 import { RecordingNotifier } from './RecordingNotifier';
 
 const process = (code, start, fields = {}) => ({
+  ...PROCESS_DEFAULTS,
   id: code,
   code,
   start,
   end: start,
-  status: 'todo',
+  orderedOn: '2027-01-06',
   ...fields,
 });
-const plan = (processes, status = 'saved') => ({ plan: { name: 'Our flat', status }, processes });
+const PAPERWORK = ['askOffice', 'consent', 'notice', 'permitIfWall'].map((key) => ({ key }));
+
+/** Nothing is left to do in it, unless a test says so. */
+const plan = (processes, status = 'saved', fields = {}) => ({
+  plan: { id: 'plan', name: 'Our flat', status, remindersOn: true, createdAt: '2027-01-06T01:00Z', ...fields },
+  processes,
+  ticks: PAPERWORK,
+  payments: [],
+});
 
 function device(startsAt) {
   const clock = { now: new Date(startsAt) };
@@ -23,7 +34,7 @@ function device(startsAt) {
     clock,
     notifier,
     reset: (plans, language = 'en') =>
-      set(upcomingReminders(plans, clock.now, formatFor(language))),
+      set(upcomingReminders(plans, calendar, clock.now, formatFor(language))),
     times: () =>
       [...notifier.pending.values()].map(({ date }) => dayjs(date).format('MM-DD HH:mm')),
   };
@@ -74,6 +85,38 @@ describe('reminders', () => {
       'schedule tiling:dayBefore',
       'schedule tiling:startDay',
     ]);
+  });
+
+  it('are never set for a plan that has them off', async () => {
+    const { reset, times } = device('2027-03-01T12:00');
+    const tiling = process('tiling', '2027-03-22', { orderedOn: null });
+    await reset([plan([tiling], 'saved', { remindersOn: false })]);
+    expect(times()).toEqual([]);
+  });
+
+  it('name what is due on its last day, and once more when it is late', async () => {
+    const { reset, times, notifier, clock } = device('2027-03-01T12:00');
+    const plans = [plan([process('tiling', '2027-03-22', { orderedOn: null })])];
+    await reset(plans);
+    expect(times()).toEqual(['03-21 20:00', '03-22 08:00', '03-15 09:00', '03-16 09:00']);
+    expect([...notifier.pending.values()].slice(2).map(({ text }) => text)).toEqual([
+      { title: 'Our flat: 1 thing to do', body: 'Order: Tiling' },
+      { title: 'Our flat: 1 thing to do', body: 'Order: Tiling (late)' },
+    ]);
+
+    clock.now = new Date('2027-03-18T12:00');
+    await reset(plans);
+    expect(times()).toEqual(['03-21 20:00', '03-22 08:00', '03-19 09:00']);
+  });
+
+  it('of work that starts come first within the phone’s limit', async () => {
+    const { reset, notifier } = device('2027-03-01T12:00');
+    const many = Array.from({ length: 30 }, (_, index) =>
+      process('tiling', '2027-06-01', { id: `job${index}`, orderedOn: null }),
+    );
+    await reset([plan(many)]);
+    expect([...notifier.pending.keys()].filter((id) => id.startsWith('job'))).toHaveLength(60);
+    expect(notifier.pending.size).toBe(60);
   });
 
   it('end empty when a sign-out overtakes a reset', async () => {

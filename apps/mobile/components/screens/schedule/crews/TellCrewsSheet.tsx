@@ -4,9 +4,10 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { crewsOf } from '@/lib/crews/crewsOf';
+import { leftToTell } from '@/lib/crews/leftToTell';
 import { recordCalls } from '@/lib/crews/recordCalls';
-import { useLeftToTell } from '@/lib/crews/useLeftToTell';
 import { useFormat } from '@/lib/i18n/useFormat';
+import { usePlanData } from '@/lib/plan/usePlanData';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import { CrewToTell } from './CrewToTell';
 
@@ -20,7 +21,7 @@ interface Props {
 export function TellCrewsSheet({ view, today, afterSave, onClose }: Props): ReactNode {
   const { t } = useFormat();
   const { plan, calendar } = view;
-  const left = useLeftToTell(calendar, today);
+  const left = leftToTell(usePlanData(), calendar, today);
   // A crew that is ticked off keeps its place and its old dates, so the tick can be taken back.
   const [listed, setListed] = useState<readonly Booking[]>(left);
   const pending = (job: Booking): Booking | undefined =>

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { planRoute } from '@/lib/plan/planRoutes';
+import { NextUp } from '../../todo/NextUp';
 import type { TabProps } from '../tabProps';
 import { AddProcessSheet } from './AddProcessSheet';
 import { CurrentWorkCard } from './CurrentWorkCard';
@@ -55,6 +56,7 @@ export function TimelineTab({ view, today, onOpen }: TabProps): ReactNode {
         <ScheduleNotices view={view} today={today} />
         <SummaryCard view={view} today={today} />
         <CurrentWorkCard view={view} today={today} onOpen={onOpen} />
+        <NextUp view={view} today={today} />
       </View>
       <TimelineRows
         view={view}

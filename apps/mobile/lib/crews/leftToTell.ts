@@ -1,8 +1,11 @@
 import { type Booking, changedBookings, type IsoDate, type WorkCalendar } from '@chagok/scheduler';
-import { usePlanData } from '@/lib/plan/usePlanData';
+import type { PlanData } from '@/lib/store/accountData';
 
 /** The jobs whose crews have not heard their stored days. */
-export function useLeftToTell(calendar: WorkCalendar, today: IsoDate): Booking[] {
-  const { processes, calls } = usePlanData();
+export function leftToTell(
+  { processes, calls }: Pick<PlanData, 'processes' | 'calls'>,
+  calendar: WorkCalendar,
+  today: IsoDate,
+): Booking[] {
   return changedBookings(processes, calls, calendar, today).filter(({ isTold }) => !isTold);
 }
