@@ -15,7 +15,7 @@ test('a save that moves dates lists who to tell, old date → new', async ({
   await app.pin('Wallpaper', '2027-03-22');
   await app.button('Save').click();
   await expect(app.sheet).toContainText(
-    /2 processes.*Wed 17 Mar – Thu 18 Mar\s→ Mon 22 Mar – Tue 23 Mar.*Mon 22 Mar\s→ Thu 25 Mar/,
+    /2 crews left.*Wed 17 Mar – Thu 18 Mar\s→ Mon 22 Mar – Tue 23 Mar.*Mon 22 Mar\s→ Thu 25 Mar/,
   );
   await expect(app.sheetButton(/^Call/)).toHaveAccessibleName('Call: Flooring');
   await expect(app.sheetButton(/^Text/)).toHaveCount(2);
@@ -33,11 +33,12 @@ test('the copied schedule has the saved dates and the noisy days', async ({
   await openPlan({ codes: ['demolition', 'wallpaper'] });
   await app.pin('Wallpaper', '2027-03-22');
   await app.button('Share schedule').click();
+  await page.getByRole('tab', { name: 'Text' }).click();
   await expect(app.sheet).toContainText('These are the saved dates');
   await app.sheetButton('Copy as text').click();
   await expect(app.text('Copied')).toBeVisible();
   expect(await clipboard(page)).toMatch(
-    /2\. Wallpaper: Wed 10 Mar – Thu 11 Mar\n.*\n\nNoisy days: Mon 8 Mar, Tue 9 Mar$/,
+    /2\. Wallpaper: Wed 10 Mar – Thu 11 Mar\n.*\n\nNoisy days: Mon 8 Mar – Tue 9 Mar$/,
   );
 });
 
@@ -49,6 +50,7 @@ test('calendar events keep their ids from one export to the next', async ({
   await openPlan({ codes: ['wallpaper'] });
   const exported = async () => {
     await app.button('Share schedule').click();
+    await page.getByRole('tab', { name: 'Text' }).click();
     const [download] = await Promise.all([
       page.waitForEvent('download'),
       app.sheetButton(/^Export/).click(),

@@ -1,4 +1,10 @@
-import { isNeverSaved, ITEM_FIELDS_SCHEMAS, type ItemFields, pickFields, upgradeProcess } from '@chagok/contract';
+import {
+  isNeverSaved,
+  ITEM_FIELDS_SCHEMAS,
+  type ItemFields,
+  pickFields,
+  upgradeProcess,
+} from '@chagok/contract';
 import { knownBeforeSave, type WorkCalendar } from '@chagok/scheduler';
 import type { PlanData } from '@/lib/store/accountData';
 import type { Commit, Write } from '@/lib/store/write';

@@ -5,7 +5,10 @@ import { commit } from '@/lib/store/commit';
 import { callWrites } from './callWrites';
 
 /** Ticks a crew off, or takes that back. */
-export function recordCalls(planId: string, known: readonly ItemFields['call'][]): Promise<boolean> {
+export function recordCalls(
+  planId: string,
+  known: readonly ItemFields['call'][],
+): Promise<boolean> {
   return commit((account) => {
     const data = planDataOf(account, planId);
     return data ? { writes: callWrites(data, known, randomUUID) } : {};

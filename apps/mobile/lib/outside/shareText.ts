@@ -7,6 +7,7 @@ export async function shareText(message: string): Promise<void> {
     await Share.share({ message });
   } catch (error) {
     // A browser reports a closed share sheet as an error.
-    if ((error as Error).name !== 'AbortError') showToast(i18n.t('crews.shareTextFailed'), 'failed');
+    if ((error as Error).name !== 'AbortError')
+      showToast(i18n.t('crews.shareTextFailed'), 'failed');
   }
 }

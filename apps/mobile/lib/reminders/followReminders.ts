@@ -19,7 +19,9 @@ function reset(): void {
   if (permission === null) return;
   const { user, plans, offDays } = currentAccount();
   const isOn = user.notificationsOn && permission === 'granted';
-  void setReminders(isOn ? upcomingReminders(plans, calendarOf(offDays), new Date(), currentFormat()) : []);
+  void setReminders(
+    isOn ? upcomingReminders(plans, calendarOf(offDays), new Date(), currentFormat()) : [],
+  );
 }
 
 /**

@@ -22,9 +22,7 @@ export function PageButtons({ page, fileName, canvas }: Props): ReactNode {
 
   const run = (action: 'share' | 'print', work: Promise<void>): void => {
     setBusy(action);
-    work
-      .catch(() => showToast(t(`pages.${action}Failed`), 'failed'))
-      .finally(() => setBusy(null));
+    work.catch(() => showToast(t(`pages.${action}Failed`), 'failed')).finally(() => setBusy(null));
   };
   const share = async (): Promise<void> => {
     const png = await canvas.current?.toPng();

@@ -6,14 +6,12 @@ import { AmountField } from '@/components/ui/AmountField';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
-import { changeMessage } from '@/lib/crews/crewChanges';
 import { dialNumber } from '@/lib/crews/dialNumber';
 import { typedKrwOr, typedText } from '@/lib/forms/typedSchemas';
 import { useAutoSave } from '@/lib/forms/useAutoSave';
 import { useFormat } from '@/lib/i18n/useFormat';
-import { usePlanData } from '@/lib/plan/usePlanData';
 import { saveDetails } from '@/lib/schedule/scheduleActions';
-import { ContactButtons } from '../schedule/crews/ContactButtons';
+import { CrewContact } from '../schedule/crews/CrewContact';
 import { EstimateField } from './EstimateField';
 
 interface Props {
@@ -66,8 +64,6 @@ export function DetailFields({ plan, process }: Props): ReactNode {
   const { id, estimateKrw, paidKrw, contactPhone } = process;
   const ids = { planId: plan.id, processId: id };
   const balance = balanceKrw(process);
-  // A crew is asked about the stored dates, never about those that a draft is trying out.
-  const booked = usePlanData().processes.find((it) => it.id === id) ?? process;
 
   return (
     <>
@@ -97,13 +93,7 @@ export function DetailFields({ plan, process }: Props): ReactNode {
           inputMode="tel"
           hint={contactPhone && !dialNumber(contactPhone) ? t('process.notDialable') : undefined}
         />
-        {contactPhone ? (
-          <ContactButtons
-            name={process.contactName || format.processName(process)}
-            typedPhone={contactPhone}
-            message={changeMessage({ kind: 'added', process: booked }, plan.name, format)}
-          />
-        ) : null}
+        <CrewContact process={process} />
       </View>
       <DetailText {...ids} name="notes" stored={process.notes} multiline />
     </>

@@ -49,11 +49,14 @@ export function TodoSheet({ view, today, onClose }: Props): ReactNode {
   const live = todosOf({ processes: schedule.processes, ticks, payments }, calendar);
   const [opened] = useState(live);
   const todos = keptInPlace(opened, live);
-  const wasDone = (todo: Todo): boolean => (opened.find(({ key }) => key === todo.key) ?? todo).isDone;
+  const wasDone = (todo: Todo): boolean =>
+    (opened.find(({ key }) => key === todo.key) ?? todo).isDone;
   const done = todos.filter(wasDone);
   const open = todos.filter((todo) => isOpenOn({ ...todo, isDone: wasDone(todo) }, today));
   const lastShown = open[FIRST_SHOWN - 1]?.date;
-  const shown = open.filter((it) => showsLater || !lastShown || it.date <= lastShown || it.date <= today);
+  const shown = open.filter(
+    (it) => showsLater || !lastShown || it.date <= lastShown || it.date <= today,
+  );
   const yesterday = addDays(today, -1);
   const dayOf = (todo: Todo): IsoDate => (todo.date < today ? yesterday : todo.date);
   const titleOf = (day: IsoDate): string =>
@@ -93,7 +96,11 @@ export function TodoSheet({ view, today, onClose }: Props): ReactNode {
         />
       ) : null}
       {open.some(({ key }) => key === 'notice') ? (
-        <Button kind="outlined" label={t('todo.makeNotice')} onPress={() => setMakingNotice(true)} />
+        <Button
+          kind="outlined"
+          label={t('todo.makeNotice')}
+          onPress={() => setMakingNotice(true)}
+        />
       ) : null}
       {showsDone ? (
         <Section title={t('todo.done')}>

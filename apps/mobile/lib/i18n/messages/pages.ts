@@ -51,7 +51,8 @@ export const pages = defineMessages(
     pause: '{{dates}} 공사 없음',
     notice: {
       title: '공사 안내문',
-      greeting: '이웃 주민 여러분, 안녕하세요.\n아래와 같이 세대 내부 공사를 하게 되어 안내드립니다.',
+      greeting:
+        '이웃 주민 여러분, 안녕하세요.\n아래와 같이 세대 내부 공사를 하게 되어 안내드립니다.',
       unit: '공사 세대',
       period: '공사 기간',
       hours: '작업 시간',

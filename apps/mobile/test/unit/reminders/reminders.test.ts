@@ -20,7 +20,14 @@ const PAPERWORK = ['askOffice', 'consent', 'notice', 'permitIfWall'].map((key) =
 
 /** Nothing is left to do in it, unless a test says so. */
 const plan = (processes, status = 'saved', fields = {}) => ({
-  plan: { id: 'plan', name: 'Our flat', status, remindersOn: true, createdAt: '2027-01-06T01:00Z', ...fields },
+  plan: {
+    id: 'plan',
+    name: 'Our flat',
+    status,
+    remindersOn: true,
+    createdAt: '2027-01-06T01:00Z',
+    ...fields,
+  },
   processes,
   ticks: PAPERWORK,
   payments: [],

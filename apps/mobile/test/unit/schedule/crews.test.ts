@@ -30,14 +30,20 @@ test('the text for a chat says when dates are not final', () => {
     '',
     '1. 철거: 3월 8일(월) ~ 3월 9일(화)',
     '2. 도배: 3월 10일(수) ~ 3월 11일(목)',
-    '   도배 풀 건조 2일, 3월 13일(토)까지',
+    '   도배 풀 건조 2일, 3월 13일(토)부터 후속 공정 가능',
     '',
     '소음이 나는 날: 3월 8일(월) ~ 3월 9일(화)',
   ]);
 });
 
 const exported = (name, now = '2027-01-06T01:00:00Z') =>
-  scheduleCalendar({ name, status: 'saved' }, viewOf(['demolition']).schedule, calendar, ko, new Date(now));
+  scheduleCalendar(
+    { name, status: 'saved' },
+    viewOf(['demolition']).schedule,
+    calendar,
+    ko,
+    new Date(now),
+  );
 
 test('a calendar file has all-day events, folded at 75 octets', () => {
   const lines = exported('가'.repeat(40)).split('\r\n');
@@ -74,7 +80,7 @@ describe('carpentry over Chuseok', () => {
       .filter((line) => /^(UID|DTSTART|DTEND|RRULE|EXDATE)/.test(line));
 
   test('is copied as its three days, with the site', () => {
-    expect(plain(scheduleText(plan, from('2027-09-13'), calendar, en)).split('\n').slice(2, 6)).toEqual([
+    expect(scheduleText(plan, from('2027-09-13'), calendar, en).split('\n').slice(2, 6)).toEqual([
       'Address: 101-1203',
       'Working hours: 9 to 5',
       '',
@@ -103,11 +109,17 @@ test('the text goes by date and visit time, with each crew’s own days', () => 
   const [wiring, film, lights] = schedule.processes;
   const processes = [
     { ...wiring, start: '2027-03-12', end: '2027-03-15', worksSaturdays: true, workDays: 3 },
-    { ...film, start: '2027-03-08', end: '2027-03-10', awayDates: ['2027-03-09'], visitTime: '14:00' },
+    {
+      ...film,
+      start: '2027-03-08',
+      end: '2027-03-10',
+      awayDates: ['2027-03-09'],
+      visitTime: '14:00',
+    },
     { ...lights, start: '2027-03-08', end: '2027-03-08', visitTime: '09:30' },
   ];
   const text = scheduleText({ name: 'Flat' }, { ...schedule, processes }, calendar, en);
-  expect(plain(text).match(/^\d\. .*/gm)).toEqual([
+  expect(text.match(/^\d\. .*/gm)).toEqual([
     '1. Lights and switches: Mon 8 Mar at 09:30',
     '2. Interior film: Mon 8 Mar, Wed 10 Mar at 14:00',
     '3. Electrical wiring: Fri 12 Mar – Sat 13 Mar, Mon 15 Mar',
