@@ -199,21 +199,28 @@ test('scrolling down keeps the dates in view and follows the bars', async ({
   await expect(page.getByRole('heading', { name: /Ju[nl].* 2027/ })).toBeInViewport();
 });
 
-test('28 processes, one of 60 days, fit one screen', async ({ page, device, account }) => {
-  await openBars(device, account, {
+test('28 processes, one of 60 days, fit the width in rows that a thumb can tap', async ({
+  page,
+  device,
+  account,
+}) => {
+  const { chart } = await openBars(device, account, {
     codes: allCodes,
     workDays: { carpentry: 60 },
     moveInDate: '2027-11-01',
   });
   await page.getByRole('button', { name: /^Fit/ }).click();
-  for (const number of [1, 12, 28])
-    await expect(page.getByTestId(`bar-${number}`)).toBeInViewport({ ratio: 0.99 });
+  for (const number of [1, 12, 28]) {
+    const { x, width } = await page.getByTestId(`bar-${number}`).boundingBox();
+    expect(x >= 0 && x + width <= 390).toBe(true);
+  }
+  expect((await chart.row('Carpentry').boundingBox()).height).toBeGreaterThanOrEqual(44);
   await expect(page.getByText('Move-in', { exact: true })).toBeInViewport();
   await expectAccessible(page);
 
   await page.getByRole('button', { name: /^Zoom/ }).click();
   await expect(page.getByTestId('bar-1')).toBeInViewport();
-  await expect(page.getByTestId('bar-28')).not.toBeInViewport();
+  expect((await chart.box(1)).width).toBe(DAY_WIDTH);
 });
 
 test('a pin decades away is one tap away, and the days between are not drawn', async ({

@@ -43,7 +43,7 @@ test('acceptance 5: pinning the third process five days later shifts only what f
   await expect(app.rows).toContainText([
     'Mon 8 Mar – Tue 9 Mar ·',
     'Wed 10 Mar – Thu 11 Mar ·',
-    /Wed 17 Mar – Fri 19 Mar ·.*Pinned/,
+    /Pinned.*Wed 17 Mar – Fri 19 Mar ·/,
     'Mon 22 Mar – Tue 23 Mar ·',
     'Thu 25 Mar ·',
   ]);

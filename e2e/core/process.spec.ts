@@ -48,7 +48,7 @@ test('a wait can be edited, counted in work days and reset', async ({ app, openP
     await app.button('Wait and order').click();
     await app.field('Days to wait afterwards').fill('5');
     await page.getByRole('radio', { name: 'Work days only' }).click();
-    await expect(app.sheet).toContainText('until Tue 16 Mar (5 work days)');
+    await expect(app.sheet).toContainText('for 5 work days; work may follow from Tue 16 Mar');
     await app.sheetButton('Done').click();
   });
   await expect(app.row('Flooring')).toContainText('Tue 16 Mar ·');
@@ -137,7 +137,7 @@ test.describe('on Thursday 11 March', () => {
     await expect(app.row('Electrical wiring')).toContainText('Overdue');
     await app.button('Started today').click();
     await expect(app.row('Electrical wiring')).toContainText(
-      /Thu 11 Mar – Fri 12 Mar ·.*In progress/,
+      /In progress.*Thu 11 Mar – Fri 12 Mar ·/,
     );
     await expect(app.text('3 processes move, the finish stays')).toBeVisible();
     await expect
@@ -150,8 +150,8 @@ test.describe('on Thursday 11 March', () => {
     await app.button('Done as planned').click();
     await app.button('Started as planned').click();
     await expect(app.rows).toContainText([
-      /Mon 8 Mar – Tue 9 Mar.*Done/,
-      /Wed 10 Mar – Thu 11 Mar.*In progress/,
+      /Done.*Mon 8 Mar – Tue 9 Mar/,
+      /In progress.*Wed 10 Mar – Thu 11 Mar/,
     ]);
     await expect(app.text('Overdue')).toBeHidden();
     await expect(app.text('These dates are saved.')).toBeVisible();

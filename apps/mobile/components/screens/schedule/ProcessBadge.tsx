@@ -1,7 +1,8 @@
 import type { ScheduledProcess } from '@chagok/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { radius } from '@/constants/theme';
 import { processColor } from '@/lib/schedule/processColor';
 
 export const BADGE_SIZE = 22;
@@ -17,8 +18,13 @@ export function ProcessBadge({ process, number }: Props): ReactNode {
     <Text
       variant="pill"
       ink="onPrimary"
-      allowFontScaling={false}
-      style={[styles.badge, { backgroundColor: processColor(process) }]}
+      style={[
+        styles.badge,
+        {
+          minWidth: BADGE_SIZE * PixelRatio.getFontScale(),
+          backgroundColor: processColor(process),
+        },
+      ]}
     >
       {number}
     </Text>
@@ -27,9 +33,8 @@ export function ProcessBadge({ process, number }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   badge: {
-    minWidth: BADGE_SIZE,
     lineHeight: BADGE_SIZE,
-    borderRadius: BADGE_SIZE / 2,
+    borderRadius: radius.round,
     overflow: 'hidden',
     flexShrink: 0,
     textAlign: 'center',

@@ -16,8 +16,9 @@ export const calendar = defineMessages(
     lastDayToOrder: 'Last day to order for {{name}}',
     day: {
       nth: 'Day {{nth}} of {{total}}',
+      away: 'The crew is away on this day.',
       waits: 'Waits',
-      waitOver: 'The wait is over, and the next work can start.',
+      waitOver: 'The wait is over, and work may follow.',
       orders: 'Order by this day',
       fitted: 'Fitted from {{date}}',
       moveIn: 'This is your move-in day.',
@@ -41,8 +42,9 @@ export const calendar = defineMessages(
     lastDayToOrder: '{{name}} 주문 마감',
     day: {
       nth: '{{total}}일 중 {{nth}}일째',
+      away: '이날은 작업자가 못 와요.',
       waits: '대기',
-      waitOver: '대기가 끝나서 다음 공정을 시작할 수 있어요.',
+      waitOver: '대기가 끝나서 후속 공정을 시작할 수 있어요.',
       orders: '이날까지 주문해요',
       fitted: '{{date}} 시공 시작',
       moveIn: '입주하는 날이에요.',

@@ -32,7 +32,7 @@ describe('months', () => {
         expect(week.some(Boolean)).toBe(true);
         week.forEach((cell, column) => {
           if (!cell) return;
-          expect([Date.parse(cell.date), (column + 1) % 7]).toEqual([
+          expect([Date.parse(cell.date), column]).toEqual([
             expected,
             new Date(expected).getUTCDay(),
           ]);

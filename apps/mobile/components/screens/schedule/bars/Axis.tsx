@@ -19,7 +19,7 @@ interface Props extends BackdropProps {
 }
 
 const HEIGHT = 48;
-const FLAG_WIDTH = 48;
+const FLAG_WIDTH = 54;
 
 export function axisHeight(textScale: number): number {
   return Math.round(HEIGHT * textScale);

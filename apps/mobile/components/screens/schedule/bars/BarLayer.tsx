@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from '@/lib/feedback/useReducedMotion';
 import { processColor } from '@/lib/schedule/processColor';
 import { Bar } from './Bar';
-import type { Geometry } from './geometry';
-import type { ChartRow } from './rows';
+import { type Geometry, waitWidth } from './geometry';
+import { type ChartRow, workPattern } from './rows';
 import { SavedBar } from './SavedBar';
 
 interface Props {
@@ -48,8 +48,8 @@ export function BarLayer({
           key={process.id}
           row={row}
           start={process.start}
-          end={process.end}
-          waitUntil={process.waitUntil}
+          days={workPattern(process, calendar)}
+          waitWidth={waitWidth(process.end, process.waitUntil, geometry.dayWidth)}
           color={processColor(process)}
           isDone={process.status === 'done'}
           isRisky={isRisky}
@@ -62,7 +62,6 @@ export function BarLayer({
                 : GLIDE_MS
           }
           geometry={geometry}
-          calendar={calendar}
         />
       ))}
     </View>

@@ -6,7 +6,7 @@ import { Hatch } from '../Hatch';
 import { type Geometry, runsIn } from './geometry';
 
 interface Props {
-  /** A `#` for each day of work and a `-` for each off day between, such as `##--#`. */
+  /** From `workPattern`. */
   days: string;
   waitWidth: number;
   color: string;
@@ -24,7 +24,7 @@ const RING = 3;
 
 /** A bar's look, which knows no dates, so it is not drawn again when it only moves. */
 export function BarShape({ days, waitWidth, color, isDone, ring, geometry }: Props): ReactNode {
-  const { dayWidth, barHeight, textScale, compact } = geometry;
+  const { dayWidth, barHeight, textScale } = geometry;
   const { t } = useFormat();
   const isSolid = dayWidth < MIN_SPLIT_DAY_WIDTH;
   const runs = runsIn({ first: 0, last: days.length - 1 }, (day) => isSolid || days[day] === '#');
@@ -32,7 +32,7 @@ export function BarShape({ days, waitWidth, color, isDone, ring, geometry }: Pro
     left: first * dayWidth,
     width: Math.max(MIN_WIDTH, (last - first + 1) * dayWidth),
   }));
-  const length = compact || isDone ? '' : t('bars.length', { count: days.split('#').length - 1 });
+  const length = isDone ? '' : t('bars.length', { count: days.split('#').length - 1 });
   const labelled = pieces.findIndex((it) => it.width >= length.length * LETTER_WIDTH * textScale);
   const borderRadius = Math.min(5, barHeight / 4, dayWidth / 2);
 
@@ -69,7 +69,7 @@ export function BarShape({ days, waitWidth, color, isDone, ring, geometry }: Pro
 
 const styles = StyleSheet.create({
   piece: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
-  length: { fontSize: 10, textAlign: 'center', letterSpacing: -0.3 },
+  length: { textAlign: 'center', letterSpacing: -0.5 },
   link: { position: 'absolute', left: 0, right: 0, top: '42%', bottom: '42%', opacity: 0.4 },
   wait: { position: 'absolute', top: 0, left: '100%' },
   faded: { opacity: 0.45 },

@@ -24,12 +24,14 @@ export function LabelLayer({ rows, today, geometry }: Props): ReactNode {
           row={row}
           color={processColor(process)}
           name={format.processName(process)}
-          date={geometry.compact ? '' : format.date(process.start)}
+          date={[format.date(process.start), process.visitTime].filter(Boolean).join(' ')}
           status={process.status}
-          isPinned={process.pinnedStart !== null}
+          isPinned={process.pinnedStart !== null && process.status === 'todo'}
           isRisky={isRisky}
           isOverdue={isOverdue(process, today)}
-          geometry={geometry}
+          rowHeight={geometry.rowHeight}
+          barTop={geometry.barTop}
+          textScale={geometry.textScale}
         />
       ))}
     </View>

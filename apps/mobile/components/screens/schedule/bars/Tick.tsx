@@ -1,5 +1,5 @@
 import { type Day, toDate } from '@chagok/scheduler';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { colors, radius, space } from '@/constants/theme';
@@ -17,7 +17,7 @@ interface Props {
 }
 
 /** One label of the axis: a weekday over its date, or the start of a longer stretch. */
-export function Tick({ day, unit, isOff, fill, geometry }: Props): ReactNode {
+export const Tick = memo(function Tick({ day, unit, isOff, fill, geometry }: Props): ReactNode {
   const { t, pattern } = useFormat();
   const label = pattern(toDate(day), t(`bars.pattern.${unit}`));
   const left = xOf(geometry, day);
@@ -42,7 +42,7 @@ export function Tick({ day, unit, isOff, fill, geometry }: Props): ReactNode {
       {label}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tick: { position: 'absolute', fontSize: 11, lineHeight: 14 },

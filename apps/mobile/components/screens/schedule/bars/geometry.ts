@@ -26,8 +26,6 @@ export interface Geometry {
   barTop: number;
   barHeight: number;
   textScale: number;
-  /** Names are in a column beside the bars, and not on a line above each. */
-  compact: boolean;
 }
 
 const DAY_WIDTH = 20;
@@ -35,10 +33,6 @@ const MAX_DAY_WIDTH = 48;
 const LABEL_LINE = 19;
 const BAR_HEIGHT = 18;
 const ROW_PADDING = 5;
-const MIN_COMPACT_ROW = 15;
-const MAX_NAME_SHARE = 0.36;
-/** For a number, its marks and the gaps around a name. */
-const NAME_TRIMMINGS = 58;
 /** A wait that ends on the very next morning covers no whole day, but should still show. */
 const MIN_WAIT_WIDTH = 5;
 
@@ -85,37 +79,15 @@ export function scrollingGeometry(firstDay: Day, textScale: number): Geometry {
     barTop,
     barHeight,
     textScale,
-    compact: false,
   };
 }
 
-/** Roughly, at the name column's size. A Korean name needs about half the room of an English one. */
-export function nameWidth(name: string): number {
-  return [...name].reduce((sum, letter) => sum + (letter > '\u1100' ? 11 : 6), NAME_TRIMMINGS);
-}
-
-/** Every day across the screen, and every row down it for as long as names stay legible. */
-export function fittedGeometry(
-  range: DayRange,
-  { rowCount, widestName }: { rowCount: number; widestName: number },
-  viewport: Viewport,
-): Geometry {
-  const { width, height, textScale } = viewport;
-  const roomy = scrollingGeometry(range.first, textScale);
-
-  const compact = rowCount * roomy.rowHeight > height;
-  const column = widestName * textScale;
-  const inset = compact
-    ? Math.round(Math.min(column, width * MAX_NAME_SHARE * Math.sqrt(textScale)))
-    : space.lg;
+/** Every day across the screen. Rows keep their height, so that a thumb can still tap one. */
+export function fittedGeometry(range: DayRange, width: number, textScale: number): Geometry {
+  const inset = space.lg;
   const days = range.last - range.first + 1;
-  const dayWidth = Math.min(MAX_DAY_WIDTH * textScale, (width - inset - space.lg) / days);
-  if (!compact) return { ...roomy, inset, dayWidth };
-
-  const rowHeight = Math.max(Math.ceil(MIN_COMPACT_ROW * textScale), Math.floor(height / rowCount));
-  const barHeight = Math.min(roomy.barHeight, Math.round(rowHeight * 0.6));
-  const barTop = Math.round((rowHeight - barHeight) / 2);
-  return { ...roomy, inset, dayWidth, rowHeight, barTop, barHeight, compact };
+  const dayWidth = Math.min(MAX_DAY_WIDTH * textScale, (width - 2 * inset) / days);
+  return { ...scrollingGeometry(range.first, textScale), inset, dayWidth };
 }
 
 /** The unbroken stretches of days that pass the test. */

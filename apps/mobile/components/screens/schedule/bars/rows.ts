@@ -1,5 +1,5 @@
 import type { ScheduledProcess } from '@chagok/contract';
-import type { Risk } from '@chagok/scheduler';
+import { datesFrom, type Risk, type WorkCalendar, workDates } from '@chagok/scheduler';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import { extentOf, type Geometry } from './geometry';
 
@@ -23,6 +23,14 @@ export function rowsOf(
     const isMoved = saved?.start !== process.start || saved.end !== process.end;
     return { row, process, saved: isMoved ? saved : undefined, isRisky: risky.has(process.id) };
   });
+}
+
+/** A `#` for each day that its crew is on site and a `-` for each day between, such as `##--#`. */
+export function workPattern(process: ScheduledProcess, calendar: WorkCalendar): string {
+  const worked = new Set(workDates(process, calendar));
+  return datesFrom(process.start, process.end)
+    .map((date) => (worked.has(date) ? '#' : '-'))
+    .join('');
 }
 
 /** The first row on screen and the one after the last, with a row to spare on each side. */

@@ -1,13 +1,11 @@
 import { LIMITS } from '@chagok/contract';
 import { currentWork, type IsoDate, toDay } from '@chagok/scheduler';
 import { useMemo, useState } from 'react';
-import { useFormat } from '@/lib/i18n/useFormat';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import {
   type DayRange,
   fittedGeometry,
   type Geometry,
-  nameWidth,
   planRange,
   scrollingGeometry,
   type Viewport,
@@ -27,7 +25,6 @@ export interface ChartFrame {
 
 /** Room before the plan to drag a bar into. */
 const LEAD_DAYS = 28;
-const ORIGIN = { x: 0, y: 0 };
 
 export function useChartFrame(
   view: ScheduleView,
@@ -35,7 +32,6 @@ export function useChartFrame(
   viewport: Viewport,
   isFitted: boolean,
 ): ChartFrame {
-  const { processName } = useFormat();
   const { processes } = view.schedule;
   const { first, last } = planRange(view);
 
@@ -46,26 +42,23 @@ export function useChartFrame(
   if (firstDay - wanted > LEAD_DAYS / 2 || firstDay > earliest) setFirstDay(wanted);
 
   // Every bar and label is redrawn when the geometry's identity changes, so it rests on numbers.
-  const rowCount = processes.length;
-  const widestName = Math.max(...processes.map(processName).map(nameWidth));
-  const { textScale } = viewport;
+  const { width, height, textScale } = viewport;
   const scrolling = useMemo(() => scrollingGeometry(firstDay, textScale), [firstDay, textScale]);
   const fitted = useMemo(
-    () => fittedGeometry({ first, last }, { rowCount, widestName }, viewport),
-    [first, last, rowCount, widestName, viewport],
+    () => fittedGeometry({ first, last }, width, textScale),
+    [first, last, width, textScale],
   );
-  if (isFitted) return { key: 'fitted', geometry: fitted, range: { first, last }, home: ORIGIN };
 
-  const current = currentWork(processes, today)[0] ?? processes[rowCount - 1];
-  const lastY = rowCount * scrolling.rowHeight - viewport.height;
-  const home = current && {
-    x: xOf(scrolling, toDay(current.start) - 1),
-    y: Math.max(0, Math.min(lastY, (processes.indexOf(current) - 1) * scrolling.rowHeight)),
-  };
+  const current = currentWork(processes, today)[0] ?? processes.at(-1);
+  const row = current ? processes.indexOf(current) : 0;
+  const lastY = processes.length * scrolling.rowHeight - height;
+  const y = Math.max(0, Math.min(lastY, (row - 1) * scrolling.rowHeight));
+  if (isFitted)
+    return { key: 'fitted', geometry: fitted, range: { first, last }, home: { x: 0, y } };
   return {
     key: `${firstDay} ${textScale}`,
     geometry: scrolling,
     range: { first: firstDay, last: Math.max(last, toDay(today)) },
-    home: home ?? ORIGIN,
+    home: { x: current ? xOf(scrolling, toDay(current.start) - 1) : 0, y },
   };
 }

@@ -1,13 +1,13 @@
 import type { IsoDate } from '@chagok/scheduler';
 import { type ReactNode, useDeferredValue, useState } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
 import { layout } from '@/components/ui/layout';
 import { useFormat } from '@/lib/i18n/useFormat';
 import type { TabProps } from '../tabProps';
 import { agendasOf } from './agenda';
 import { DaySheet } from './DaySheet';
-import { MonthCard } from './MonthCard';
+import { MonthGrid } from './MonthGrid';
 import { MonthLegend } from './MonthLegend';
 import { datesOf, monthOf, nearestWorkMonth } from './months';
 
@@ -32,15 +32,15 @@ export function CalendarTab({ view, today, onOpen }: TabProps): ReactNode {
 
   return (
     <>
-      <ScrollView contentContainerStyle={layout.page} refreshControl={<SyncRefreshControl />}>
-        <MonthCard
+      <ScrollView refreshControl={<SyncRefreshControl />}>
+        <MonthGrid
           month={month}
           agendas={agendas}
           today={today}
           onMonth={setMonth}
           onDay={setOpenDate}
         />
-        {legend}
+        <View style={layout.page}>{legend}</View>
       </ScrollView>
       {openDay ? (
         <DaySheet

@@ -21,7 +21,7 @@ interface Props {
 export function DaySheet({ agenda, risks, onOpen, onClose }: Props): ReactNode {
   const format = useFormat();
   const { t } = format;
-  const { date, isOff, isMoveIn, work, waits, endedWaits, orders } = agenda;
+  const { date, isOff, isMoveIn, work, away, waits, endedWaits, orders } = agenda;
   const offName = agenda.offName ?? t('schedule.weekend');
   const row = ({ process, number }: Numbered, detail: string): ReactNode => (
     <ProcessRow
@@ -47,6 +47,7 @@ export function DaySheet({ agenda, risks, onOpen, onClose }: Props): ReactNode {
         <DayWork key={entry.process.id} work={entry} risks={risks} onOpen={onOpen} />
       ))}
       {work.length === 0 ? <Text ink="secondary">{t('calendar.day.nothing')}</Text> : null}
+      {away.map((entry) => row(entry, t('calendar.day.away')))}
       {waits.length + endedWaits.length > 0 ? (
         <Section title={t('calendar.day.waits')}>
           <View>

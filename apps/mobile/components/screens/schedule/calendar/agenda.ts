@@ -24,6 +24,8 @@ export interface Agenda {
   /** Whether work with an unaccepted warning starts on it. */
   isRisky: boolean;
   work: DayOfWork[];
+  /** Crews that are in the middle of their work, but cannot come on this day. */
+  away: Numbered[];
   waits: Numbered[];
   /** Waits that are over on this day, which is free for the next process. */
   endedWaits: Numbered[];
@@ -40,6 +42,7 @@ export function agendasOf(view: ScheduleView, dates: readonly IsoDate[], format:
     isMoveIn: date === plan.moveInDate,
     isRisky: risks.some(({ process, settled }) => !settled && process.start === date),
     work: [],
+    away: [],
     waits: [],
     endedWaits: [],
     orders: [],
@@ -48,12 +51,15 @@ export function agendasOf(view: ScheduleView, dates: readonly IsoDate[], format:
   schedule.processes.forEach((process, index) => {
     const entry = { process, number: index + 1 };
     const tasksOn = tasksByDate(process, calendar);
-    const orderBy = process.status === 'todo' ? orderByDate(process, calendar) : null;
-    for (const { date, work, waits, endedWaits, orders } of agendas) {
+    const orderBy =
+      process.status === 'todo' && !process.orderedOn && orderByDate(process, calendar);
+    for (const { date, work, away, waits, endedWaits, orders } of agendas) {
       const tasks = tasksOn.get(date);
       if (tasks) {
         const nth = [...tasksOn.keys()].indexOf(date) + 1;
         work.push({ ...entry, tasks, nth, total: tasksOn.size });
+      } else if (process.start < date && date < process.end && process.awayDates.includes(date)) {
+        away.push(entry);
       }
       if (process.end < date && date < process.waitUntil) waits.push(entry);
       if (process.end < date && date === process.waitUntil) endedWaits.push(entry);
@@ -79,7 +85,7 @@ export function spokenAgenda(agenda: Agenda, isToday: boolean, format: Format): 
     isToday && t('common.today'),
     agenda.isOff && (agenda.offName ?? t('schedule.weekend')),
     agenda.isMoveIn && t('calendar.moveIn'),
-    ...agenda.work.map(nameOf),
+    ...agenda.work.flatMap((entry) => [nameOf(entry), entry.process.visitTime]),
     agenda.isRisky && t('calendar.risk'),
     ...agenda.waits.map((entry) => t('calendar.waitAfter', { name: nameOf(entry) })),
     ...agenda.orders.map((entry) => t('calendar.lastDayToOrder', { name: nameOf(entry) })),

@@ -20,9 +20,9 @@ export function datesOf(month: Month): IsoDate[] {
   return datesFrom(firstDateOf(month), addDays(firstDateOf(month + 1), -1));
 }
 
-/** Rows of seven from Monday, with null for the days of other months. */
+/** Rows of seven from Sunday, with null for the days of other months. */
 export function weeksOf<Cell extends { date: IsoDate }>(cells: readonly Cell[]): (Cell | null)[][] {
-  const lead = cells[0] ? weekdayOf(toDay(cells[0].date)) : 0;
+  const lead = cells[0] ? (weekdayOf(toDay(cells[0].date)) + 1) % 7 : 0;
   return Array.from({ length: Math.ceil((lead + cells.length) / 7) }, (_, week) =>
     Array.from({ length: 7 }, (_, weekday) => cells[week * 7 + weekday - lead] ?? null),
   );

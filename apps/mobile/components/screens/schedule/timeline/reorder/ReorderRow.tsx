@@ -58,6 +58,7 @@ export function ReorderRow(props: Props): ReactNode {
         </Text>
       </View>
       <IconButton
+        rapid
         icon="arrow-up"
         ink="secondary"
         label={t('timeline.reorder.up', { name })}
@@ -65,6 +66,7 @@ export function ReorderRow(props: Props): ReactNode {
         onPress={() => onMove(row, row - 1)}
       />
       <IconButton
+        rapid
         icon="arrow-down"
         ink="secondary"
         label={t('timeline.reorder.down', { name })}

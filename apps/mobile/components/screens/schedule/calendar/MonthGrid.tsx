@@ -6,12 +6,13 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { colors, size, space } from '@/constants/theme';
+import { colors, space } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { ChartKey, KeyEntry } from '../ChartKey';
+import { LinkButton } from '../LinkButton';
 import type { Agenda } from './agenda';
 import { DayCell } from './DayCell';
+import { dayMarks } from './dayMarks';
 import { firstDateOf, type Month, monthOf, weeksOf } from './months';
 
 interface Props {
@@ -22,42 +23,24 @@ interface Props {
   onDay: (date: IsoDate) => void;
 }
 
-const MONDAY_TO_SUNDAY = datesFrom('2024-01-01', '2024-01-07');
-const THUMB_SIZED_WEEK = 7 * size.touch + 2;
+const SUNDAY_TO_SATURDAY = datesFrom('2024-01-07', '2024-01-13');
+const ENLARGED = 1.1;
 
-export function MonthCard({ month, agendas, today, onMonth, onDay }: Props): ReactNode {
+/** It runs from edge to edge, so that a day is wide enough for its trade's name. */
+export function MonthGrid({ month, agendas, today, onMonth, onDay }: Props): ReactNode {
   const format = useFormat();
   const { t } = format;
-  // On a narrow phone the card gives up its padding and then its margins, so days stay 44 wide.
-  const spare = Math.max(0, (useWindowDimensions().width - THUMB_SIZED_WEEK) / 2);
-  const margin = Math.min(space.lg, spare);
-  const padding = Math.min(space.xs, spare - margin);
+  const isEnlarged = useWindowDimensions().fontScale > ENLARGED;
 
   return (
-    <View
-      style={[
-        layout.card,
-        styles.card,
-        { marginHorizontal: margin - space.lg, paddingHorizontal: padding },
-      ]}
-    >
+    <View style={[styles.month, layout.hairline]}>
       <View style={styles.header}>
-        <Text
-          role="heading"
-          aria-level={2}
-          aria-live="polite"
-          variant="heading"
-          style={styles.title}
-        >
+        <Text role="heading" aria-level={2} aria-live="polite" variant="heading">
           {format.pattern(firstDateOf(month), t('calendar.pattern.month'))}
         </Text>
         <View style={styles.controls}>
           {month === monthOf(today) ? null : (
-            <Touchable onPress={() => onMonth(monthOf(today))} style={styles.link}>
-              <Text variant="strong" ink="link">
-                {t('common.today')}
-              </Text>
-            </Touchable>
+            <LinkButton label={t('common.today')} onPress={() => onMonth(monthOf(today))} />
           )}
           <IconButton
             rapid
@@ -77,13 +60,12 @@ export function MonthCard({ month, agendas, today, onMonth, onDay }: Props): Rea
       </View>
 
       <View aria-hidden style={styles.week}>
-        {MONDAY_TO_SUNDAY.map((date) => (
+        {SUNDAY_TO_SATURDAY.map((date) => (
           <Text
             key={date}
             variant="caption"
             ink="secondary"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
             style={styles.weekday}
           >
             {format.pattern(date, t('calendar.pattern.weekday'))}
@@ -96,18 +78,18 @@ export function MonthCard({ month, agendas, today, onMonth, onDay }: Props): Rea
             agenda ? (
               <DayCell
                 key={column}
-                agenda={agenda}
-                isToday={agenda.date === today}
+                marks={dayMarks(agenda, today, format)}
+                isEnlarged={isEnlarged}
                 onPress={onDay}
               />
             ) : (
-              <View key={column} style={styles.blank} />
+              <View key={column} style={layout.fill} />
             ),
           )}
         </View>
       ))}
 
-      <View style={styles.key}>
+      <View style={[styles.key, styles.ruled]}>
         <ChartKey>
           {agendas.some(({ orders }) => orders.length > 0) ? (
             <KeyEntry label={t('calendar.orderBy')}>
@@ -121,15 +103,17 @@ export function MonthCard({ month, agendas, today, onMonth, onDay }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: space.xs, gap: 0 },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  title: { paddingLeft: space.md },
+  month: { backgroundColor: colors.panel },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+  },
   controls: { flexDirection: 'row', marginLeft: 'auto' },
-  link: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.sm },
   week: { flexDirection: 'row' },
-  ruled: { paddingVertical: 1, borderTopWidth: 1, borderTopColor: colors.recessed },
-  weekday: { flex: 1, paddingBottom: space.xs, textAlign: 'center' },
-  // The same edge as a day has, so that both get the same share of the row.
-  blank: { flex: 1, paddingHorizontal: 1 },
-  key: { paddingTop: space.sm, paddingHorizontal: space.md },
+  ruled: { borderTopWidth: StyleSheet.hairlineWidth, borderTopColor: colors.line },
+  weekday: { flex: 1, paddingBottom: space.xs, paddingLeft: space.xs },
+  key: { paddingVertical: space.sm, paddingHorizontal: space.lg },
 });
