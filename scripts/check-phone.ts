@@ -18,7 +18,12 @@ const ANDROID_PERMISSIONS = [
   // The camera needs it on Android 9 and earlier.
   'WRITE_EXTERNAL_STORAGE',
 ];
-const IOS_PERMISSIONS = ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'];
+const IOS_PERMISSIONS = [
+  'NSCalendarsFullAccessUsageDescription',
+  'NSCalendarsUsageDescription',
+  'NSCameraUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
 
 /** The config with every plugin applied, which is what a native project would be made from. */
 const config = JSON.parse(
@@ -58,6 +63,12 @@ await runSteps({
     for (const [picture] of JSON.stringify(config).matchAll(/\.\/assets\/[\w-]+\.png/g)) {
       assert.ok(fs.existsSync(path.join(APP_DIR, picture)), `${picture} is missing`);
     }
+  },
+
+  'scene life cycle': async () => {
+    const scenes = ios.infoPlist.UIApplicationSceneManifest?.UISceneConfigurations;
+    const [scene] = scenes?.UIWindowSceneSessionRoleApplication ?? [];
+    assert.equal(scene?.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
   },
 
   permissions: async () => {

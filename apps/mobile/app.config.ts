@@ -6,15 +6,25 @@ const APP_ID = 'kr.chagok.app';
 const PAGE = '#F8FAFC';
 const SLATE = '#334155';
 
+// iOS 17 renamed the key. Full access lets a later export take the earlier dates out.
+const calendarUse = (text: string): Record<string, string> => ({
+  NSCalendarsUsageDescription: text,
+  NSCalendarsFullAccessUsageDescription: text,
+});
+const CALENDAR_USE =
+  'Chagok adds your schedule to your calendar, and replaces it when you export again.';
+
 const ENGLISH = {
   CFBundleDisplayName: 'Chagok',
   NSCameraUsageDescription: 'Chagok uses the camera to take photos of defects.',
   NSPhotoLibraryUsageDescription: 'Chagok adds the photos that you choose to a defect record.',
+  ...calendarUse(CALENDAR_USE),
 };
 const KOREAN: typeof ENGLISH = {
   CFBundleDisplayName: '차곡',
   NSCameraUsageDescription: '하자 사진을 찍을 때 카메라를 사용해요.',
   NSPhotoLibraryUsageDescription: '고른 사진을 하자 기록에 붙일 때 사진 보관함을 사용해요.',
+  ...calendarUse('공사 일정을 캘린더에 넣고, 다시 내보내면 새 날짜로 바꿔요.'),
 };
 
 const config: ExpoConfig = {
@@ -50,14 +60,19 @@ const config: ExpoConfig = {
     // Expo's template and the libraries declare these, and the app uses none of them.
     blockedPermissions: [
       'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_CALENDAR',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_CALENDAR',
       'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/favicon.png', themeColor: PAGE },
   plugins: [
     ['expo-router', { sitemap: false }],
+    // Without the scene life cycle, a build made with Xcode 27 crashes at launch on iOS 27.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ['expo-calendar', { calendarPermission: CALENDAR_USE, remindersPermission: false }],
     [
       'expo-image-picker',
       {
