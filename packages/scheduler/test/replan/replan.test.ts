@@ -82,7 +82,7 @@ describe('with any rules between a few processes', () => {
         if (best) expect(judged(input)).toEqual({ faults: [], ...best });
         else expect(() => solve(input)).toThrow(ImpossiblePinError);
       }),
-      { seed: 20270106, numRuns: 200, unbiased: true },
+      { seed: 20270106, numRuns: 500, unbiased: true },
     );
   });
 });
@@ -102,6 +102,15 @@ test('fixed work holds up others by the dates that it really had', () => {
     process('bath', '2027-03-25', { mustFollow: ['tiles'] }),
   );
   expect(solve(input)).toMatchObject([keptDates, { start: '2027-03-17' }]);
+});
+
+test('work that is now after the pin that needs it is brought before it', () => {
+  const input = soonest(
+    process('tiles', '2027-03-12'),
+    process('bath', '2027-03-11', { fixed: true, mustFollow: ['tiles'] }),
+    process('cleaning', '2027-03-19', { fixed: true }),
+  );
+  expect(startsOf(input)).toMatchObject({ tiles: '2027-03-08' });
 });
 
 test('the pin that cannot be kept is named, among others that can', () => {
