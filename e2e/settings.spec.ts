@@ -1,5 +1,6 @@
 import { addDefect, button, createLink, storedPhotos } from './defects/defectActions';
 import { expect, expectAccessible, test } from './support';
+import { Planner } from './support/Planner';
 
 test('the language changes at once and is remembered', async ({ page, device }) => {
   await device.signIn({ path: '/settings' });
@@ -25,6 +26,9 @@ test('a non-work day asks for review of the plans it touches, and moves nothing'
   await page.getByLabel('Date', { exact: true }).fill('2027-05-05');
   await expect(page.getByText('This day is already off')).toBeVisible();
   await expectAccessible(page);
+  await page.getByLabel('Date', { exact: true }).fill('');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert').getByText(/2020/)).toBeVisible();
   await page.getByLabel('Date', { exact: true }).fill('2027-04-27');
   await page.getByRole('textbox', { name: 'Reason' }).fill('Lift inspection');
   await button(page, 'Save').click();
@@ -42,6 +46,34 @@ test('a non-work day asks for review of the plans it touches, and moves nothing'
   await button(page, 'Remove Tue 27 Apr 2027').click();
   await expect(page.getByText(/need review/)).toBeHidden();
   await expect.poll(() => account.request('GET', '/me/off-days')).toEqual([]);
+});
+
+test('a day that two devices added is one row, names a crew pinned on it, and can be put back', async ({
+  page,
+  device,
+  account,
+}) => {
+  const date = '2027-04-27';
+  const plan = await account.seedPlan({ codes: ['demolition'] });
+  await device.signIn({ path: `/plan/${plan.id}/schedule` });
+  const planner = new Planner(page);
+  await planner.pin('Demolition', date);
+  await planner.button('Save').click();
+  await expect.poll(() => account.processes(plan.id)).toMatchObject([{ pinnedStart: date }]);
+  for (const label of ['Lift', 'Exams']) {
+    await account.request('POST', '/me/off-days', { id: crypto.randomUUID(), date, label });
+  }
+  await page.goto('/settings');
+  const reasons = page.getByText(/Lift · Exams|Exams · Lift/);
+  await expect(reasons).toBeVisible();
+  await expect(page.getByText(/Demolition in “Our flat” is pinned to Tue.27.Apr/)).toBeVisible();
+
+  await button(page, /^Remove Tue 27 Apr/).click();
+  await expect(reasons).toBeHidden();
+  await button(page, /^Undo/).click();
+
+  await expect(reasons).toBeVisible();
+  await expect.poll(() => account.request('GET', '/me/off-days')).toHaveLength(2);
 });
 
 test('signing out with unsent edits asks first', async ({ page, device, account }) => {

@@ -16,6 +16,7 @@ import { securityHeaders } from './http/securityHeaders';
 import { webApp } from './http/webApp';
 import { kakaoClient, type KakaoSettings } from './kakao/kakaoClient';
 import { ANY_NAME_ROUTES, localKakaoClient, localKakaoRoutes } from './kakao/localKakao';
+import type { Language } from './pages/messages';
 import { accountRoutes } from './routes/account';
 import { defectRoutes } from './routes/defects';
 import { deletionPageRoutes } from './routes/deletionPage';
@@ -48,8 +49,8 @@ export interface ServerOptions {
   trustProxy?: string;
   /** Keeps nothing, so it may serve the local sign-in to a phone and return to Expo Go. */
   isStandIn?: boolean;
-  /** The local sign-in skips its page and takes this name. */
-  demoName?: string;
+  /** The local sign-in skips its page and takes the name for the visitor's language. */
+  demoNames?: Record<Language, string>;
 }
 
 async function signedInRoutes(api: Api): Promise<void> {
@@ -107,7 +108,7 @@ export async function buildServer(options: ServerOptions): Promise<Api> {
   api.register(healthRoutes);
   api.register((scope: Api) => apiRoutes(scope, options));
   if (kakao) api.register(kakaoWebhookRoutes, kakao);
-  else api.register(localKakaoRoutes, { onlyName: options.demoName });
+  else api.register(localKakaoRoutes, { onlyNames: options.demoNames });
   api.register((scope: Api) => webApp(scope, options.webDir));
   return api;
 }

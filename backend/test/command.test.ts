@@ -10,8 +10,9 @@ import {
   workCalendar,
 } from '@chagok/scheduler';
 import { scheduleSaveSchema } from '@chagok/contract';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { version } from '../../package.json';
+import { createDemo } from '../src/demo/createDemo';
 import { samplePlan } from '../src/demo/samplePlan';
 import { Client } from '../testing/client';
 import { freePorts } from '../testing/Program';
@@ -129,6 +130,25 @@ test('the demo opens on a sample plan with no sign-in page, and stores nothing',
     404,
   );
   expect(existsSync(DATA_DIR)).toBe(false);
+});
+
+test('the sample speaks its visitor’s language, and has real dates and payments', async () => {
+  const api = await createDemo({ now: () => new Date('2027-03-10T03:00:00Z') });
+  onTestFinished(() => api.close());
+  const enter = async (language) => {
+    const headers = { 'accept-language': language };
+    const { token } = (await api.inject({ method: 'POST', url: '/auth/demo', headers })).json();
+    return new Client(api, token).ok('GET', '/changes');
+  };
+
+  const [korean, english] = [await enter('ko-KR,en;q=0.5'), await enter('en-GB')];
+
+  expect(korean.plans).toMatchObject([{ name: '예시: 34평 아파트' }]);
+  expect(english.plans).toMatchObject([{ name: 'Sample: 84 m² flat' }]);
+  expect(korean.processes[0]).toMatchObject({ actualEnd: '2027-03-02', paidKrw: 250_000 });
+  expect(korean.payments).toContainEqual(
+    expect.objectContaining({ label: '잔금', amountKrw: 3_200_000, isPaid: false }),
+  );
 });
 
 test.each(['2027-01-04', '2027-02-14', '2027-05-05', '2027-09-20', '2040-06-01'])(

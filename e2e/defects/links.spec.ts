@@ -26,6 +26,15 @@ test('acceptance 8: a link shows the defect and its 3 photos in a browser withou
   await expect(worker.getByText('Balcony <b>ceiling</b>')).toBeVisible();
   await expect(worker.getByText('Not for this crew')).toBeHidden();
   await expect.poll(() => loadedImages(worker)).toBe(3);
+  const { width, stretch } = await worker
+    .getByRole('img')
+    .first()
+    .evaluate((image: HTMLImageElement) => ({
+      width: image.width,
+      stretch: image.width / image.height / (image.naturalWidth / image.naturalHeight),
+    }));
+  expect(width).toBeGreaterThan(300);
+  expect(stretch).toBeCloseTo(1, 1);
 });
 
 test('acceptance 9: a link opened 8 days on has expired', async ({
@@ -67,7 +76,7 @@ test('a link to all open defects is listed, sent again and revoked', async ({
   await device.signIn({ path: `/plan/${plan.id}/defects` });
   const url = await createLink(page, ['All open defects']);
   await button(page, 'Close').click();
-  await button(page, /^2 defects/).click();
+  await button(page, /^(Hall|Kitchen) \(\w+\), (Hall|Kitchen) \(\w+\) 2 defects/).click();
   await expect(page.getByText(url)).toBeVisible();
   await button(page, 'Close').click();
   await expectAccessible(page);
@@ -77,6 +86,37 @@ test('a link to all open defects is listed, sent again and revoked', async ({
   await button(page, 'Revoke').click();
   await expect(page.getByText('Active links')).toBeHidden();
   await expect.poll(async () => (await fetch(url)).status).toBe(410);
+});
+
+test('a revoke that the server has not taken is shown as such, also at sign-out', async ({
+  page,
+  device,
+  account,
+  problems,
+}) => {
+  const plan = await account.seedPlan();
+  await account.seedDefect(plan.id);
+  await device.signIn({ path: `/plan/${plan.id}/defects` });
+  const url = await createLink(page, ['Bathroom wall']);
+  await button(page, 'Close').click();
+  problems.allowStatus(503);
+  await page.route('**/shares/*', (route) =>
+    route.fulfill({ status: 503, json: { code: 'unavailable', message: 'Try later.' } }),
+  );
+
+  await button(page, /^Revoke the link/).click();
+  await button(page, 'Revoke').click();
+  await expect(page.getByText('Not revoked yet')).toBeVisible();
+  await page.goto('/settings');
+  await button(page, 'Sign out').click();
+  await expect(page.getByText('is not revoked yet, and will still open')).toBeVisible();
+  expect((await fetch(url)).status).toBe(200);
+
+  await page.unroute('**/shares/*');
+  await page.goto(`/plan/${plan.id}/defects`);
+  await expect.poll(async () => (await fetch(url)).status).toBe(410);
+  await expect(button(page, 'Add defect')).toBeVisible();
+  await expect(page.getByText('Active links')).toBeHidden();
 });
 
 test('no link is made while a photo cannot be uploaded', async ({

@@ -6,7 +6,8 @@ import { z } from 'zod';
 import type { Api } from '../http/Api';
 import { bearerToken } from '../http/authentication';
 import { localSignInPage } from '../pages/localSignInPage';
-import { sendPage } from '../pages/sendPage';
+import type { Language } from '../pages/messages';
+import { languageOf, sendPage } from '../pages/sendPage';
 import { Refusal } from '../Refusal';
 import { CALLBACK_PATH } from '../routes/signIn';
 import { kakaoClient, type KakaoClient } from './kakaoClient';
@@ -51,15 +52,16 @@ function callback(
 }
 
 interface LocalKakaoOptions {
-  /** The page is skipped, and everyone signs in as this user. */
-  onlyName?: string;
+  /** The page is skipped, and everyone signs in as the user of their language. */
+  onlyNames?: Record<Language, string>;
 }
 
-export async function localKakaoRoutes(api: Api, { onlyName }: LocalKakaoOptions): Promise<void> {
+export async function localKakaoRoutes(api: Api, { onlyNames }: LocalKakaoOptions): Promise<void> {
   await api.register(formbody);
   const authorize = { hide: true, querystring: authorizeSchema };
 
   api.get(`${PREFIX}/oauth/authorize`, { schema: authorize }, (request, reply) => {
+    const onlyName = onlyNames?.[languageOf(request)];
     if (onlyName)
       return reply.redirect(callback(request, request.query, { code: encode(onlyName) }));
     const cancelUrl = callback(request, request.query, { error: 'access_denied' });

@@ -1,4 +1,4 @@
-import { LIMITS, type DefectStatus, type DefectType } from '@chagok/contract';
+import { DEFECT_WORDS, LIMITS } from '@chagok/contract';
 
 export const LANGUAGES = ['en', 'ko'] as const;
 
@@ -13,17 +13,8 @@ const en = {
     until: (time: string) => `Opens until ${time}, Korean time`,
     none: 'The defects in this link were deleted.',
     photo: (number: number, total: number) => `Photo ${number} of ${total}`,
-    hint: 'Tap a photo to see it in full.',
-    types: {
-      crack: 'Crack',
-      stain: 'Stain',
-      gap: 'Gap',
-      scratch: 'Scratch',
-      leak: 'Leak',
-      uneven: 'Uneven',
-      other: 'Other',
-    } satisfies Record<DefectType, string>,
-    statuses: { open: 'Open', fixed: 'Fixed' } satisfies Record<DefectStatus, string>,
+    hint: 'Tap a photo to enlarge it.',
+    ...DEFECT_WORDS.en,
   },
   notices: {
     linkExpired: { title: 'This link has expired', text: 'Ask the sender for a new one.' },
@@ -72,16 +63,7 @@ const ko: Messages = {
     none: '이 링크에 담긴 하자가 모두 삭제됐어요.',
     photo: (number, total) => `사진 ${total}장 중 ${number}번째`,
     hint: '사진을 누르면 크게 볼 수 있어요.',
-    types: {
-      crack: '균열',
-      stain: '얼룩',
-      gap: '틈새',
-      scratch: '긁힘',
-      leak: '누수',
-      uneven: '단차',
-      other: '기타',
-    },
-    statuses: { open: '미해결', fixed: '보수 완료' },
+    ...DEFECT_WORDS.ko,
   },
   notices: {
     linkExpired: { title: '만료된 링크예요', text: '보낸 분에게 새 링크를 요청해 주세요.' },

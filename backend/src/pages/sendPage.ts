@@ -1,5 +1,5 @@
 import { Eta } from 'eta';
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { LANGUAGES, MESSAGES, type Language, type Messages } from './messages';
 import { STYLES } from './styles';
 
@@ -47,9 +47,13 @@ const NO_SCRIPTS = [
   "frame-ancestors 'none'",
 ].join('; ');
 
+export function languageOf(request: FastifyRequest): Language {
+  return request.language([...LANGUAGES]) === 'ko' ? 'ko' : 'en';
+}
+
 /** Sends a page in the reader's language. */
 export function sendPage<Data>(reply: FastifyReply, page: Page<Data>, data: Data): FastifyReply {
-  const language = reply.request.language([...LANGUAGES]) === 'ko' ? 'ko' : 'en';
+  const language = languageOf(reply.request);
   const t = MESSAGES[language];
   return reply
     .type('text/html; charset=utf-8')

@@ -12,7 +12,7 @@ const main = template(`
     <% if (defect.notes) { %><p class="notes"><%= defect.notes %></p><% } %>
     <div class="photos">
       <% defect.photoPaths.forEach((path, index, all) => { %>
-        <a href="<%= path %>"><img src="<%= path %>?size=thumb" alt="<%= it.t.photo(index + 1, all.length) %>" loading="lazy"></a>
+        <a href="<%= path %>"><img src="<%= path %>" alt="<%= it.t.photo(index + 1, all.length) %>" loading="lazy"></a>
       <% }) %>
     </div>
   </article>

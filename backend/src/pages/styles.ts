@@ -18,11 +18,10 @@ p { margin: 4px 0 12px }
 .open, .caution { color: #B45309; background: #FFFBEB; border-color: #FDE68A }
 .fixed { color: #15803D; background: #F0FDF4; border-color: #BBF7D0 }
 .bad { color: #B91C1C; background: #FEF2F2; border-color: #FECACA }
-.photos { margin: 8px -4px -4px; font-size: 0 }
-.photos a { display: inline-block; width: 33.33%; padding: 4px; vertical-align: top }
+.photos a { display: block; margin-top: 8px }
 .photos a:active, .button:active { opacity: .7 }
-.photos img { width: 100%; height: 26vw; max-height: 180px; border-radius: 8px; background: #F1F5F9;
-  object-fit: cover; font-size: 12px }
+.photos img { display: block; width: 100%; aspect-ratio: auto 4 / 3; border-radius: 8px; background: #F1F5F9;
+  font-size: 12px }
 label { display: block; margin: 16px 0 6px; font-size: 14px; font-weight: 600 }
 input, .button { width: 100%; min-height: 46px; font: inherit }
 input { padding: 0 12px; border: 1px solid #64748B; border-radius: 8px; background: #FFF; font-size: 16px }

@@ -1,5 +1,6 @@
 export * from './account';
 export * from './defect';
+export * from './defectWords';
 export * from './errors';
 export * from './expense';
 export * from './fields';

@@ -5,6 +5,7 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 import pLimit from 'p-limit';
 import { create } from 'zustand';
 import { api } from '@/lib/api/client';
+import { i18n } from '@/lib/i18n/i18n';
 import { secrets } from './secrets';
 import { startSession, useSession } from './session';
 
@@ -66,7 +67,8 @@ export function signIn({ state, verifier, challenge }: SignInAttempt): Promise<v
 /** Only `chagok --demo` answers this. */
 export async function signInToDemo(): Promise<void> {
   const { planId, ...session } = demoSessionSchema.parse(
-    (await api.post<unknown>('/auth/demo')).data,
+    (await api.post<unknown>('/auth/demo', {}, { headers: { 'accept-language': i18n.language } }))
+      .data,
   );
   await startSession(session, `/plan/${planId}/schedule`);
 }

@@ -10,10 +10,11 @@ import { errorCodeOf } from '@/lib/api/apiErrorOf';
 import { syncNow } from '@/lib/sync/activeEngine';
 import { waitingPhotoIds } from '@/lib/sync/waitingPhotos';
 
-export type ShareProblem = 'unsent' | 'photoMissing' | 'gone' | 'failed';
+export type ShareProblem = 'unsent' | 'photoMissing' | 'gone' | 'tooMany' | 'failed';
 
 const PROBLEMS: Partial<Record<ErrorCode, ShareProblem>> = {
   photo_missing: 'photoMissing',
+  link_limit: 'tooMany',
   not_found: 'gone',
   deleted: 'gone',
 };

@@ -5,6 +5,8 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { signOut } from '@/lib/session/signOut';
+import { useActiveLinks } from '@/lib/shares/useActiveLinks';
+import { useClosingLinks } from '@/lib/shares/useClosingLinks';
 import { useAccount } from '@/lib/store/useAccount';
 import { useUnsentCount } from '@/lib/sync/useDeviceState';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
@@ -13,6 +15,7 @@ export function AccountSection(): ReactNode {
   const { t } = useTranslation();
   const name = useAccount(({ user }) => user.nickname);
   const unsent = useUnsentCount();
+  const openLinks = useActiveLinks(useClosingLinks()).length;
   const [question, setQuestion] = useState<'signOut' | 'delete' | null>(null);
 
   return (
@@ -31,7 +34,10 @@ export function AccountSection(): ReactNode {
       {question === 'signOut' ? (
         <ConfirmSheet
           title={t('settings.account.unsentTitle')}
-          message={t('settings.account.unsent', { count: unsent })}
+          message={[
+            t('settings.account.unsent', { count: unsent }),
+            ...(openLinks > 0 ? [t('settings.account.linksOpen', { count: openLinks })] : []),
+          ].join('\n\n')}
           confirmLabel={t('settings.account.signOut')}
           onConfirm={signOut}
           onClose={() => setQuestion(null)}

@@ -30,12 +30,13 @@ export function OffDaySheet({ calendar, onClose }: Props): ReactNode {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(
       z.object({
-        date: chosenDate.pipe(
-          rules.date.refine(
-            (date) => calendar.isWorkDay(toDay(date)),
-            t('settings.offDays.alreadyOff'),
+        date: chosenDate
+          .pipe(rules.date)
+          .pipe(
+            z
+              .string()
+              .refine((date) => calendar.isWorkDay(toDay(date)), t('settings.offDays.alreadyOff')),
           ),
-        ),
         label: typedText(t, rules.label.unwrap()),
       }),
     ),

@@ -9,6 +9,7 @@ import { space } from '@/constants/theme';
 import { LANGUAGES } from '@/lib/i18n/i18n';
 import { chooseLanguage } from '@/lib/i18n/language';
 import { useFormat } from '@/lib/i18n/useFormat';
+import { offDaysByDate } from '@/lib/schedule/offDaysByDate';
 import { useAccount } from '@/lib/store/useAccount';
 import { AccountSection } from './AccountSection';
 import { NotificationsRow } from './NotificationsRow';
@@ -22,8 +23,9 @@ export function SettingsScreen(): ReactNode {
     <Screen title={t('settings.title')} back="/" scroll={false}>
       <FlatList
         {...longList}
-        data={offDays}
-        renderItem={({ item }) => <OffDayRow offDay={item} />}
+        data={offDaysByDate(offDays)}
+        keyExtractor={({ date }) => date}
+        renderItem={({ item }) => <OffDayRow {...item} />}
         ListHeaderComponent={
           <View style={styles.above}>
             <NotificationsRow />

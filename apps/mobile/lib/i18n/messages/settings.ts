@@ -21,6 +21,9 @@ export const settings = defineMessages(
       dateNeeded: 'Choose a date',
       alreadyOff: 'This day is already off',
       remove: 'Remove {{date}}',
+      removed: 'Removed {{date}}',
+      pinned:
+        '{{process}} in “{{name}}” is pinned to {{date}}, a non-work day. It has not been moved.',
       limit: 'You can have at most {{limit}} non-work days',
       needsReview: 'The dates of “{{name}}” need review. They have not been moved.',
       review: 'Open plan',
@@ -34,6 +37,8 @@ export const settings = defineMessages(
       unsent:
         '{{count}} edits have not been sent. They stay on this device until you sign in here again.',
       unsent_one: '1 edit has not been sent. It stays on this device until you sign in here again.',
+      linksOpen: '{{count}} links that you closed are not revoked yet, and will still open.',
+      linksOpen_one: 'A link that you closed is not revoked yet, and will still open.',
     },
     deletion: {
       open: 'Delete my account and data',
@@ -67,6 +72,9 @@ export const settings = defineMessages(
       dateNeeded: '날짜를 선택해 주세요',
       alreadyOff: '이미 쉬는 날이에요',
       remove: '{{date}} 삭제',
+      removed: '쉬는 날에서 뺐어요: {{date}}',
+      pinned:
+        '‘{{name}}’의 {{process}} 공정이 쉬는 날인 {{date}}에 고정돼 있어요. 날짜는 그대로예요.',
       limit: '쉬는 날은 {{limit}}개까지 추가할 수 있어요',
       needsReview: '‘{{name}}’ 일정을 다시 확인해 주세요. 저장한 날짜는 그대로예요.',
       review: '계획 열기',
@@ -79,6 +87,7 @@ export const settings = defineMessages(
       unsentTitle: '그래도 로그아웃할까요?',
       unsent:
         '아직 보내지 못한 변경이 {{count}}건 있어요. 이 기기에서 다시 로그인하면 이어서 보내요.',
+      linksOpen: '링크 {{count}}개는 아직 공유가 중지되지 않아 계속 열려요.',
     },
     deletion: {
       open: '계정과 데이터 삭제',

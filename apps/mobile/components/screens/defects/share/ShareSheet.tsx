@@ -1,4 +1,4 @@
-import type { ShareLink } from '@chagok/contract';
+import { LIMITS, type ShareLink } from '@chagok/contract';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
@@ -69,7 +69,7 @@ export function ShareSheet({ activeLink, onClose }: Props): ReactNode {
           {problem ? (
             <Banner
               tone={problem === 'offline' ? 'caution' : 'bad'}
-              text={t(`defects.share.problems.${problem}`)}
+              text={t(`defects.share.problems.${problem}`, { limit: LIMITS.linksPerUser })}
             />
           ) : null}
           <Button
