@@ -180,10 +180,9 @@ test('the picker has starter sets, scales to the area and previews the finish', 
     '3 work days for 114 m² · then wait 2 days',
   );
   await app.button('Wallpaper and floor').click();
-  await expect(app.text('5 processes · finishes Mon 22 Mar')).toBeVisible();
-  await expect(app.checkbox('Building notice and consent')).not.toBeChecked();
-  await app.checkbox('Building notice and consent').click();
-  await expect(app.text('First day on site: Tue 16 Mar')).toBeVisible();
+  await expect(app.text('5 processes · finishes Fri 19 Mar')).toBeVisible();
+  await expect(app.checkbox('Demolition')).toContainText('1 work day');
+  await expect(app.checkbox('Building notice and consent')).toBeHidden();
   await app.arrange();
-  await expect(app.rows).toHaveCount(6);
+  await expect(app.rows).toHaveCount(5);
 });

@@ -21,7 +21,7 @@ export interface JobAccount {
   paidKrw: number;
   /** The rest of the estimate, or the payments that are due if they come to more. */
   owedKrw: number;
-  /** What was paid beyond the estimate. */
+  /** What was paid beyond any estimate, which the remaining budget therefore leaves out. */
   overpaidKrw: number;
 }
 
@@ -35,13 +35,12 @@ const UNNAMED_JOB: Job = { code: OWN_CODE, name: '', secondVisit: false };
 function settled(account: JobAccount): JobAccount {
   const { process, payments } = account;
   const paidKrw = paidSum(payments);
-  if (!process) return { ...account, paidKrw };
   const dueKrw = payments.reduce((sum, it) => sum + (it.isPaid ? 0 : it.amountKrw), 0);
-  const leftKrw = (process.estimateKrw ?? paidKrw) - paidKrw;
+  const leftKrw = (process?.estimateKrw ?? 0) - paidKrw;
   return {
     ...account,
     paidKrw,
-    owedKrw: Math.max(leftKrw, dueKrw),
+    owedKrw: process ? Math.max(leftKrw, dueKrw) : 0,
     overpaidKrw: Math.max(0, -leftKrw),
   };
 }
@@ -70,19 +69,11 @@ export function jobAccounts(
   return [...accounts.values()].map(settled);
 }
 
-export function totalOf(accounts: readonly JobAccount[], figure: 'paidKrw' | 'owedKrw'): number {
+export function totalOf(
+  accounts: readonly JobAccount[],
+  figure: 'paidKrw' | 'owedKrw' | 'overpaidKrw',
+): number {
   return accounts.reduce((sum, account) => sum + account[figure], 0);
-}
-
-/** Unpaid and dated, for work that is still in the plan. */
-export function duePayments(
-  processes: readonly ScheduledProcess[],
-  payments: readonly Payment[],
-): { payment: Payment; process: ScheduledProcess }[] {
-  return payments.flatMap((payment) => {
-    const process = !payment.isPaid && payment.date && processOfItem(payment, processes);
-    return process ? [{ payment, process }] : [];
-  });
 }
 
 type Terms = Pick<ScheduledProcess, 'estimateKrw' | 'contactName' | 'contactPhone'>;
@@ -101,13 +92,4 @@ export function chosenQuote({ process, quotes }: JobAccount): Quote | undefined 
       return value === '' || process?.[field as keyof Terms] === value;
     }),
   );
-}
-
-/** What the user typed that choosing this quote would replace, and that no quote could put back. */
-export function termsLostTo(quote: Offer, { process, quotes }: JobAccount): Partial<Terms> {
-  const offered = quotes.map(termsOf);
-  const lost = (Object.keys(termsOf(quote)) as (keyof Terms)[])
-    .map((field) => [field, process?.[field] ?? ''] as const)
-    .filter(([field, value]) => value !== '' && !offered.some((terms) => terms[field] === value));
-  return Object.fromEntries(lost);
 }

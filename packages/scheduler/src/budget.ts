@@ -1,11 +1,10 @@
 import type { Expense, ProcessDetails } from '@chagok/contract';
 import { catalogueEntry, OWN_CODE, stages } from './catalogue';
 
-type Priced = Pick<ProcessDetails, 'estimateKrw' | 'paidKrw'>;
+type Priced = Pick<ProcessDetails, 'estimateKrw'>;
 
 export interface EstimateSums {
   estimatesKrw: number;
-  paidKrw: number;
   /** Processes with no price yet, which `remainingKrw` knows nothing of. */
   unpricedCount: number;
 }
@@ -22,7 +21,6 @@ function sum<Item>(items: readonly Item[], amountOf: (item: Item) => number): nu
 export function estimateSums(processes: readonly Priced[]): EstimateSums {
   return {
     estimatesKrw: sum(processes, ({ estimateKrw }) => estimateKrw ?? 0),
-    paidKrw: sum(processes, ({ paidKrw }) => paidKrw),
     unpricedCount: processes.filter(({ estimateKrw }) => estimateKrw === null).length,
   };
 }
@@ -40,11 +38,6 @@ export function budgetSums(
     expensesKrw,
     remainingKrw: budgetKrw - estimates.estimatesKrw - expensesKrw,
   };
-}
-
-/** Negative when more was paid than estimated. */
-export function balanceKrw({ estimateKrw, paidKrw }: Priced): number {
-  return (estimateKrw ?? 0) - paidKrw;
 }
 
 /** Stages that have processes, in catalogue order, then the user's own under `OWN_CODE`. */

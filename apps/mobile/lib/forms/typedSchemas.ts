@@ -1,6 +1,7 @@
-import { type Parsed, parseArea, parseDays, parseKrw } from '@chagok/contract';
+import { MAN, type Parsed, parseArea, parseDays, parseKrw, readKrw } from '@chagok/contract';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
+import type { Format } from '@/lib/i18n/format';
 
 /** The contract's rules as a form needs them: from typed text, with errors in the user's words. */
 export type Typed<Value> = z.ZodType<Value, string>;
@@ -21,14 +22,28 @@ export function typedKrw(t: TFunction): Typed<number> {
   return fromParser(parseKrw, (cause) => t(`input.krw.${cause}`));
 }
 
-/** An empty field gives `blank`. */
-export function typedKrwOr<Blank>(t: TFunction, blank: Blank): Typed<number | Blank> {
-  return z.string().transform((text, context) => {
-    const parsed = parseKrw(text);
-    if ('value' in parsed) return parsed.value;
-    if (parsed.error !== 'empty') context.addIssue(t(`input.krw.${parsed.error}`));
-    return blank;
-  });
+/** A budget or a crew's price. One that may have left out its 만 waits for the field's question. */
+export function typedPrice(t: TFunction): Typed<number> {
+  return z
+    .string()
+    .refine((text) => {
+      const read = readKrw(text);
+      return 'error' in read || read.inMan === null;
+    }, t('input.whichAmount'))
+    .pipe(typedKrw(t));
+}
+
+export function typedPriceOrNull(t: TFunction): Typed<number | null> {
+  return z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(typedPrice(t).nullable());
+}
+
+/** A stored price as its field shows it. A tiny one names its unit, as it has been confirmed. */
+export function priceText(amount: number | null, { digits, krw }: Format): string {
+  if (amount === null) return '';
+  return amount > 0 && amount < MAN ? krw(amount) : digits(amount);
 }
 
 export function typedArea(t: TFunction): Typed<number> {

@@ -36,7 +36,7 @@ export interface TypedKrw {
 
 type Refused = { error: KrwError };
 
-const MAN = 10_000;
+export const MAN = 10_000;
 
 const CLOSING_WORDS = /\s*(?:정도|쯤|가량|선)?\s*(?:입니다|이에요|예요|이요|요)?[\s.!^]*$/;
 const OPENING_WORDS =

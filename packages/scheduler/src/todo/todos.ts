@@ -1,4 +1,4 @@
-import type { Payment, ScheduledProcess, Tick } from '@chagok/contract';
+import { type Payment, processOfItem, type ScheduledProcess, type Tick } from '@chagok/contract';
 import { catalogueEntry, PAPERWORK_CODES, type Task } from '../catalogue';
 import { addDays, type IsoDate, toDate, toDay } from '../days';
 import { spanOf } from '../plan/progress';
@@ -93,8 +93,8 @@ export function taskTodos(
 
 function paymentTodos({ processes, payments }: TodoSources): Todo[] {
   return payments.flatMap((payment) => {
-    const { id, processId, date, isPaid } = payment;
-    const process = processes.find((it) => it.id === processId);
+    const { id, date, isPaid } = payment;
+    const process = processOfItem(payment, processes);
     if (!process || !date) return [];
     return { key: `payment:${id}`, kind: 'payment', process, payment, date, isDone: isPaid };
   });

@@ -14,6 +14,7 @@ import { calendarOf } from '@/lib/schedule/namedCalendar';
 import { scheduleViewOf } from '@/lib/schedule/scheduleView';
 import type { PlanData } from '@/lib/store/accountData';
 import { useAccount } from '@/lib/store/useAccount';
+import { OwedRow } from '../costs/OwedRow';
 import { LargeAmount } from './LargeAmount';
 
 export function BudgetSummary({ data }: { data: PlanData }): ReactNode {
@@ -63,6 +64,7 @@ export function BudgetSummary({ data }: { data: PlanData }): ReactNode {
           onPress={() => router.push(`/plan/${plan.id}/estimates`)}
         />
       ) : null}
+      <OwedRow planId={plan.id} />
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { budgetSums, estimateSums, groupByStage, stages } from '@chagok/scheduler';
+import { budgetSums, estimateSums, groupByStage, stages, totalOf } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { AutoSaveScope } from '@/components/ui/AutoSaveScope';
@@ -12,17 +12,23 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { Tiles } from '@/components/ui/Tiles';
+import { costFacts, useJobAccounts } from '@/lib/costs/useJobAccounts';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { planRoute } from '@/lib/plan/planRoutes';
 import { usePlanData } from '@/lib/plan/usePlanData';
 import { useScheduleView } from '@/lib/schedule/useScheduleView';
+import { CostsSheet } from '../costs/CostsSheet';
+import { OwedRow } from '../costs/OwedRow';
 import { EstimateField } from '../process/EstimateField';
 
 export function EstimatesScreen(): ReactNode {
-  const { t, krw, text, processName } = useFormat();
+  const format = useFormat();
+  const { t, krw, text, processName } = format;
   const { plan, schedule } = useScheduleView();
   const { expenses } = usePlanData();
   const sums = budgetSums(plan.budgetKrw, schedule.processes, expenses);
+  const accounts = useJobAccounts();
+  const [openId, setOpenId] = useState<string | null>(null);
   const groups = groupByStage(schedule.processes);
   const fieldOrder = groups.flatMap(({ processes }) => processes.map(({ id }) => id));
   const [inputs] = useState(() => new Map<string, { focus: () => void } | null>());
@@ -60,13 +66,14 @@ export function EstimatesScreen(): ReactNode {
           <Tiles
             figures={[
               { label: t('planForm.budget'), value: krw(plan.budgetKrw) },
-              { label: t('process.paid'), value: krw(sums.paidKrw) },
+              { label: t('costs.paid'), value: krw(totalOf(accounts, 'paidKrw')) },
             ]}
           />
           <Text variant="detail" ink="secondary">
             {t('estimates.hint')}
           </Text>
         </View>
+        <OwedRow planId={plan.id} />
         {groups.length === 0 ? <EmptyState title={t('schedule.empty')} /> : null}
         {groups.map(({ stage, processes }) => {
           const name = stages.find(({ code }) => code === stage)?.name;
@@ -80,6 +87,7 @@ export function EstimatesScreen(): ReactNode {
               >
                 {processes.map((process) => {
                   const nextId = fieldOrder[fieldOrder.indexOf(process.id) + 1];
+                  const account = accounts.find(({ processId }) => processId === process.id);
                   return (
                     <EstimateField
                       key={process.id}
@@ -88,6 +96,8 @@ export function EstimatesScreen(): ReactNode {
                       processId={process.id}
                       estimateKrw={process.estimateKrw}
                       label={processName(process)}
+                      facts={account && dotted(...costFacts(account, format))}
+                      onOpenCosts={setOpenId}
                       onNext={nextId ? () => inputs.get(nextId)?.focus() : undefined}
                     />
                   );
@@ -96,6 +106,9 @@ export function EstimatesScreen(): ReactNode {
             </View>
           );
         })}
+        {openId ? (
+          <CostsSheet planId={plan.id} processId={openId} onClose={() => setOpenId(null)} />
+        ) : null}
       </Screen>
     </AutoSaveScope>
   );

@@ -1,6 +1,8 @@
-import { type CatalogProcess, typicalWorkDays } from '@chagok/scheduler';
+import type { ProcessStatus } from '@chagok/contract';
+import { type CatalogProcess, type IsoDate, typicalWorkDays } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
 import { CheckMark } from '@/components/ui/CheckMark';
+import { Pill } from '@/components/ui/Pill';
 import { dotted, Row } from '@/components/ui/Row';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { waitLength } from '@/lib/schedule/wording';
@@ -8,24 +10,40 @@ import { waitLength } from '@/lib/schedule/wording';
 interface Props {
   entry: CatalogProcess;
   areaM2: number;
-  ticked: boolean;
+  /** These three are as the plan would have them, and undefined while it is not ticked. */
+  workDays: number | undefined;
+  status: ProcessStatus | undefined;
+  pinnedStart: IsoDate | null | undefined;
   onTick: (code: string, ticked: boolean) => void;
 }
 
-export function PickerRow({ entry, areaM2, ticked, onTick }: Props): ReactNode {
+export function PickerRow(props: Props): ReactNode {
+  const { entry, areaM2, status, pinnedStart, onTick } = props;
   const format = useFormat();
   const { t } = format;
-  const workDays = typicalWorkDays(entry, areaM2);
+  const ticked = status !== undefined;
+  const typical = typicalWorkDays(entry, areaM2);
+  const workDays = props.workDays ?? typical;
   const days = t('common.workDays', { count: workDays });
-  const area = t('common.area', { area: areaM2 });
+  const isScaled = workDays === typical && typical > entry.defaultWorkDays;
+  // An English name is an everyday one already.
+  const everyday = format.language === 'ko' && !entry.name.ko.includes(entry.shortName.ko);
+
   return (
     <Row
-      title={format.text(entry.name)}
+      title={format.text(entry.name) + (everyday ? ` (${entry.shortName.ko})` : '')}
       detail={dotted(
-        workDays > entry.defaultWorkDays ? t('picker.scaled', { days, area }) : days,
+        isScaled ? t('picker.scaled', { days, area: t('common.area', { area: areaM2 }) }) : days,
         entry.waitDays > 0 && t('picker.wait', { length: waitLength(entry, format) }),
       )}
       leading={<CheckMark checked={ticked} />}
+      trailing={
+        status && status !== 'todo' ? (
+          <Pill tone={status === 'done' ? 'good' : 'note'} label={t(`common.status.${status}`)} />
+        ) : pinnedStart ? (
+          <Pill icon="pin" label={t('picker.pinned', { date: format.date(pinnedStart) })} />
+        ) : null
+      }
       checked={ticked}
       onPress={() => onTick(entry.code, !ticked)}
     />

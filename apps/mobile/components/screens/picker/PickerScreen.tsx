@@ -1,12 +1,12 @@
 import type { ScheduledProcess } from '@chagok/contract';
 import {
   catalogue,
-  editSchedule,
-  hasDetails,
+  draftedSchedule,
+  PAPERWORK_CODES,
   pickedProcess,
   stages,
-  type StarterSet,
-  starterSets,
+  STARTER_SETS,
+  stepDraft,
 } from '@chagok/scheduler';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
@@ -18,56 +18,49 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
+import { useJobAccounts } from '@/lib/costs/useJobAccounts';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { planRoute } from '@/lib/plan/planRoutes';
 import { stepSchedule } from '@/lib/schedule/scheduleActions';
 import { useScheduleView } from '@/lib/schedule/useScheduleView';
-import { RemoveProcessSheet } from '../process/RemoveProcessSheet';
-import { pickEdits, type Ticks } from './pickEdits';
+import { isWorthAsking, RemoveProcessSheet } from '../process/RemoveProcessSheet';
+import { NO_PICKS, pickEdits, toggleSet } from './pickEdits';
 import { PickerPreview } from './PickerPreview';
 import { PickerRow } from './PickerRow';
 
 export function PickerScreen(): ReactNode {
   const { t, text } = useFormat();
-  const { plan, schedule, calendar } = useScheduleView();
-  const [ticks, setTicks] = useState<Ticks>({});
+  const view = useScheduleView();
+  const { plan, stored, schedule, draft, calendar } = view;
+  const accounts = useJobAccounts();
+  const [picks, setPicks] = useState(NO_PICKS);
   const [unticking, setUnticking] = useState<ScheduledProcess | null>(null);
-  const previewEdits = pickEdits(schedule, ticks, (code) => code);
-  const preview = editSchedule(schedule, previewEdits, calendar);
+  const previewEdits = pickEdits(view, picks, (code) => code);
+  const preview = draftedSchedule(
+    stored,
+    stepDraft(stored, draft, previewEdits, calendar),
+    calendar,
+  );
   const { guardSheet, allowLeaving } = useLeaveGuard(previewEdits.length > 0);
+  // Paperwork is on the list of things to do, unless this plan has it as a process.
+  const offered = catalogue.filter(
+    ({ code }) =>
+      !PAPERWORK_CODES.includes(code) ||
+      pickedProcess([...stored.processes, ...schedule.processes], code),
+  );
 
-  const pickedFor = (code: string): ScheduledProcess | undefined =>
-    pickedProcess(schedule.processes, code);
-  const isTicked = (code: string): boolean => ticks[code] ?? pickedFor(code) !== undefined;
-  const setTicked = (codes: readonly string[], ticked: boolean): void =>
-    setTicks((before) => ({
-      ...before,
-      ...Object.fromEntries(codes.map((code) => [code, ticked])),
-    }));
+  const setTicked = (code: string, ticked: boolean): void =>
+    setPicks((before) => ({ ...before, ticks: { ...before.ticks, [code]: ticked } }));
 
   const tick = (code: string, ticked: boolean): void => {
-    const picked = pickedFor(code);
-    if (!ticked && picked && hasDetails(picked)) setUnticking(picked);
-    else setTicked([code], ticked);
-  };
-
-  // A second tap takes a set's ticks back, but never removes what the schedule already has.
-  const toggleSet = (codes: readonly string[]): void => {
-    if (!codes.every(isTicked)) return setTicked(codes, true);
-    setTicked(
-      codes.filter((code) => !pickedFor(code)),
-      false,
-    );
+    const picked = pickedProcess(schedule.processes, code);
+    if (!ticked && picked && isWorthAsking(picked, accounts)) setUnticking(picked);
+    else setTicked(code, ticked);
   };
 
   const arrange = async (): Promise<void> => {
-    if (
-      !(await stepSchedule(
-        plan.id,
-        pickEdits(schedule, ticks, () => randomUUID()),
-      ))
-    )
-      return;
+    const edits = pickEdits(view, picks, () => randomUUID());
+    if (!(await stepSchedule(plan.id, edits))) return;
     allowLeaving();
     router.dismissTo(planRoute(plan.id, 'schedule'));
   };
@@ -81,7 +74,7 @@ export function PickerScreen(): ReactNode {
           <PickerPreview schedule={preview} />
           <Button
             label={t('picker.arrange')}
-            disabled={preview.processes.length + schedule.processes.length === 0}
+            disabled={preview.processes.length === 0}
             onPress={() => void arrange()}
           />
         </>
@@ -89,33 +82,38 @@ export function PickerScreen(): ReactNode {
     >
       <Section title={t('picker.starters')}>
         <View style={chipRow}>
-          {(Object.keys(starterSets) as StarterSet[]).map((set) => (
+          {STARTER_SETS.map((set) => (
             <Chip
               key={set}
               label={t(`picker.set.${set}`)}
-              selected={starterSets[set].every(isTicked)}
-              onPress={() => toggleSet(starterSets[set])}
+              selected={picks.sets.includes(set)}
+              onPress={() => setPicks((before) => toggleSet(before, set))}
             />
           ))}
         </View>
         <Text variant="detail" ink="secondary">
-          {t('picker.typical')}
+          {t('picker.typical')} {t('picker.paperwork')}
         </Text>
       </Section>
       {stages.map((stage) => (
         <Section key={stage.code} title={text(stage.name)}>
           <View>
-            {catalogue
+            {offered
               .filter((entry) => entry.stage === stage.code)
-              .map((entry) => (
-                <PickerRow
-                  key={entry.code}
-                  entry={entry}
-                  areaM2={schedule.areaM2}
-                  ticked={isTicked(entry.code)}
-                  onTick={tick}
-                />
-              ))}
+              .map((entry) => {
+                const process = pickedProcess(preview.processes, entry.code);
+                return (
+                  <PickerRow
+                    key={entry.code}
+                    entry={entry}
+                    areaM2={schedule.areaM2}
+                    workDays={process?.workDays}
+                    status={process?.status}
+                    pinnedStart={process?.pinnedStart}
+                    onTick={tick}
+                  />
+                );
+              })}
           </View>
         </Section>
       ))}
@@ -124,7 +122,7 @@ export function PickerScreen(): ReactNode {
           process={unticking}
           onClose={() => setUnticking(null)}
           onConfirm={() => {
-            setTicked([unticking.code], false);
+            setTicked(unticking.code, false);
             setUnticking(null);
           }}
         />

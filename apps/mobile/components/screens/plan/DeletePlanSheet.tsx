@@ -13,7 +13,7 @@ interface Props {
 
 export function DeletePlanSheet({ data, onClose, onDeleting }: Props): ReactNode {
   const { t } = useTranslation();
-  const { plan, processes, expenses, defects } = data;
+  const { plan, processes, expenses, defects, payments } = data;
   const message = t('plans.delete.message', {
     processes: t('common.processes', { count: processes.length }),
     expenses: t('plans.delete.expenses', { count: expenses.length }),
@@ -22,7 +22,11 @@ export function DeletePlanSheet({ data, onClose, onDeleting }: Props): ReactNode
   return (
     <ConfirmSheet
       title={t('plans.delete.title', { name: plan.name })}
-      message={message}
+      message={
+        payments.length > 0
+          ? `${t('plans.delete.payments', { count: payments.length })} ${message}`
+          : message
+      }
       confirmLabel={t('common.delete')}
       onClose={onClose}
       onConfirm={() => {

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useSegments } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { planRoute } from '@/lib/plan/planRoutes';
 import type { PlanData } from '@/lib/store/accountData';
+import { OptionRows } from '../options/OptionRows';
 import { DeletePlanSheet } from './DeletePlanSheet';
 
 const PAGES = [
@@ -23,6 +24,8 @@ interface Props {
 
 export function PlanMenu({ data, onClose, onDeleting }: Props): ReactNode {
   const { t } = useTranslation();
+  // An edit that begins away from the schedule returns there, and not to the picker.
+  const isAside = useSegments().some((name) => name === 'budget' || name === 'defects');
   const [confirming, setConfirming] = useState(false);
   return (
     <Sheet title={data.plan.name} onClose={onClose}>
@@ -34,10 +37,13 @@ export function PlanMenu({ data, onClose, onDeleting }: Props): ReactNode {
             leading={<Icon name={icon} ink="secondary" />}
             onPress={() => {
               onClose();
-              router.push(planRoute(data.plan.id, page));
+              router.push(
+                planRoute(data.plan.id, page === 'edit' && isAside ? 'edit?then=back' : page),
+              );
             }}
           />
         ))}
+        <OptionRows data={data} onClose={onClose} />
         <Row
           title={t('plans.menu.delete')}
           leading={<Icon name="trash-outline" ink="bad" />}

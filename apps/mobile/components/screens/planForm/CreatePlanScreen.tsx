@@ -45,7 +45,11 @@ export function CreatePlanScreen(): ReactNode {
       earliestStart={today}
       disabled={atLimit}
       notice={atLimit ? <LimitNotice plans={others} /> : null}
-      onSave={(fields) => commit({ writes: [{ type: 'createPlan', body: { id, ...fields } }] })}
+      onSave={async (fields) =>
+        (await commit({ writes: [{ type: 'createPlan', body: { id, ...fields } }] }))
+          ? 'pick'
+          : null
+      }
     />
   );
 }

@@ -1,3 +1,4 @@
+import { dateSchema, parseKrw } from '@chagok/contract';
 import type { IsoDate } from '@chagok/scheduler';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Href, router } from 'expo-router';
@@ -8,11 +9,14 @@ import { View } from 'react-native';
 import { AmountField } from '@/components/ui/AmountField';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
+import { goBack } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { useDateField, useField } from '@/lib/forms/useField';
 import { planRoute } from '@/lib/plan/planRoutes';
+import { useOpenForm } from '@/lib/store/openForms';
+import type { FormWrite } from '@/lib/store/write';
 import { AreaField } from './AreaField';
 import { type PlanFields, planFormSchema, type TypedPlan } from './planFormSchema';
 
@@ -24,14 +28,18 @@ interface Props {
   earliestStart?: IsoDate;
   notice?: ReactNode;
   disabled?: boolean;
-  onSave: (fields: PlanFields) => Promise<boolean>;
+  belowStart?: (startDate: IsoDate) => ReactNode;
+  /** What is shown to the user if another device deletes the plan under the open form. */
+  unsavedWrites?: (fields: Pick<PlanFields, 'name' | 'budgetKrw'>) => FormWrite[];
+  /** Gives where to go next, or null if nothing was stored. */
+  onSave: (fields: PlanFields) => Promise<'pick' | 'back' | null>;
 }
 
 export function PlanForm(props: Props): ReactNode {
   const { planId, title, back, earliestStart, notice, disabled, onSave } = props;
   const { t } = useTranslation();
   const [initial] = useState(props.initial);
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, getValues } = useForm({
     defaultValues: initial,
     resolver: zodResolver(planFormSchema(t, earliestStart)),
   });
@@ -39,11 +47,20 @@ export function PlanForm(props: Props): ReactNode {
   const { guardSheet, allowLeaving } = useLeaveGuard(isDirty);
   const start = useDateField(control, 'startDate');
   const moveIn = useDateField(control, 'moveInDate');
+  useOpenForm(() => {
+    const { name, budgetKrw } = getValues();
+    const budget = parseKrw(budgetKrw);
+    return isDirty && 'value' in budget
+      ? props.unsavedWrites?.({ name, budgetKrw: budget.value })
+      : undefined;
+  });
 
   const submit = handleSubmit(async (fields) => {
-    if (!(await onSave(fields))) return;
+    const next = await onSave(fields);
+    if (!next) return;
     allowLeaving();
-    router.replace(planRoute(planId, 'pick'));
+    if (next === 'back') goBack(back);
+    else router.replace(planRoute(planId, 'pick'));
   });
 
   return (
@@ -66,8 +83,10 @@ export function PlanForm(props: Props): ReactNode {
         hint={t('planForm.nameHint')}
       />
       <DateField {...start} label={t('planForm.startDate')} min={earliestStart} />
+      {dateSchema.safeParse(start.value).success ? props.belowStart?.(start.value) : null}
       <AmountField
         {...useField(control, 'budgetKrw')}
+        large
         label={t('planForm.budget')}
         hint={t('input.krwHint')}
       />

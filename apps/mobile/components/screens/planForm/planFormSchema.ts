@@ -2,7 +2,7 @@ import { planFieldsSchema, type Plan } from '@chagok/contract';
 import type { IsoDate } from '@chagok/scheduler';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
-import { typedArea, typedKrw, typedText } from '@/lib/forms/typedSchemas';
+import { typedArea, typedPrice, typedText } from '@/lib/forms/typedSchemas';
 
 export interface TypedPlan {
   name: string;
@@ -24,7 +24,7 @@ export function planFormSchema(
     .object({
       name: typedText(t, name),
       startDate: startDate.refine((date) => date >= (earliestStart ?? date), t('planForm.past')),
-      budgetKrw: typedKrw(t),
+      budgetKrw: typedPrice(t),
       areaM2: typedArea(t),
       moveInDate,
     })

@@ -1,7 +1,8 @@
+import { isNeverSaved } from '@chagok/contract';
 import {
   budgetSums,
-  type IsoDate,
   isOverdue,
+  moveInOutlook,
   needsReview,
   progressPercent,
   spanOf,
@@ -21,7 +22,7 @@ import { useToday } from '@/lib/dates/useToday';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { planRoute } from '@/lib/plan/planRoutes';
 import { calendarOf } from '@/lib/schedule/namedCalendar';
-import { storedSchedule } from '@/lib/schedule/scheduleCommits';
+import { type ScheduleView, scheduleViewOf } from '@/lib/schedule/scheduleView';
 import type { PlanData } from '@/lib/store/accountData';
 import { useAccount } from '@/lib/store/useAccount';
 import { useIsRefusedPlan } from '@/lib/sync/useDeviceState';
@@ -29,33 +30,54 @@ import { DeletePlanSheet } from '../plan/DeletePlanSheet';
 import { PlanMenu } from '../plan/PlanMenu';
 import { SwipeToDelete } from './SwipeToDelete';
 
-function PlanFlags({ data, today }: { data: PlanData; today: IsoDate }): ReactNode {
+function PlanFlags({ view }: { view: ScheduleView }): ReactNode {
   const { t } = useFormat();
-  const calendar = calendarOf(useAccount((account) => account.offDays));
-  const { plan, processes, draft } = data;
-  const overdue = processes.filter((process) => isOverdue(process, today)).length;
-  const outdated = !draft.change && needsReview(storedSchedule(data), calendar);
-  if (plan.status === 'saved' && !draft.change && !outdated && overdue === 0) return null;
+  const { plan, stored, draft, calendar, today } = view;
+  const overdue = stored.processes.filter((process) => isOverdue(process, today)).length;
+  const outdated = !draft.change && needsReview(stored, calendar);
+  const flags = [
+    isNeverSaved(plan) && <Pill key="draft" label={t('plans.flag.draft')} />,
+    draft.change && <Pill key="unsaved" tone="note" label={t('plans.flag.unsaved')} />,
+    outdated && <Pill key="review" tone="caution" label={t('plans.flag.review')} />,
+    overdue > 0 && (
+      <Pill key="overdue" tone="bad" label={t('plans.flag.overdue', { count: overdue })} />
+    ),
+    !plan.remindersOn && <Pill key="quiet" label={t('options.remindersOff')} />,
+  ].filter(Boolean);
+  return flags.length > 0 ? <View style={layout.wrap}>{flags}</View> : null;
+}
+
+function MoveInOverrun({ view: { stored, calendar } }: { view: ScheduleView }): ReactNode {
+  const { t, date } = useFormat();
+  const { moveInDate } = stored;
+  const outlook = moveInDate && moveInOutlook(stored, moveInDate, calendar);
+  if (!outlook || outlook.spareDays >= 0) return null;
   return (
-    <View style={layout.wrap}>
-      {plan.status === 'draft' ? <Pill label={t('plans.flag.draft')} /> : null}
-      {draft.change ? <Pill tone="note" label={t('plans.flag.unsaved')} /> : null}
-      {outdated ? <Pill tone="caution" label={t('plans.flag.review')} /> : null}
-      {overdue > 0 ? <Pill tone="bad" label={t('plans.flag.overdue', { count: overdue })} /> : null}
-    </View>
+    <Text variant="label" ink="bad">
+      {t('schedule.moveIn.overrun', { date: date(moveInDate), count: -outlook.spareDays })}
+    </Text>
   );
 }
 
 export function PlanCard({ data }: { data: PlanData }): ReactNode {
   const format = useFormat();
   const { t } = format;
-  const { plan, processes, expenses } = data;
+  const { plan, expenses } = data;
   const [sheet, setSheet] = useState<'menu' | 'delete' | null>(null);
   const today = useToday();
   const refused = useIsRefusedPlan(plan.id);
+  const calendar = calendarOf(useAccount((account) => account.offDays));
+  const view = scheduleViewOf(data, calendar, today);
+  const { processes } = view.stored;
   const span = spanOf(processes);
   const percent = progressPercent(processes);
-  const { remainingKrw } = budgetSums(plan.budgetKrw, processes, expenses);
+  const { remainingKrw, unpricedCount } = budgetSums(plan.budgetKrw, processes, expenses);
+  // Estimates shows the draft's figure.
+  const draftedKrw = budgetSums(plan.budgetKrw, view.schedule.processes, expenses).remainingKrw;
+  const caveat =
+    draftedKrw === remainingKrw
+      ? unpricedCount > 0 && t('estimates.unpriced', { count: unpricedCount })
+      : t('budget.unsavedNote', { amount: format.krw(draftedKrw) });
 
   return (
     <>
@@ -68,8 +90,9 @@ export function PlanCard({ data }: { data: PlanData }): ReactNode {
                 ? format.span(span.start, span.end, today)
                 : t('plans.startsOn', { date: format.span(plan.startDate, plan.startDate, today) })}
             </Text>
+            <MoveInOverrun view={view} />
           </View>
-          <PlanFlags data={data} today={today} />
+          <PlanFlags view={view} />
           <Tiles
             figures={[
               { label: t('plans.progress'), value: `${percent}%` },
@@ -81,6 +104,11 @@ export function PlanCard({ data }: { data: PlanData }): ReactNode {
             ]}
           />
           <Meter share={percent / 100} />
+          {caveat ? (
+            <Text variant="detail" ink="secondary">
+              {caveat}
+            </Text>
+          ) : null}
           {refused ? <Text ink="caution">{t('plans.refused')}</Text> : null}
         </Touchable>
         <View style={styles.menu}>

@@ -66,6 +66,14 @@ export function PlanListScreen(): ReactNode {
         {plans.map((data) => (
           <PlanCard key={data.plan.id} data={data} />
         ))}
+        {atLimit ? (
+          <Button
+            kind="outlined"
+            icon="git-compare-outline"
+            label={t('options.compare')}
+            onPress={() => router.push('/compare')}
+          />
+        ) : null}
       </ScrollView>
     </Screen>
   );

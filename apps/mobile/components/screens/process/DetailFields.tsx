@@ -1,17 +1,16 @@
 import { type Plan, processDetailsSchema, type ScheduledProcess } from '@chagok/contract';
-import { balanceKrw, OWN_CODE } from '@chagok/scheduler';
+import { OWN_CODE } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AmountField } from '@/components/ui/AmountField';
 import { layout } from '@/components/ui/layout';
-import { Text } from '@/components/ui/Text';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { dialNumber } from '@/lib/crews/dialNumber';
-import { typedKrwOr, typedText } from '@/lib/forms/typedSchemas';
+import { typedText } from '@/lib/forms/typedSchemas';
 import { useAutoSave } from '@/lib/forms/useAutoSave';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { saveDetails } from '@/lib/schedule/scheduleActions';
 import { CrewContact } from '../schedule/crews/CrewContact';
+import { CostsRow } from '../costs/CostsRow';
 import { EstimateField } from './EstimateField';
 
 interface Props {
@@ -38,51 +37,24 @@ function DetailText({ planId, processId, name, stored, ...input }: DetailTextPro
   return <TextField {...input} {...field} label={t(`process.${name}`)} />;
 }
 
-function PaidField({
-  planId,
-  processId,
-  paidKrw,
-}: {
-  planId: string;
-  processId: string;
-  paidKrw: number;
-}): ReactNode {
-  const { t, digits } = useFormat();
-  const { field } = useAutoSave({
-    stored: paidKrw,
-    toText: (amount) => (amount === 0 ? '' : digits(amount)),
-    schema: typedKrwOr(t, 0),
-    save: (amount) => saveDetails(planId, processId, { paidKrw: amount }),
-  });
-  return <AmountField {...field} label={t('process.paid')} hint={t('process.paidHint')} />;
-}
-
 /** Everything here is stored at once, and moves no date. */
 export function DetailFields({ plan, process }: Props): ReactNode {
   const format = useFormat();
-  const { t, krw } = format;
-  const { id, estimateKrw, paidKrw, contactPhone } = process;
+  const { t } = format;
+  const { id, estimateKrw, contactPhone } = process;
   const ids = { planId: plan.id, processId: id };
-  const balance = balanceKrw(process);
 
   return (
     <>
       {process.code === OWN_CODE ? <DetailText {...ids} name="name" stored={process.name} /> : null}
-      <EstimateField
-        {...ids}
-        estimateKrw={estimateKrw}
-        label={t('process.estimate')}
-        hint={t('input.krwHint')}
-      />
-      <View style={layout.stack}>
-        <PaidField {...ids} paidKrw={paidKrw} />
-        {paidKrw > 0 && estimateKrw !== null ? (
-          <Text variant="strong" ink={balance < 0 ? 'bad' : 'text'}>
-            {t(balance < 0 ? 'process.overpaid' : 'process.balance', {
-              amount: krw(Math.abs(balance)),
-            })}
-          </Text>
-        ) : null}
+      <View>
+        <EstimateField
+          {...ids}
+          estimateKrw={estimateKrw}
+          label={t('process.estimate')}
+          hint={t('input.krwHint')}
+        />
+        <CostsRow {...ids} />
       </View>
       <DetailText {...ids} name="contactName" stored={process.contactName} />
       <View style={layout.stack}>

@@ -1,5 +1,5 @@
 import { LIMITS } from '@chagok/contract';
-import { catalogueEntry, hasDetails, type Wait } from '@chagok/scheduler';
+import { catalogueEntry, type Wait } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -8,12 +8,13 @@ import { layout } from '@/components/ui/layout';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useJobAccounts } from '@/lib/costs/useJobAccounts';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { stepSchedule } from '@/lib/schedule/scheduleActions';
 import { waitLength, waitText } from '@/lib/schedule/wording';
 import { DaysField } from './DaysField';
 import type { ProcessProps } from './processProps';
-import { RemoveProcessSheet } from './RemoveProcessSheet';
+import { isWorthAsking, RemoveProcessSheet } from './RemoveProcessSheet';
 
 const COUNTINGS = ['calendar', 'work'] as const;
 
@@ -95,6 +96,7 @@ interface Props extends ProcessProps {
 export function OrderAndWaitSheet({ onClose, onRemoving, ...props }: Props): ReactNode {
   const { t } = useFormat();
   const { process, view } = props;
+  const accounts = useJobAccounts();
   const [confirming, setConfirming] = useState(false);
   const remove = (): void => {
     onClose();
@@ -111,7 +113,7 @@ export function OrderAndWaitSheet({ onClose, onRemoving, ...props }: Props): Rea
           <Button
             kind="danger"
             label={t('process.remove.open')}
-            onPress={() => (hasDetails(process) ? setConfirming(true) : remove())}
+            onPress={() => (isWorthAsking(process, accounts) ? setConfirming(true) : remove())}
           />
         </>
       }

@@ -1,7 +1,16 @@
 import type { ScheduledProcess } from '@chagok/contract';
+import { hasDetails, type JobAccount } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { useJobAccounts } from '@/lib/costs/useJobAccounts';
 import { useFormat } from '@/lib/i18n/useFormat';
+
+/** Whether removing it takes more than a tick would put back. */
+export function isWorthAsking(process: ScheduledProcess, accounts: readonly JobAccount[]): boolean {
+  const { quotes = [], payments = [] } = accounts.find((it) => it.processId === process.id) ?? {};
+  const isUnderWay = process.status !== 'todo' || process.pinnedStart !== null;
+  return isUnderWay || hasDetails(process) || quotes.length + payments.length > 0;
+}
 
 interface Props {
   process: ScheduledProcess;
@@ -10,19 +19,33 @@ interface Props {
 }
 
 export function RemoveProcessSheet({ process, onConfirm, onClose }: Props): ReactNode {
-  const { t, krw, processName } = useFormat();
-  const { estimateKrw, paidKrw, contactName, contactPhone, notes } = process;
-  const details = [
-    estimateKrw !== null && t('process.remove.estimate', { amount: krw(estimateKrw) }),
-    paidKrw > 0 && t('process.remove.paid', { amount: krw(paidKrw) }),
-    contactName + contactPhone !== '' && t('process.remove.contact'),
-    notes !== '' && t('process.remove.notes'),
-  ].filter(Boolean);
+  const { t, krw, date, processName } = useFormat();
+  const { id, status, pinnedStart, estimateKrw, contactName, contactPhone, notes } = process;
+  const account = useJobAccounts().find(({ processId }) => processId === id);
+  const { quotes = [], payments = [], paidKrw = 0 } = account ?? {};
+  const listed = (...parts: (string | false)[]): string => parts.filter(Boolean).join(', ');
+  const details = listed(
+    estimateKrw !== null && t('picker.remove.estimate', { amount: krw(estimateKrw) }),
+    contactName + contactPhone !== '' && t('picker.remove.contact'),
+    notes !== '' && t('picker.remove.notes'),
+  );
+  const records = listed(
+    quotes.length > 0 && t('costs.quote.count', { count: quotes.length }),
+    payments.length > 0 && t('costs.payment.count', { count: payments.length }),
+    paidKrw > 0 && t('costs.paidAmount', { amount: krw(paidKrw) }),
+  );
+  const sentences = [
+    status !== 'todo' && t(`picker.remove.${status}`),
+    status === 'todo' && pinnedStart && t('picker.remove.pinned', { date: date(pinnedStart) }),
+    details && t('picker.remove.details', { details }),
+    records && t('costs.gone.kept', { records }),
+    t('picker.remove.undoable'),
+  ];
   return (
     <ConfirmSheet
-      title={t('process.remove.title', { name: processName(process) })}
-      message={t('process.remove.message', { details: details.join(', ') })}
-      confirmLabel={t('process.remove.confirm')}
+      title={t('picker.remove.title', { name: processName(process) })}
+      message={sentences.filter(Boolean).join(' ')}
+      confirmLabel={t('picker.remove.confirm')}
       onConfirm={onConfirm}
       onClose={onClose}
     />

@@ -1,12 +1,11 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
-import { Switch } from 'react-native-paper';
+import { Linking, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
 import { Row } from '@/components/ui/Row';
-import { Touchable } from '@/components/ui/Touchable';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { requestNotifyPermission, useNotifyPermission } from '@/lib/reminders/deviceReminders';
 import { commit } from '@/lib/store/commit';
 import { useAccount } from '@/lib/store/useAccount';
@@ -40,17 +39,12 @@ export function NotificationsRow(): ReactNode {
 
   return (
     <View style={layout.stack}>
-      <Touchable role="switch" aria-checked={isOn} onPress={toggle}>
-        <Row
-          title={title}
-          detail={t('settings.notifications.detail')}
-          trailing={
-            <View aria-hidden style={styles.picture}>
-              <Switch value={isOn} />
-            </View>
-          }
-        />
-      </Touchable>
+      <SwitchRow
+        title={title}
+        detail={t('settings.notifications.detail')}
+        isOn={isOn}
+        onToggle={toggle}
+      />
       {(wasRefused && !isGranted) || (isWanted && permission === 'blocked') ? (
         <Banner tone="caution" text={t('settings.notifications.refused')}>
           <Button
@@ -63,6 +57,3 @@ export function NotificationsRow(): ReactNode {
     </View>
   );
 }
-
-// The whole row is the control, as the system's switch is smaller than a thumb.
-const styles = StyleSheet.create({ picture: { pointerEvents: 'none' } });

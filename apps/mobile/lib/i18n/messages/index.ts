@@ -2,10 +2,12 @@ import { bars } from './bars';
 import { budget } from './budget';
 import { calendar } from './calendar';
 import { common } from './common';
+import { costs } from './costs';
 import { crews } from './crews';
 import { defects } from './defects';
 import { estimates } from './estimates';
 import { input } from './input';
+import { options } from './options';
 import { pages } from './pages';
 import { picker } from './picker';
 import { planForm } from './planForm';
@@ -25,10 +27,12 @@ export const areas = {
   budget,
   calendar,
   common,
+  costs,
   crews,
   defects,
   estimates,
   input,
+  options,
   pages,
   picker,
   planForm,

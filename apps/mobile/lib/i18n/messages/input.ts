@@ -11,6 +11,7 @@ export const input = defineMessages(
     vat: 'VAT {{amount}}',
     addVat: '+VAT',
     meantMan: 'Did you mean {{amount}}?',
+    whichAmount: 'Choose which amount you meant',
     yesMan: 'Yes, {{amount}}',
     noMan: 'No, {{amount}}',
     krw: {
@@ -46,6 +47,7 @@ export const input = defineMessages(
     vat: '부가세 {{amount}}',
     addVat: '+부가세',
     meantMan: '혹시 {{amount}}인가요?',
+    whichAmount: '어느 금액인지 골라 주세요',
     yesMan: '네, {{amount}}',
     noMan: '아니요, {{amount}}',
     krw: {

@@ -16,9 +16,16 @@ export const planForm = defineMessages(
     moveIn: 'Move-in date (optional)',
     clearMoveIn: 'Remove move-in date',
     moveInBeforeStart: 'Move-in cannot be before the start date',
+    pins: {
+      passed: 'With this start, {{count}} pins are too early',
+      passed_one: 'With this start, a pin is too early',
+      moves: '{{name}}: {{from}} → {{to}}',
+      stays: '{{name}}: stays on {{from}}',
+      move: 'Move the pins along',
+    },
     deleteOther: 'Delete “{{name}}”',
     movesDates:
-      'A new start date or area opens as a draft. Saved dates change only when you save the schedule.',
+      'A new start, area or move-in opens as a draft. Saved dates change only when you save the schedule.',
   },
   {
     createTitle: '새 계획',
@@ -34,8 +41,14 @@ export const planForm = defineMessages(
     moveIn: '입주일 (선택)',
     clearMoveIn: '입주일 지우기',
     moveInBeforeStart: '입주일은 시작일보다 빠를 수 없어요',
+    pins: {
+      passed: '시작일을 미루면 고정한 날짜 {{count}}개가 너무 일러요',
+      moves: '{{name}}: {{from}} → {{to}}',
+      stays: '{{name}}: {{from}} 그대로',
+      move: '고정한 날짜도 함께 미루기',
+    },
     deleteOther: '‘{{name}}’ 삭제',
     movesDates:
-      '시작일이나 면적을 바꾸면 변경안으로 열려요. 일정 화면에서 저장해야 날짜가 바뀌어요.',
+      '시작일, 면적, 입주일을 바꾸면 변경안으로 열려요. 일정 화면에서 저장해야 날짜가 바뀌어요.',
   },
 );

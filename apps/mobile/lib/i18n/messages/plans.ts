@@ -34,6 +34,8 @@ export const plans = defineMessages(
       title: 'Delete “{{name}}”?',
       message:
         'Its {{processes}}, {{expenses}} and {{defects}} go with it, on all your devices, along with their photos, links and reminders. This cannot be undone.',
+      payments: 'This plan records {{count}} payments to crews.',
+      payments_one: 'This plan records a payment to a crew.',
       expenses: '{{count}} expenses',
       expenses_one: '1 expense',
       defects: '{{count}} defects',
@@ -65,13 +67,14 @@ export const plans = defineMessages(
       open: '{{name}} 메뉴',
       edit: '계획 수정',
       pick: '공정 고르기',
-      estimates: '견적 입력',
+      estimates: '예상 비용',
       delete: '계획 삭제',
     },
     delete: {
       title: '‘{{name}}’ 계획을 삭제할까요?',
       message:
         '{{processes}}, {{expenses}}, {{defects}}과 사진, 공유 링크, 알림이 모든 기기에서 함께 삭제돼요. 되돌릴 수 없어요.',
+      payments: '업체 지급 내역 {{count}}건도 사라져요.',
       expenses: '지출 {{count}}건',
       defects: '하자 {{count}}건',
     },

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { Row } from './Row';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  detail?: string;
+  leading?: ReactNode;
+  isOn: boolean;
+  onToggle: () => void;
+}
+
+/** The whole row is the control, as the system's switch is smaller than a thumb. */
+export function SwitchRow({ isOn, onToggle, ...row }: Props): ReactNode {
+  return (
+    <Touchable role="switch" aria-checked={isOn} onPress={onToggle}>
+      <Row
+        {...row}
+        trailing={
+          <View aria-hidden style={styles.picture}>
+            <Switch value={isOn} />
+          </View>
+        }
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ picture: { pointerEvents: 'none' } });
