@@ -1,7 +1,7 @@
 import { router, Stack } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DefectDraftResumer } from '@/components/screens/defects/DefectDraftResumer';
+import { DefectFormResumer } from '@/components/screens/defects/DefectFormResumer';
 import { Button } from '@/components/ui/Button';
 import { openAccount, useOpening } from '@/lib/session/openAccount';
 import { useSession } from '@/lib/session/session';
@@ -23,7 +23,7 @@ function OpenAccount(): ReactNode {
   return (
     <>
       <Stack screenOptions={stackOptions} />
-      <DefectDraftResumer />
+      <DefectFormResumer />
     </>
   );
 }

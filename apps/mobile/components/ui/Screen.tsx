@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '@/constants/theme';
 import { SyncIndicator } from '../sync/SyncIndicator';
+import { FormScroll } from './FormScroll';
 import { Header, type HeaderProps } from './Header';
 import { layout } from './layout';
 
@@ -28,9 +29,7 @@ export function Screen({ children, footer, scroll = true, docked, ...header }: P
         <Header {...header} />
         <SyncIndicator />
         {scroll ? (
-          <ScrollView contentContainerStyle={layout.page} keyboardShouldPersistTaps="handled">
-            {children}
-          </ScrollView>
+          <FormScroll contentContainerStyle={layout.page}>{children}</FormScroll>
         ) : (
           <View style={layout.fill}>{children}</View>
         )}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space } from '@/constants/theme';
 import { useSheetLayer } from '@/lib/feedback/sheetLayers';
+import { FormScroll } from './FormScroll';
 import { IconButton } from './IconButton';
 import { layout } from './layout';
 import { SheetLayer } from './SheetLayer';
@@ -48,13 +49,9 @@ export function Sheet({ title, onClose, children, footer, busy, scroll = true }:
           </View>
           {scroll ? (
             // Focusable, so that a keyboard can scroll a body that is only text.
-            <ScrollView
-              tabIndex={0}
-              contentContainerStyle={styles.body}
-              keyboardShouldPersistTaps="handled"
-            >
+            <FormScroll tabIndex={0} contentContainerStyle={styles.body}>
               {children}
-            </ScrollView>
+            </FormScroll>
           ) : (
             <View style={[styles.body, layout.shrink]}>{children}</View>
           )}

@@ -27,7 +27,8 @@ export interface TextFieldProps extends FieldProps, Pick<TextInputProps, InputPr
 
 /** It has no `maxLength`, which would cut pasted text silently. Too long a text gets an error. */
 export function TextField(props: TextFieldProps): ReactNode {
-  const { label, hint, error, onChange, onBlur, onSubmit, trailing, ref, ...input } = props;
+  const { label, hint, error, frameRef, onChange, onBlur, onSubmit, trailing, ref, ...input } =
+    props;
   // In an inner sheet, `value` arrives a render late, and the old text would undo a half-made syllable.
   const [echo, setEcho] = useState<string | null>(null);
   const change = (text: string): void => {
@@ -36,7 +37,7 @@ export function TextField(props: TextFieldProps): ReactNode {
     queueMicrotask(() => setEcho(null));
   };
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={label} hint={hint} error={error} frameRef={frameRef}>
       <View style={layout.row}>
         <View style={layout.fill}>
           <TextInput

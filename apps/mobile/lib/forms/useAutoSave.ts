@@ -1,4 +1,6 @@
 import { createContext, use, useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
+import { useOpenForm } from '@/lib/store/openForms';
 import type { Typed } from './typedSchemas';
 
 interface Options<Value> {
@@ -24,6 +26,8 @@ interface Typing<Value> {
   text: string;
   /** Put back if the text turns bad, so that the "3" on the way to "3,50" is not left stored. */
   before: Value;
+  /** What this field last stored, or began with. Any other stored value came from elsewhere. */
+  own: Value;
   state: 'typing' | 'paused' | 'failed';
 }
 
@@ -32,30 +36,50 @@ export const HoldScreenContext = createContext<() => () => void>(() => () => und
 
 const PAUSE_MS = 700;
 
-/** A text field with no Save button: it stores itself on a pause, on leaving it and on closing. */
+/**
+ * A text field with no Save button: it stores itself on a pause, and on leaving the field, the screen
+ * or the app. Once stored, it writes nothing more and follows a newer value.
+ */
 export function useAutoSave<Value>(options: Options<Value>): AutoSaved<Value> {
   const { stored, toText, schema, save } = options;
-  const [typing, setTyping] = useState<Typing<Value> | null>(null);
-  const parsed = typing && schema.safeParse(typing.text);
+  const [lastTyped, setTyping] = useState<Typing<Value> | null>(null);
+  const lastParsed = lastTyped && schema.safeParse(lastTyped.text);
+  const isOvertaken =
+    lastTyped?.state === 'paused' && lastParsed?.success && lastTyped.own !== stored;
+  const [typing, parsed] = isOvertaken ? [] : [lastTyped, lastParsed];
 
   async function store(leaving: boolean): Promise<void> {
     if (!typing || !parsed) return;
-    const value = parsed.success ? parsed.data : typing.before;
-    const saved = value === stored || (await save(value));
-    const done = leaving && saved && parsed.success;
+    const { text, before, own, state } = typing;
+    const fallback = stored === own ? before : own;
+    const value = parsed.success ? parsed.data : fallback;
+    const isNew = value !== stored && (value !== own || state === 'failed');
+    if (isNew) setTyping((latest) => latest && { ...latest, own: value });
+    const saved = !isNew || (await save(value));
     setTyping((latest) => {
-      if (latest?.text !== typing.text) return latest;
-      return done ? null : { ...latest, state: saved ? 'paused' : 'failed' };
+      if (latest?.text !== text) return latest;
+      if (!saved) return { ...latest, own, state: 'failed' };
+      return leaving && parsed.success ? null : { ...latest, own: value, state: 'paused' };
     });
   }
 
   const storeLatest = useEffectEvent(store);
+  const unsettledText = typing?.state === 'typing' ? typing.text : null;
   useEffect(() => {
-    if (typing?.state !== 'typing') return;
+    if (unsettledText === null) return;
     const timer = setTimeout(() => void storeLatest(false), PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typing]);
+    // Android stops timers in the background, and either system may end the app there.
+    const appState = AppState.addEventListener('change', () => void storeLatest(false));
+    return () => {
+      clearTimeout(timer);
+      appState.remove();
+    };
+  }, [unsettledText]);
   useEffect(() => () => void storeLatest(true), []);
+  useOpenForm(() => {
+    if (unsettledText !== null && parsed?.success) void store(false);
+    return undefined;
+  });
 
   const holdScreen = use(HoldScreenContext);
   const unstored = parsed?.success === false || typing?.state === 'failed';
@@ -69,8 +93,12 @@ export function useAutoSave<Value>(options: Options<Value>): AutoSaved<Value> {
     field: {
       value: typing?.text ?? toText(stored),
       error: typing?.state === 'typing' ? undefined : parsed?.error?.issues[0]?.message,
-      onChange: (text) =>
-        setTyping({ text, before: typing ? typing.before : stored, state: 'typing' }),
+      onChange: (text) => {
+        // Bad text is still shown after another device's change, and its correction starts afresh.
+        const isAfresh = !typing || (typing.state === 'paused' && typing.own !== stored);
+        const { before, own } = isAfresh ? { before: stored, own: stored } : typing;
+        setTyping({ text, before, own, state: 'typing' });
+      },
       onBlur: () => void store(true),
       onSubmit: () => void store(true),
     },

@@ -3,6 +3,7 @@ import {
   type FieldPath,
   type FieldPathValue,
   type FieldValues,
+  type RefCallBack,
   useController,
 } from 'react-hook-form';
 
@@ -10,6 +11,7 @@ export interface Field<Value> {
   value: Value;
   onChange: (value: Value) => void;
   error: string | undefined;
+  frameRef: RefCallBack;
 }
 
 /** Props that bind any of the kit's fields to a form. */
@@ -18,7 +20,8 @@ export function useField<Values extends FieldValues, Name extends FieldPath<Valu
   name: Name,
 ): Field<FieldPathValue<Values, Name>> {
   const { field, fieldState } = useController({ control, name });
-  return { value: field.value, onChange: field.onChange, error: fieldState.error?.message };
+  const { value, onChange, ref: frameRef } = field;
+  return { value, onChange, frameRef, error: fieldState.error?.message };
 }
 
 /** Binds a `DateField`, so that a false date blocks the form rather than saving the one before. */

@@ -7,8 +7,13 @@ import { fitted, JPEG_QUALITY } from './photoSizes';
 
 export type PhotoOutcome = 'kept' | 'unreadable' | 'noSpace';
 
-async function saveJpeg(image: ImageRef): Promise<File> {
-  const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+/** A phone cannot put white behind a picture, and its JPEG would turn the clear parts black. */
+function formatFor(uri: string): SaveFormat {
+  return /\.(jpe?g|hei[cf])$/i.test(uri) ? SaveFormat.JPEG : SaveFormat.WEBP;
+}
+
+async function saved(image: ImageRef, format: SaveFormat): Promise<File> {
+  const { uri } = await image.saveAsync({ format, compress: JPEG_QUALITY });
   image.release();
   return new File(uri);
 }
@@ -27,13 +32,13 @@ async function resized(uri: string): Promise<Record<PhotoSize, ImageRef>> {
   }
 }
 
-/** Keeps a picked photo as a small upright JPEG without EXIF, whatever its format was. */
+/** Keeps a picked photo small, upright and without EXIF. */
 export async function keepPhoto(id: string, { uri }: ImagePickerAsset): Promise<PhotoOutcome> {
   const images = await resized(uri).catch(() => null);
   if (!images) return 'unreadable';
   try {
-    await (await saveJpeg(images.thumb)).move(copyFile(id, 'thumb'));
-    await (await saveJpeg(images.full)).move(waitingFile(id));
+    await (await saved(images.thumb, formatFor(uri))).move(copyFile(id, 'thumb'));
+    await (await saved(images.full, formatFor(uri))).move(waitingFile(id));
     return 'kept';
   } catch {
     return 'noSpace';

@@ -2,14 +2,15 @@ import { LIMITS } from '@chagok/contract';
 import { randomUUID } from 'expo-crypto';
 import * as ImagePicker from 'expo-image-picker';
 import { keepPhoto, type PhotoOutcome } from './keepPhoto';
+import { eraseOriginals, originalsSince } from './pickerFiles';
 
-/** `interrupted` is a pick that was open when Android ended the app. */
-export type PhotoSource = 'camera' | 'library' | 'interrupted';
+export type PhotoSource = 'camera' | 'library';
 
 export type PhotoProblem =
   | Exclude<PhotoOutcome, 'kept'>
   | 'cameraDenied'
   | 'cameraFailed'
+  | 'interrupted'
   | 'libraryFailed'
   | 'tooLarge'
   | 'tooMany';
@@ -25,10 +26,6 @@ export interface KeptPhotos {
 }
 
 async function launch(source: PhotoSource, room: number): Promise<Picked> {
-  if (source === 'interrupted') {
-    const result = await ImagePicker.getPendingResultAsync();
-    return { assets: (result && 'assets' in result && result.assets) || [] };
-  }
   // The system's photo picker needs no permission.
   if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
     return { assets: [], problem: 'cameraDenied' };
@@ -50,6 +47,16 @@ export function pickPhotos(source: PhotoSource, room: number): Promise<Picked> {
   return launch(source, room).catch(() => ({ assets: [], problem }));
 }
 
+/**
+ * The outcome of a pick that was open when the app was ended. Android keeps the result if it ended
+ * only the activity. If it killed the process, only the camera's file is left.
+ */
+export async function interruptedPick(since: number): Promise<Picked> {
+  const result = await ImagePicker.getPendingResultAsync().catch(() => null);
+  const assets = (result && 'assets' in result && result.assets) || originalsSince(since);
+  return { assets, problem: assets.length > 0 ? undefined : 'interrupted' };
+}
+
 /** Keeps the usable ones, one at a time to spare memory. Not every picker heeds the limit. */
 export async function keepPicked({ assets, problem }: Picked, room: number): Promise<KeptPhotos> {
   const ids: string[] = [];
@@ -66,5 +73,6 @@ export async function keepPicked({ assets, problem }: Picked, room: number): Pro
       else problems.add(outcome);
     }
   }
+  eraseOriginals();
   return { ids, problems: [...problems] };
 }

@@ -1,5 +1,5 @@
 import type { User } from '@chagok/contract';
-import { eraseDefectDrafts } from '@/lib/defects/defectDrafts';
+import { eraseDefectForms } from '@/lib/defects/storedDefectForms';
 import { removePhotoFile } from '@/lib/photos/photoFiles';
 import type { DeviceDatabase } from '@/lib/store/DeviceDatabase';
 import { uploadIdsOf } from '@/lib/store/queuedWrite';
@@ -9,7 +9,7 @@ import { deletionMark } from './deletionMark';
 export async function eraseAccount(database: DeviceDatabase, user: User): Promise<void> {
   const { queue } = await database.load(user);
   await Promise.all(uploadIdsOf(queue).map(removePhotoFile));
-  await eraseDefectDrafts(user.id);
+  await eraseDefectForms(user.id);
   await database.erase(user.id);
   await deletionMark.clear();
 }

@@ -59,7 +59,12 @@ export function BudgetScreen(): ReactNode {
         ListEmptyComponent={<EmptyState title={t('budget.empty')} hint={t('budget.emptyHint')} />}
       />
       {form ? (
-        <ExpenseSheet planId={plan.id} expense={form.expense} onClose={() => setForm(null)} />
+        <ExpenseSheet
+          planId={plan.id}
+          opened={form.expense}
+          latest={expenses.find(({ id }) => id === form.expense?.id)}
+          onClose={() => setForm(null)}
+        />
       ) : null}
     </PlanScreen>
   );

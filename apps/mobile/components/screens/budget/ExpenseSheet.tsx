@@ -12,44 +12,61 @@ import { useToday } from '@/lib/dates/useToday';
 import { changedFields } from '@/lib/forms/changedFields';
 import { typedKrw, typedText } from '@/lib/forms/typedSchemas';
 import { useDateField, useField } from '@/lib/forms/useField';
+import { useFollowedRecord } from '@/lib/forms/useFollowedRecord';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { commit } from '@/lib/store/commit';
-import type { Write } from '@/lib/store/write';
+import { useOpenForm } from '@/lib/store/openForms';
+import type { FormWrite } from '@/lib/store/write';
+
+type Fields = Pick<Expense, 'category' | 'amountKrw' | 'date' | 'memo'>;
 
 interface Props {
   planId: string;
   /** As it was when the sheet opened. Without one, the sheet adds an expense. */
-  expense?: Expense;
+  opened?: Expense;
+  /** The same expense as it is stored now. */
+  latest?: Expense;
   onClose: () => void;
 }
 
-export function ExpenseSheet({ planId, expense, onClose }: Props): ReactNode {
+export function ExpenseSheet({ planId, opened, latest, onClose }: Props): ReactNode {
   const { t, digits, krw } = useFormat();
   const today = useToday();
-  const [id] = useState(() => expense?.id ?? randomUUID());
-  const { control, handleSubmit } = useForm({
+  const [id] = useState(() => opened?.id ?? randomUUID());
+  const toValues = (record?: Expense): Omit<Fields, 'amountKrw'> & { amountKrw: string } => ({
+    category: record?.category ?? 'material',
+    amountKrw: record ? digits(record.amountKrw) : '',
+    date: record?.date ?? today,
+    memo: record?.memo ?? '',
+  });
+  const { control, handleSubmit, getValues, resetField } = useForm({
     resolver: zodResolver(
       expenseFieldsSchema.extend({
         amountKrw: typedKrw(t),
         memo: typedText(t, expenseFieldsSchema.shape.memo),
       }),
     ),
-    defaultValues: {
-      category: expense?.category ?? 'material',
-      amountKrw: expense ? digits(expense.amountKrw) : '',
-      date: expense?.date ?? today,
-      memo: expense?.memo ?? '',
-    },
+    defaultValues: toValues(opened),
   });
   const { isDirty, isSubmitting } = useFormState({ control });
+  const expense = useFollowedRecord({ getValues, resetField }, { opened, latest, toValues });
 
-  const store = async (write: Write): Promise<void> => {
-    if (await commit({ writes: [write] })) onClose();
+  const writesOf = (fields: Fields): FormWrite[] => {
+    if (!expense) return [{ type: 'createExpense', planId, body: { id, ...fields } }];
+    const body = changedFields<Fields>(expense, fields);
+    return body ? [{ type: 'updateExpense', planId, id, body, seen: expense }] : [];
   };
-  const save = handleSubmit((fields) => {
-    if (!expense) return store({ type: 'createExpense', planId, body: { id, ...fields } });
-    const body = changedFields(expense, fields);
-    return body ? store({ type: 'updateExpense', planId, id, body }) : onClose();
+  const store = async (writes: FormWrite[]): Promise<void> => {
+    if (await commit({ writes })) onClose();
+  };
+  const save = handleSubmit((fields) => store(writesOf(fields)));
+  useOpenForm(() => {
+    if (!isDirty) return undefined;
+    const { category, amountKrw, date, memo } = getValues();
+    const amount = typedKrw(t).safeParse(amountKrw).data;
+    // An amount that cannot be read yet is kept as it was typed.
+    const words = amount === undefined ? `${amountKrw} ${memo}`.trim() : memo;
+    return writesOf({ category, amountKrw: amount ?? 0, date: date || today, memo: words });
   });
 
   return (
@@ -63,7 +80,7 @@ export function ExpenseSheet({ planId, expense, onClose }: Props): ReactNode {
         expense && {
           title: t('budget.deleteTitle'),
           message: t('budget.deleteMessage', { amount: krw(expense.amountKrw) }),
-          onConfirm: () => store({ type: 'deleteExpense', planId, id }),
+          onConfirm: () => store([{ type: 'deleteExpense', planId, id, seen: expense }]),
         }
       }
     >

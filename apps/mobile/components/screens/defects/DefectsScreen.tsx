@@ -13,7 +13,7 @@ import { usePlanData } from '@/lib/plan/usePlanData';
 import { useWaitingPhotoIds } from '@/lib/sync/waitingPhotos';
 import { DefectRow } from './DefectRow';
 import { DefectSheet } from './form/DefectSheet';
-import { useOpenDraft } from './form/useOpenDraft';
+import { useDefectForm } from './form/useDefectForm';
 import { ActiveLinks } from './share/ActiveLinks';
 import { ShareSheet } from './share/ShareSheet';
 
@@ -21,7 +21,7 @@ export function DefectsScreen(): ReactNode {
   const { t, digits } = useFormat();
   const { plan, defects } = usePlanData();
   const waiting = useWaitingPhotoIds();
-  const form = useOpenDraft(plan.id);
+  const form = useDefectForm(plan.id);
   const [sharing, setSharing] = useState<{ link?: ShareLink } | null>(null);
   const isFull = defects.length >= LIMITS.defectsPerPlan;
   const fixed = defects.filter(({ status }) => status === 'fixed').length;
@@ -82,7 +82,13 @@ export function DefectsScreen(): ReactNode {
         }
         ListEmptyComponent={<EmptyState title={t('defects.empty')} hint={t('defects.emptyHint')} />}
       />
-      {form.draft ? <DefectSheet draft={form.draft} onClose={form.close} /> : null}
+      {form.opened ? (
+        <DefectSheet
+          opened={form.opened}
+          latest={defects.find(({ id }) => id === form.opened?.id)}
+          onClose={form.close}
+        />
+      ) : null}
       {sharing ? <ShareSheet activeLink={sharing.link} onClose={() => setSharing(null)} /> : null}
     </PlanScreen>
   );

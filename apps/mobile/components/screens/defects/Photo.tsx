@@ -30,7 +30,7 @@ export function Photo({ path, size, label, style }: Props): ReactNode {
           source={{ uri }}
           aria-label={label}
           resizeMode={isFull ? 'contain' : 'cover'}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, styles.image]}
         />
       ) : null}
       {uri === undefined && isFull ? <ActivityIndicator aria-label={label} /> : null}
@@ -52,5 +52,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
     backgroundColor: colors.recessed,
   },
+  // A phone keeps a picture's transparency until the backend puts white behind it.
+  image: { backgroundColor: colors.panel },
   reason: { padding: space.md, textAlign: 'center' },
 });

@@ -6,9 +6,9 @@ import type { DateFieldProps } from './types';
 
 /** The field on a phone, where a tap opens the system's picker. */
 export function DateButton(props: DateFieldProps & { onPress: () => void }): ReactNode {
-  const { label, hint, error, value, onPress } = props;
+  const { label, value, onPress } = props;
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame {...props}>
       <Touchable aria-label={label} aria-valuetext={useDateText(value)} onPress={onPress}>
         <DateFace value={value} />
       </Touchable>

@@ -9,16 +9,7 @@ import type { DateFieldProps } from './types';
 
 /** The browser's date input lies unseen over the face, and shows itself to keyboard users. */
 export function DateField(props: DateFieldProps): ReactNode {
-  const {
-    label,
-    hint,
-    error,
-    value,
-    suggested,
-    min = LIMITS.firstDate,
-    onChange,
-    onFalseDate,
-  } = props;
+  const { label, error, value, suggested, min = LIMITS.firstDate, onChange, onFalseDate } = props;
   const { t } = useTranslation();
   // Typing passes through dates that nobody means, so it counts only on Enter or on leaving.
   const [typed, setTyped] = useState<string | null>(null);
@@ -36,7 +27,7 @@ export function DateField(props: DateFieldProps): ReactNode {
   };
 
   return (
-    <FieldFrame label={label} hint={hint} error={refused ? t('input.date', LIMITS) : error}>
+    <FieldFrame {...props} error={refused ? t('input.date', LIMITS) : error}>
       <View>
         <DateFace value={value} />
         <input

@@ -6,72 +6,87 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { TextField } from '@/components/ui/TextField';
-import { defectCommit } from '@/lib/defects/defectCommit';
+import { type DefectEntry, type DefectForm, defectWrites, entryOf } from '@/lib/defects/defectForm';
 import {
-  type DefectDraft,
-  discardDefectDraft,
-  forgetDefectDraft,
-  storeDefectDraft,
-} from '@/lib/defects/defectDrafts';
+  discardDefectForm,
+  forgetDefectForm,
+  storeDefectForm,
+} from '@/lib/defects/storedDefectForms';
 import { changedFields } from '@/lib/forms/changedFields';
 import { typedText } from '@/lib/forms/typedSchemas';
 import { useField } from '@/lib/forms/useField';
-import { removePhotoFile } from '@/lib/photos/photoFiles';
+import { useFollowedRecord } from '@/lib/forms/useFollowedRecord';
 import { commit } from '@/lib/store/commit';
+import { useOpenForm } from '@/lib/store/openForms';
 import { useAccount } from '@/lib/store/useAccount';
 import { PhotosField } from './PhotosField';
 
 const rules = defectFieldsSchema.shape;
 
 interface Props {
-  draft: DefectDraft;
+  opened: DefectForm;
+  /** The defect as it is stored now. */
+  latest: DefectEntry | undefined;
   onClose: () => void;
 }
 
-export function DefectSheet({ draft, onClose }: Props): ReactNode {
+export function DefectSheet({ opened, latest, onClose }: Props): ReactNode {
   const { t } = useTranslation();
+  const { planId, id, isNew } = opened;
   const userId = useAccount(({ user }) => user.id);
   const [isPreparing, setPreparing] = useState(false);
-  const { control, handleSubmit, getValues } = useForm({
+  const [pickingSince, setPickingSince] = useState(opened.pickingSince);
+  const [pickedIds, setPickedIds] = useState(opened.droppedIds ?? []);
+  const { control, handleSubmit, getValues, resetField } = useForm({
     resolver: zodResolver(
       defectFieldsSchema.extend({
         location: typedText(t, rules.location),
         notes: typedText(t, rules.notes),
       }),
     ),
-    defaultValues: draft.entry,
+    defaultValues: opened.entry,
   });
   const { isSubmitting } = useFormState({ control });
   const typed = useWatch({ control });
   const photos = useField(control, 'photoPaths');
   const status = useField(control, 'status');
-  const { planId, id, isNew, initial } = draft;
+  const initial = useFollowedRecord(
+    { getValues, resetField },
+    { opened: opened.initial, latest, toValues: entryOf },
+  );
   const isDirty = changedFields(initial, { ...initial, ...typed }) !== null;
 
-  const keepDraft = (): void => {
-    // This copy is only a safety net. If storage is failing, Save says so.
-    storeDefectDraft(userId, { ...draft, entry: getValues() }).catch(() => undefined);
+  const formOf = (entry = getValues()): DefectForm => {
+    const shownIds = entry.photoPaths.map(photoIdOf);
+    const droppedIds = pickedIds.filter((picked) => !shownIds.includes(picked));
+    return { planId, id, isNew, initial, entry, droppedIds, pickingSince };
   };
-  const followTyping = useEffectEvent(() =>
-    isDirty ? keepDraft() : forgetDefectDraft(userId, draft),
+  const keep = useEffectEvent(() =>
+    isDirty || pickingSince || pickedIds.length > 0
+      ? storeDefectForm(userId, formOf())
+      : forgetDefectForm(userId, formOf()),
   );
-  useEffect(() => void followTyping(), [typed]);
+  // This copy is only a safety net. If storage is failing, Save says so.
+  useEffect(() => void keep().catch(() => undefined), [typed, initial, pickingSince]);
+  useOpenForm(() => defectWrites(formOf()));
 
   const discard = (): void => {
-    void discardDefectDraft(userId, { ...draft, entry: getValues() });
+    void discardDefectForm(userId, formOf());
     onClose();
   };
   const save = handleSubmit(async (entry) => {
-    if (!(await commit(defectCommit({ ...draft, entry })))) return;
-    void forgetDefectDraft(userId, draft);
+    if (!(await commit({ writes: defectWrites(formOf(entry)) }))) return;
+    void forgetDefectForm(userId, formOf(entry));
     onClose();
   });
   const remove = async (): Promise<void> => {
-    if (await commit({ writes: [{ type: 'deleteDefect', planId, id }] })) discard();
+    if (await commit({ writes: [{ type: 'deleteDefect', planId, id, seen: initial }] })) discard();
   };
-  const removePhoto = (path: string): void => {
-    photos.onChange(photos.value.filter((kept) => kept !== path));
-    if (!initial.photoPaths.includes(path)) void removePhotoFile(photoIdOf(path));
+  const changePhotos = (change: (paths: string[]) => string[]): void => {
+    const before = getValues('photoPaths');
+    const own = before.filter((path) => !initial.photoPaths.includes(path)).map(photoIdOf);
+    setPickedIds((ids) => [...new Set([...ids, ...own])]);
+    photos.onChange(change(before));
   };
 
   return (
@@ -94,11 +109,12 @@ export function DefectSheet({ draft, onClose }: Props): ReactNode {
       <PhotosField
         paths={photos.value}
         error={photos.error && t('defects.photos.required')}
+        frameRef={photos.frameRef}
         isPreparing={isPreparing}
-        onLeave={keepDraft}
+        interruptedSince={opened.pickingSince}
+        onPicking={setPickingSince}
         onPreparing={setPreparing}
-        onAdd={(paths) => photos.onChange([...getValues('photoPaths'), ...paths])}
-        onRemove={removePhoto}
+        onChange={changePhotos}
       />
       {isNew ? null : (
         <ChoiceField

@@ -4,12 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { FieldFrame } from '@/components/ui/FieldFrame';
+import { FieldFrame, type FieldProps } from '@/components/ui/FieldFrame';
 import { layout } from '@/components/ui/layout';
+import { dismissToast, showUndoToast } from '@/lib/feedback/toast';
 import {
+  interruptedPick,
   keepPicked,
   type PhotoProblem,
   type PhotoSource,
+  type Picked,
   pickPhotos,
 } from '@/lib/photos/pickPhotos';
 import { PhotoGrid } from './PhotoGrid';
@@ -20,43 +23,65 @@ const PHOTO_LIMITS = {
   megapixels: LIMITS.photoPixels / 1e6,
 };
 
-interface Props {
+interface Props extends Pick<FieldProps, 'error' | 'frameRef'> {
   paths: string[];
-  error?: string;
   isPreparing: boolean;
-  /** The camera or the library is about to cover the app. */
-  onLeave: () => void;
+  /** When the pick began that was open as the app was ended, if one was. */
+  interruptedSince?: number;
+  /** The camera or the library covers the app from this time on, or no longer. */
+  onPicking: (since: number | undefined) => void;
   onPreparing: (isPreparing: boolean) => void;
-  onAdd: (paths: string[]) => void;
-  onRemove: (path: string) => void;
+  onChange: (change: (paths: string[]) => string[]) => void;
 }
 
 export function PhotosField(props: Props): ReactNode {
-  const { paths, error, isPreparing, onLeave, onPreparing, onAdd, onRemove } = props;
+  const { paths, error, frameRef, isPreparing, interruptedSince } = props;
+  const { onPicking, onPreparing, onChange } = props;
   const { t } = useTranslation();
   const [problems, setProblems] = useState<PhotoProblem[]>([]);
+  const [undoToast, setUndoToast] = useState<number>();
   const room = LIMITS.photosPerDefect - paths.length;
 
-  const pick = (source: PhotoSource): Promise<void> =>
-    pickPhotos(source, room).then(async (picked) => {
-      if (picked.assets.length === 0 && !picked.problem) return;
-      onPreparing(true);
-      const kept = await keepPicked(picked, room);
-      if (kept.ids.length > 0) onAdd(kept.ids.map(photoPathOf));
-      setProblems(kept.problems);
-      onPreparing(false);
-    });
-  const finishInterruptedPick = useEffectEvent(() => pick('interrupted'));
-  useEffect(() => void finishInterruptedPick(), []);
+  const add = async (picked: Picked): Promise<void> => {
+    onPreparing(true);
+    const kept = await keepPicked(picked, room);
+    if (kept.ids.length > 0) onChange((shown) => [...shown, ...kept.ids.map(photoPathOf)]);
+    setProblems(kept.problems);
+    onPreparing(false);
+    onPicking(undefined);
+  };
+  const pick = (source: PhotoSource): void => {
+    // New photos may take the place to which the removed one would return.
+    setUndoToast(undefined);
+    onPicking(Date.now());
+    void pickPhotos(source, room).then(add);
+  };
+  const addLatest = useEffectEvent(add);
+  useEffect(() => {
+    if (interruptedSince)
+      void interruptedPick(interruptedSince).then((picked) => addLatest(picked));
+  }, [interruptedSince]);
+
+  const remove = (path: string): void => {
+    const at = paths.indexOf(path);
+    onChange((shown) => shown.filter((kept) => kept !== path));
+    const undo = (): void => onChange((shown) => [...shown.slice(0, at), path, ...shown.slice(at)]);
+    setUndoToast(showUndoToast(t('defects.photos.removed'), undo));
+  };
+  useEffect(
+    () => (undoToast === undefined ? undefined : () => dismissToast(undoToast)),
+    [undoToast],
+  );
 
   return (
     <FieldFrame
       label={t('defects.photos.label', { count: paths.length, limit: LIMITS.photosPerDefect })}
       hint={isPreparing ? t('defects.photos.preparing') : undefined}
       error={error}
+      frameRef={frameRef}
     >
       <View style={layout.stack}>
-        {paths.length > 0 ? <PhotoGrid paths={paths} onRemove={onRemove} /> : null}
+        {paths.length > 0 ? <PhotoGrid paths={paths} onRemove={remove} /> : null}
         {room > 0 ? (
           <View style={layout.wrap}>
             {(['camera', 'library'] as const).map((source) => (
@@ -66,10 +91,7 @@ export function PhotosField(props: Props): ReactNode {
                 icon={source === 'camera' ? 'camera-outline' : 'images-outline'}
                 label={t(`defects.photos.${source}`)}
                 disabled={isPreparing}
-                onPress={() => {
-                  onLeave();
-                  void pick(source);
-                }}
+                onPress={() => pick(source)}
                 style={styles.source}
               />
             ))}
