@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import os from 'node:os';
+import { EXPO_GO_SETTINGS, EXPO_GO_STEPS } from './lib/expoGo';
 import { launchBackend, launchExpo } from './lib/run';
 import { stopWithParent } from './lib/stopWithParent';
 
@@ -19,13 +20,14 @@ const host = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? localNetworkAddress()
 const port = process.env.PORT ?? '3000';
 const url = `http://${host}:${port}`;
 
+console.log(EXPO_GO_STEPS);
 const standIn = launchBackend(['stand-in'], {
   // The keyboard is Expo's.
   stdio: ['ignore', 'inherit', 'inherit'],
   env: { HOST: process.env.HOST ?? '0.0.0.0', PORT: port, PUBLIC_URL: url },
 });
 const expo = launchExpo(['start', ...process.argv.slice(2)], {
-  env: { EXPO_PUBLIC_API_URL: url, REACT_NATIVE_PACKAGER_HOSTNAME: host },
+  env: { ...EXPO_GO_SETTINGS, EXPO_PUBLIC_API_URL: url, REACT_NATIVE_PACKAGER_HOSTNAME: host },
 });
 
 const children = [standIn, expo];

@@ -1,17 +1,10 @@
 import { isNeverSaved, type Plan, type ScheduledProcess } from '@chagok/contract';
-import {
-  addDays,
-  datesFrom,
-  type Schedule,
-  tasksOf,
-  type WorkCalendar,
-  workDates,
-} from '@chagok/scheduler';
+import { addDays, datesFrom, type Schedule, type WorkCalendar, workDates } from '@chagok/scheduler';
 import ical, { type ICalEventData, ICalEventRepeatingFreq, ICalEventStatus } from 'ical-generator';
 import type { Format } from '@/lib/i18n/format';
-import { waitText } from '@/lib/schedule/wording';
+import { calendarEntry } from './calendarEntry';
 import type { Site } from './crewMessage';
-import { inDateOrder, onSiteText } from './workDays';
+import { inDateOrder } from './workDays';
 
 const SEQUENCE_EPOCH = Date.UTC(2026, 0, 1);
 
@@ -40,12 +33,7 @@ export function scheduleCalendar(
   // The calendar gets no name, as ical-generator would write the user's text unescaped there.
   const file = ical({ prodId: '//Chagok//Schedule//EN' });
   for (const process of inDateOrder(processes)) {
-    const name = [process.visitTime, format.processName(process)].filter(Boolean).join(' ');
-    const notes = [
-      onSiteText(process, calendar, format),
-      ...tasksOf(process).map(format.text),
-      ...(process.waitDays > 0 ? [waitText(process, format)] : []),
-    ];
+    const { title, notes } = calendarEntry(process, plan, calendar, format);
     file.createEvent({
       ...daysOf(process, calendar),
       id: `${process.id}@chagok`,
@@ -53,9 +41,9 @@ export function scheduleCalendar(
       sequence: Math.max(0, Math.floor((now.getTime() - SEQUENCE_EPOCH) / 1000)),
       stamp: now,
       allDay: true,
-      summary: `${name} · ${plan.name}`,
+      summary: title,
       location: plan.address || null,
-      description: notes.join('\n'),
+      description: notes,
       status: isNeverSaved(plan) ? ICalEventStatus.TENTATIVE : ICalEventStatus.CONFIRMED,
     });
   }

@@ -10,3 +10,10 @@ export function writeExport(name: string, content: string | Uint8Array): File {
   file.write(content);
   return file;
 }
+
+/** expo-print has a folder of its own, and release 0.1.0 left its calendar files loose. */
+const EXPORTED = /^(exports|Print|chagok-.*\.ics)$/;
+
+export function eraseExportedFiles(): void {
+  for (const entry of Paths.cache.list()) if (EXPORTED.test(entry.name)) entry.delete();
+}

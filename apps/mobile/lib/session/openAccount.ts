@@ -1,12 +1,14 @@
 import type { Session } from '@chagok/contract';
 import pLimit from 'p-limit';
 import { create } from 'zustand';
+import { eraseExportedFiles } from '@/lib/outside/exportedFiles';
 import {
   keepUploadedPhoto,
   photoPart,
   removePhotoCopies,
   removePhotoFile,
 } from '@/lib/photos/photoFiles';
+import { eraseOriginals } from '@/lib/photos/pickerFiles';
 import { followReminders } from '@/lib/reminders/followReminders';
 import { AccountStore } from '@/lib/store/AccountStore';
 import { type DeviceDatabase, NewerDatabaseError } from '@/lib/store/DeviceDatabase';
@@ -77,6 +79,8 @@ export function openAccount(session: Session): void {
 async function leave({ user }: Session, end: SessionEnd): Promise<void> {
   const database = opened?.database;
   await close(end);
+  // A file that will not go must not keep a deleted account's records on the device.
+  await Promise.allSettled([eraseExportedFiles, eraseOriginals].map(async (erase) => erase()));
 
   const wasBeingDeleted = (await deletionMark.read())?.user.id === user.id;
   const isDeleted = end === 'deleted' || (end === 'expired' && wasBeingDeleted);

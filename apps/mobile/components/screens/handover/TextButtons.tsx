@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
+import { addToCalendar } from '@/lib/crews/addToCalendar';
 import { exportCalendar } from '@/lib/crews/exportCalendar';
 import type { Format } from '@/lib/i18n/format';
 import { copyText } from '@/lib/outside/copyText';
@@ -34,11 +35,22 @@ export function TextButtons({ text, view, format }: Props): ReactNode {
           onPress={() => void shareText(text)}
         />
       </View>
-      <Button
-        kind="outlined"
-        label={t('crews.exportCalendar')}
-        onPress={() => void exportCalendar(view, format)}
-      />
+      <View style={layout.wrap}>
+        {addToCalendar ? (
+          <Button
+            kind="outlined"
+            label={t('crews.addToCalendar')}
+            style={layout.grow}
+            onPress={() => void addToCalendar?.(view, format)}
+          />
+        ) : null}
+        <Button
+          kind="outlined"
+          label={t('crews.exportCalendar')}
+          style={layout.grow}
+          onPress={() => void exportCalendar(view, format)}
+        />
+      </View>
     </>
   );
 }

@@ -37,6 +37,11 @@ export const crews = defineMessages(
     shareTextFailed: 'The text could not be shared. Copy it instead.',
     copySchedule: 'Copy as text',
     exportCalendar: 'Export calendar file (.ics)',
+    addToCalendar: 'Add to my calendar',
+    addedToCalendar: 'Your calendar now has the saved dates',
+    notAddedToCalendar: 'Not every date reached your calendar. Please try again.',
+    calendarDenied: 'Calendar access is off. Allow full access for Chagok in Settings.',
+    noCalendarApp: 'No calendar app opened. Export the file instead.',
     exportFailed: 'The calendar file could not be exported',
     savedOnly: 'These are the saved dates. Save your draft first to share the new ones.',
     text: {
@@ -79,6 +84,11 @@ export const crews = defineMessages(
     shareTextFailed: '공유하지 못했어요. 복사해서 보내 주세요.',
     copySchedule: '텍스트 복사',
     exportCalendar: '캘린더 파일(.ics) 내보내기',
+    addToCalendar: '내 캘린더에 넣기',
+    addedToCalendar: '저장한 일정을 캘린더에 넣었어요',
+    notAddedToCalendar: '일정을 캘린더에 다 넣지 못했어요. 다시 시도해 주세요.',
+    calendarDenied: '캘린더 권한이 꺼져 있어요. 설정에서 차곡에 전체 접근을 허용해 주세요.',
+    noCalendarApp: '캘린더 앱을 열지 못했어요. 파일로 내보내 주세요.',
     exportFailed: '캘린더 파일을 내보내지 못했어요',
     savedOnly: '저장된 날짜 기준이에요. 바뀐 날짜를 공유하려면 먼저 저장해 주세요.',
     text: {
