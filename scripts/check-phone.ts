@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { APP_SCHEME } from '@chagok/contract';
 import { globSync } from 'tinyglobby';
+import { EXPO_SDK, expoGoSettings } from './lib/expoGo';
 import { exportForPhones } from './lib/exportForPhones';
 import { APP_DIR, ROOT } from './lib/paths';
 import { finished, launchExpo } from './lib/run';
@@ -69,6 +70,12 @@ await runSteps({
     const scenes = ios.infoPlist.UIApplicationSceneManifest?.UISceneConfigurations;
     const [scene] = scenes?.UIWindowSceneSessionRoleApplication ?? [];
     assert.equal(scene?.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+  },
+
+  'the way onto a phone': async () => {
+    const page = fs.readFileSync(path.join(ROOT, 'docs/phone-builds.md'), 'utf8');
+    assert.deepEqual(new Set(page.match(/(?<=SDK )\d+/g)), new Set([EXPO_SDK]));
+    assert.equal(expoGoSettings({}).EXPO_OFFLINE, '0');
   },
 
   permissions: async () => {

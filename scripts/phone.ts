@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import os from 'node:os';
-import { EXPO_GO_SETTINGS, EXPO_GO_STEPS } from './lib/expoGo';
+import { EXPO_GO_STEPS, expoGoSettings } from './lib/expoGo';
 import { launchBackend, launchExpo } from './lib/run';
 import { stopWithParent } from './lib/stopWithParent';
 
@@ -27,7 +27,11 @@ const standIn = launchBackend(['stand-in'], {
   env: { HOST: process.env.HOST ?? '0.0.0.0', PORT: port, PUBLIC_URL: url },
 });
 const expo = launchExpo(['start', ...process.argv.slice(2)], {
-  env: { ...EXPO_GO_SETTINGS, EXPO_PUBLIC_API_URL: url, REACT_NATIVE_PACKAGER_HOSTNAME: host },
+  env: {
+    ...expoGoSettings(process.env),
+    EXPO_PUBLIC_API_URL: url,
+    REACT_NATIVE_PACKAGER_HOSTNAME: host,
+  },
 });
 
 const children = [standIn, expo];

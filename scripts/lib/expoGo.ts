@@ -4,7 +4,9 @@ import expo from 'expo/package.json' with { type: 'json' };
 export const [EXPO_SDK] = expo.version.split('.');
 
 /** Offline, Expo knows no account, and Expo Go on an iPhone refuses a project without one. */
-export const EXPO_GO_SETTINGS = { EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '0' };
+export function expoGoSettings(env: { EXPO_OFFLINE?: string }): { EXPO_OFFLINE: string } {
+  return { EXPO_OFFLINE: env.EXPO_OFFLINE ?? '0' };
+}
 
 export const EXPO_GO_STEPS = `
 The phone needs Expo Go for SDK ${EXPO_SDK}, which is seldom the one in the stores.

@@ -15,8 +15,10 @@ export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }))
 
 let nextKey = 0;
 
-export function dismissToast(key: number): void {
-  if (useToast.getState().toast?.key === key) useToast.setState({ toast: null });
+/** Without a key, whichever toast is shown. */
+export function dismissToast(key?: number): void {
+  if (key === undefined || useToast.getState().toast?.key === key)
+    useToast.setState({ toast: null });
 }
 
 function show(toast: Omit<Toast, 'key'>, ms: number): number {

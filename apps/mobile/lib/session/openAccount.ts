@@ -1,6 +1,7 @@
 import type { Session } from '@chagok/contract';
 import pLimit from 'p-limit';
 import { create } from 'zustand';
+import { dismissToast } from '@/lib/feedback/toast';
 import { eraseExportedFiles } from '@/lib/outside/exportedFiles';
 import {
   keepUploadedPhoto,
@@ -78,6 +79,8 @@ export function openAccount(session: Session): void {
 
 async function leave({ user }: Session, end: SessionEnd): Promise<void> {
   const database = opened?.database;
+  // Its Undo belongs to this account.
+  dismissToast();
   await close(end);
   // A file that will not go must not keep a deleted account's records on the device.
   await Promise.allSettled([eraseExportedFiles, eraseOriginals].map(async (erase) => erase()));

@@ -25,6 +25,7 @@ export const defects = defineMessages(
       waiting: 'Waiting to upload',
       one: 'Photo {{number}}',
       remove: 'Remove photo {{number}}',
+      removed: 'Photo removed',
       camera: 'Take photo',
       library: 'Choose photos',
       preparing: 'Preparing photos…',
@@ -34,6 +35,7 @@ export const defects = defineMessages(
       problems: {
         cameraDenied: 'Camera access is off. You can still choose photos from your library.',
         cameraFailed: 'No photo came from the camera. You can still choose from your library.',
+        interrupted: 'The app was closed before a photo arrived. Please take or choose it again.',
         libraryFailed: 'Those files could not be opened. Choose photos only, or take one instead.',
         unreadable: 'Left out what could not be read as a photo. JPEG and PNG always work.',
         tooLarge: 'Left out what is over {{megabytes}} MB or {{megapixels}} megapixels.',
@@ -94,6 +96,7 @@ export const defects = defineMessages(
       waiting: '업로드 대기 중',
       one: '사진 {{number}}',
       remove: '사진 {{number}} 빼기',
+      removed: '사진을 뺐어요',
       camera: '사진 찍기',
       library: '앨범에서 선택',
       preparing: '사진을 준비하고 있어요…',
@@ -103,6 +106,7 @@ export const defects = defineMessages(
       problems: {
         cameraDenied: '카메라 권한이 꺼져 있어요. 앨범에서는 사진을 고를 수 있어요.',
         cameraFailed: '카메라에서 사진을 받지 못했어요. 앨범에서 골라 보세요.',
+        interrupted: '사진을 받기 전에 앱이 닫혔어요. 다시 찍거나 골라 주세요.',
         libraryFailed: '고른 파일을 열지 못했어요. 사진만 다시 고르거나 새로 찍어 주세요.',
         unreadable: '사진으로 읽을 수 없는 파일은 뺐어요. JPEG나 PNG로 넣어 주세요.',
         tooLarge: '{{megabytes}}MB 또는 {{megapixels}}메가픽셀이 넘는 사진은 뺐어요.',
