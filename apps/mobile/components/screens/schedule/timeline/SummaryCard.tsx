@@ -26,10 +26,10 @@ interface Props {
   today: IsoDate;
 }
 
-function MoveIn({ view: { plan, schedule, calendar }, today }: Props): ReactNode {
+function MoveIn({ view: { schedule, calendar }, today }: Props): ReactNode {
   const { t, date } = useFormat();
-  const outlook = plan.moveInDate && moveInOutlook(schedule, plan.moveInDate, calendar);
-  if (!plan.moveInDate || !outlook) return null;
+  const outlook = schedule.moveInDate && moveInOutlook(schedule, schedule.moveInDate, calendar);
+  if (!schedule.moveInDate || !outlook) return null;
   const { spareDays, latestStart } = outlook;
   const margin = spareDays < 0 ? 'overrun' : spareDays === 0 ? 'exact' : 'spare';
   const hasPins = schedule.processes.some(({ pinnedStart }) => pinnedStart !== null);
@@ -43,7 +43,7 @@ function MoveIn({ view: { plan, schedule, calendar }, today }: Props): ReactNode
     <View>
       <Text variant="label" ink={spareDays < 0 ? 'bad' : 'good'}>
         {t(`schedule.moveIn.${margin}`, {
-          date: date(plan.moveInDate),
+          date: date(schedule.moveInDate),
           count: Math.abs(spareDays),
         })}
       </Text>
