@@ -103,9 +103,7 @@ test('two profiles move dates in one plan, and neither’s work is dropped', asy
   device,
   account,
   newDevice,
-  problems,
 }) => {
-  problems.allowStatus(409);
   const { id } = await account.seedPlan({ codes: FIVE });
   const path = `/plan/${id}/schedule`;
   const other = await newDevice();
@@ -144,9 +142,7 @@ test('a third plan made offline stays with its reason, and uploads whole once th
   page,
   device,
   account,
-  problems,
 }) => {
-  problems.allowStatus(409);
   await account.seedPlan({ name: 'First' });
   await device.signIn();
   const app = new Planner(page);
@@ -239,9 +235,7 @@ for (const language of ['en', 'ko'] as const) {
       page,
       device,
       account,
-      problems,
     }) => {
-      problems.allowStatus(404);
       const { t, krw } = formatFor(language);
       const { id } = await account.seedPlan();
       await device.signIn({ path: `/plan/${id}/budget` });
@@ -262,7 +256,7 @@ for (const language of ['en', 'ko'] as const) {
       await screenshot(page, `sync-rejected-${language}`);
 
       await app.sheetButton(t('common.discard')).click();
-      await expect(app.text(t('sync.confirm.message', { count: 1 }))).toBeVisible();
+      await expect(app.text(t('sync.confirm.message'))).toBeVisible();
       await app.sheetButton(t('common.discard')).click();
       await app.sheetButton(t('common.done')).click();
       await expect(strip).toBeHidden();

@@ -14,7 +14,10 @@ import { tempFolder } from './support/storage';
 async function kakaoAccount(options = {}) {
   const kakao = await startKakao();
   const backend = await startBackend({ env: kakao.env, ...options });
-  const empty = await backend.rows();
+  const empty = {
+    ...(await backend.rows()),
+    deletedAccounts: [expect.stringMatching(/^{"idHash":"[\w-]+"}$/)],
+  };
   const owner = await signedInWithKakao(backend.api);
   return { ...backend, kakao, empty, owner, ...(await furnish(owner)) };
 }

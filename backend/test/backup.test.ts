@@ -16,7 +16,7 @@ test.each([
 ])('a backup of %s, taken while serving, restores whole into the other', async (_, from, to) => {
   const { owner, storage, defect, share } = await furnishedBackend({ storage: await from() });
   const [folder, target] = [join(tempFolder(), '백업 1'), await to()];
-  const { cursor, ...account } = await owner.ok('GET', '/changes');
+  const account = await owner.ok('GET', '/changes');
 
   expect(await runCommand(['backup', folder], storage)).toEqual({
     code: 0,
@@ -26,10 +26,13 @@ test.each([
 
   const { api, visitor } = await startBackend({ storage: target });
   const sameDevice = new Client(api, owner.token);
-  expect(await sameDevice.ok('GET', `/changes?cursor=${cursor}`)).toMatchObject({
-    ...account,
-    full: true,
-  });
+  expect(await sameDevice.ok('GET', '/changes')).toEqual(account);
+  // A cursor from before the backup is still good, and one from after it is not.
+  expect((await sameDevice.call('GET', `/changes?cursor=${account.cursor}`)).status).toBe(204);
+  await owner.ok('PATCH', '/me', { notificationsOn: true });
+  await sameDevice.ok('PATCH', '/me', { notificationsOn: false });
+  const { cursor } = await owner.ok('GET', '/changes');
+  expect(await sameDevice.ok('GET', `/changes?cursor=${cursor}`)).toMatchObject({ full: true });
   expect(await sameDevice.ok('GET', defect.photoPaths[0])).toEqual(
     await owner.ok('GET', defect.photoPaths[0]),
   );

@@ -17,6 +17,8 @@ export type Row = Record<string, string | number | null>;
 /** Each table with its key, parents first. What only this storage needs is left out. */
 export const BACKED_UP_TABLES = {
   users: ['id'],
+  history: ['userId', 'version'],
+  deletedAccounts: ['idHash'],
   sessions: ['tokenHash'],
   writes: ['userId', 'id'],
   tombstones: ['userId', 'kind', 'id'],

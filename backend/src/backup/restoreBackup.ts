@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { lastMigration, migrate, MIGRATION_NAMES } from '../database/migrate';
 import type { Database } from '../database/openDatabase';
@@ -81,10 +80,6 @@ export async function restoreBackup(
     }
     for (const fileKey of gone) {
       await trx.deleteFrom('photos').where('fileKey', '=', fileKey).execute();
-    }
-    // Devices hold cursors into a history that went on after the backup. This voids them.
-    for (const { id } of await trx.selectFrom('users').select('id').execute()) {
-      await trx.updateTable('users').set({ epoch: randomUUID() }).where('id', '=', id).execute();
     }
     return gone;
   });

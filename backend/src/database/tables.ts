@@ -17,16 +17,20 @@ export interface Synced {
   version: number;
 }
 
-export interface UserRow {
+/** A point in an account's history. */
+export interface Moment {
+  /** Counts the account's writes. */
+  version: number;
+  /** Random, and new with each write. */
+  epoch: string;
+}
+
+export interface UserRow extends Moment {
   id: string;
   kakaoId: string;
   nickname: string;
   notificationsOn: Flag;
   createdAt: string;
-  /** Counts the account's writes. */
-  version: number;
-  /** Names the history that `version` counts. A restore starts a new one. */
-  epoch: string;
 }
 
 export interface ProcessRow extends Pick<PlanProcess, 'id' | 'planId' | 'rank'> {
@@ -89,6 +93,10 @@ export interface SignInRow {
 /** Dates and instants are ISO text, which sorts the same on both databases. */
 export interface Tables {
   users: UserRow;
+  /** The moments that an account has left behind. */
+  history: Moment & { userId: string; endedAt: string };
+  /** Lets a device learn that its account is gone. The hash is of a random id. */
+  deletedAccounts: { idHash: string };
   sessions: { tokenHash: string; userId: string; usedAt: string };
   signIns: SignInRow;
   writes: { userId: string; id: string; createdAt: string };

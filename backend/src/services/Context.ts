@@ -20,4 +20,8 @@ export interface Caller {
   writeId?: string;
   /** The version of the API that the sender speaks, if it names one. */
   protocol?: number;
+  /** How far the sender has seen the account, if it says. */
+  seen?: string;
+  /** Passes a cursor back to the sender. */
+  tell?(cursor: string, isRepeat?: boolean): void;
 }

@@ -2,10 +2,11 @@ import { ITEM_KINDS, type Changes } from '@chagok/contract';
 import { instant } from '../clock';
 import { inSnapshot, type Database } from '../database/openDatabase';
 import { inOrder, readList, type List, type Page } from '../database/pages';
-import type { UserRow } from '../database/tables';
+import { Refusal } from '../Refusal';
 import type { Caller, Context } from './Context';
-import { listDefects } from './defects';
+import { listDefects, listMissingPhotos } from './defects';
 import { listExpenses } from './expenses';
+import { cursorOf, forkOf, versionOf } from './history';
 import { listOffDays } from './offDays';
 import { listItems } from './planItems';
 import { listPlans } from './plans';
@@ -13,18 +14,6 @@ import { listProcesses } from './processes';
 import { matching, type Selection } from './records';
 import { listActiveShares } from './shares';
 import { loadUserRow, toUser } from './users';
-
-function cursorOf({ epoch, version }: UserRow): string {
-  return `${epoch}.${version}`;
-}
-
-/** The version that a cursor stands for, unless it comes from another history than the account's. */
-function versionOf(cursor: string | undefined, account: UserRow): number | undefined {
-  const [, epoch, version] = /^(.+)\.(\d+)$/.exec(cursor ?? '') ?? [];
-  return epoch === account.epoch && Number(version) <= account.version
-    ? Number(version)
-    : undefined;
-}
 
 type Deletion = Changes['deleted'][number];
 
@@ -58,14 +47,19 @@ function listDeletions(
  */
 export async function readChanges(
   { db, clock }: Context,
-  { userId, protocol = 1 }: Caller,
+  { userId, protocol = 1, seen, tell }: Caller,
   cursor: string | undefined,
 ): Promise<PagedChanges | undefined> {
-  if (cursor === cursorOf(await loadUserRow(db, userId))) return undefined;
+  const latest = await loadUserRow(db, userId);
+  if (seen !== undefined && (await versionOf(db, latest, seen)) === undefined) {
+    tell?.(await forkOf(db, latest, seen));
+    throw new Refusal('history_lost', 'The server has gone back to before that cursor.');
+  }
+  if (cursor === cursorOf(latest)) return undefined;
 
   return inSnapshot(db, async (trx) => {
     const account = await loadUserRow(trx, userId);
-    const since = versionOf(cursor, account);
+    const since = cursor ? await versionOf(trx, account, cursor) : undefined;
     const changed = { userId, since };
     const full = since === undefined;
 
@@ -94,6 +88,7 @@ export async function readChanges(
       payments: await list((from, page) => listItems(from, 'payment', changed, page)),
       ticks: await list((from, page) => listItems(from, 'tick', changed, page)),
       calls: await list((from, page) => listItems(from, 'call', changed, page)),
+      missingPhotos: await listMissingPhotos(trx, userId),
       deleted: full
         ? []
         : await list((from, page) =>

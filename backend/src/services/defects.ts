@@ -1,5 +1,6 @@
 import {
   LIMITS,
+  patchedDefect,
   photoIdOf,
   photoPathOf,
   type Defect,
@@ -59,6 +60,19 @@ export async function listDefects(
   }));
 }
 
+/** Any device that holds one of these can send it. */
+export async function listMissingPhotos(db: Database, userId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('defects')
+    .innerJoin('defectPhotos', 'defectId', 'defects.id')
+    .leftJoin('photos', 'photos.id', 'photoId')
+    .select('photoId')
+    .where('defects.userId', '=', userId)
+    .where('photos.id', 'is', null)
+    .execute();
+  return rows.map(({ photoId }) => photoId);
+}
+
 async function attachPhotos(write: Write, defectId: string, photoPaths: string[]): Promise<void> {
   const { db, userId, now } = write;
   const photoIds = photoPaths.map(photoIdOf);
@@ -110,15 +124,24 @@ export async function updateDefect(
   write: Write,
   planId: string,
   id: string,
-  { photoPaths, ...patch }: DefectPatch,
+  patch: DefectPatch,
 ): Promise<void> {
+  const { photoPaths, addedPhotos, removedPhotos, ...fields } = patch;
   await requireOwn(write, { kind: 'defect', id, planId });
   await write.db
     .updateTable('defects')
-    .set({ ...patch, version: write.stamp.version })
+    .set({ ...fields, version: write.stamp.version })
     .where('id', '=', id)
     .execute();
-  if (photoPaths) await attachPhotos(write, id, photoPaths);
+  if (!(photoPaths ?? addedPhotos ?? removedPhotos)) return;
+  for (const defect of await listDefects(write.db, { planId, id })) {
+    const paths = patchedDefect(defect, patch).photoPaths;
+    if (paths.length > LIMITS.photosPerDefect) {
+      const message = `A defect holds at most ${LIMITS.photosPerDefect} photos.`;
+      throw new Refusal('photo_limit', message, 'addedPhotos');
+    }
+    await attachPhotos(write, id, paths);
+  }
 }
 
 /** Deletes the defects' rows, and their photos, past or present, that no other defect names. */

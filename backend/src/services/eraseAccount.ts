@@ -1,5 +1,6 @@
 import { instant, MINUTE } from '../clock';
 import type { Database } from '../database/openDatabase';
+import { sha256 } from '../secrets';
 import type { Context } from './Context';
 import { trashPhotos } from './photoTrash';
 import { lockAccount } from './write';
@@ -32,8 +33,17 @@ export async function eraseAccount(
       .where('id', '=', userId)
       .returning('kakaoId')
       .executeTakeFirstOrThrow();
+    await trx
+      .insertInto('deletedAccounts')
+      .values({ idHash: sha256(userId) })
+      .execute();
     if (unlink) await oweUnlink(trx, kakaoId, now);
   });
+}
+
+export async function wasErased(db: Database, userId: string): Promise<boolean> {
+  const rows = db.selectFrom('deletedAccounts').selectAll().where('idHash', '=', sha256(userId));
+  return (await rows.executeTakeFirst()) !== undefined;
 }
 
 /** Sends the next unlink that is due, and says whether there was one. */

@@ -1,10 +1,10 @@
 import {
+  LIMITS,
   patchedProcess,
   savedProcess,
   type PlanProcess,
   type ProcessPatch,
   type ScheduleSave,
-  type SentProcess,
 } from '@chagok/contract';
 import { compiledOnce } from '../database/compiledOnce';
 import type { Database } from '../database/openDatabase';
@@ -99,15 +99,20 @@ async function settlePayments(write: Write, planId: string, added: PlanProcess[]
   }
 }
 
-async function replaceProcesses(write: Write, planId: string, sent: SentProcess[]): Promise<void> {
+async function replaceProcesses(
+  write: Write,
+  planId: string,
+  { processes: sent, removed }: ScheduleSave,
+): Promise<void> {
   const { db, userId } = write;
   const before = new Map((await listProcesses(db, { planId })).map((one) => [one.id, one]));
   const ids = sent.map(({ id }) => id);
-  await bury(
-    write,
-    'process',
-    [...before.keys()].filter((id) => !ids.includes(id)),
-  );
+  const leftOut = [...before.keys()].filter((id) => !ids.includes(id));
+  const leaving = leftOut.filter((id) => removed?.includes(id) ?? true);
+  if (sent.length + leftOut.length - leaving.length > LIMITS.processesPerPlan) {
+    throw new Refusal('invalid', `processes: at most ${LIMITS.processesPerPlan}`, 'processes');
+  }
+  await bury(write, 'process', leaving);
   if (sent.length === 0) return;
 
   const processes = sent.map((one) => ({ ...savedProcess(before.get(one.id), one), planId }));
@@ -132,7 +137,7 @@ export async function saveSchedule(
   planId: string,
   save: ScheduleSave,
 ): Promise<void> {
-  const { baseRevision, revision, processes, ...fields } = save;
+  const { baseRevision, revision, processes, removed, ...fields } = save;
   const plan = await loadPlan(write, planId);
   if (revision === baseRevision) {
     throw new Refusal('invalid', 'revision: must differ from baseRevision', 'revision');
@@ -142,7 +147,7 @@ export async function saveSchedule(
     const message = 'The schedule was changed elsewhere after this one was read.';
     throw new Refusal('stale_revision', message, 'baseRevision');
   }
-  await replaceProcesses(write, planId, processes);
+  await replaceProcesses(write, planId, save);
   const status = plan.status === 'saved' ? 'saved' : save.status;
   await storePlan(write, planId, { ...fields, revision, status });
 }

@@ -6,7 +6,8 @@ import type { UserRow } from '../database/tables';
 import type { KakaoProfile } from '../kakao/kakaoClient';
 import { Refusal } from '../Refusal';
 import type { Context } from './Context';
-import type { Write } from './write';
+import { newEpoch } from './history';
+import { write, type Write } from './write';
 
 export function toUser({ id, kakaoId, nickname, notificationsOn, createdAt }: UserRow): User {
   return { id, kakaoId, nickname, notificationsOn: notificationsOn === 1, createdAt };
@@ -28,9 +29,10 @@ export async function findUserId(db: Database, kakaoId: string): Promise<string 
 }
 
 export async function findOrCreateUser(
-  { db, clock }: Context,
+  context: Context,
   { kakaoId, nickname }: KakaoProfile,
 ): Promise<User> {
+  const { db, clock } = context;
   // An unlink still owed for an earlier account would now cut off this one.
   await db.deleteFrom('kakaoUnlinks').where('kakaoId', '=', kakaoId).execute();
   const row = await db
@@ -42,16 +44,16 @@ export async function findOrCreateUser(
       notificationsOn: 0,
       createdAt: instant(clock),
       version: 0,
-      epoch: randomUUID(),
+      epoch: newEpoch(instant(clock)),
     })
-    .onConflict((conflict) =>
-      conflict
-        .column('kakaoId')
-        .doUpdateSet((eb) => ({ nickname, version: eb('users.version', '+', 1) })),
-    )
+    .onConflict((conflict) => conflict.column('kakaoId').doUpdateSet({ kakaoId }))
     .returningAll()
     .executeTakeFirstOrThrow();
-  return toUser(row);
+  if (nickname === undefined || nickname === row.nickname) return toUser(row);
+  await write(context, { userId: row.id }, async (tx) => {
+    await tx.db.updateTable('users').set({ nickname }).where('id', '=', row.id).execute();
+  });
+  return toUser({ ...row, nickname });
 }
 
 export async function updateUser({ db, userId }: Write, patch: UserPatch): Promise<void> {

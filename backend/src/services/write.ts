@@ -1,8 +1,9 @@
 import { instant } from '../clock';
 import type { Database } from '../database/openDatabase';
-import type { Synced } from '../database/tables';
+import type { Moment, Synced } from '../database/tables';
 import { Refusal } from '../Refusal';
 import type { Caller, Context } from './Context';
+import { advance, cursorOf } from './history';
 
 export interface Write {
   db: Database;
@@ -16,25 +17,29 @@ export interface Write {
  * Holds the account's row until the transaction ends. One user's writes thus run one at a time on
  * any number of instances, so counts can be trusted and versions commit in order.
  */
-export async function lockAccount(trx: Database, userId: string): Promise<{ version: number }> {
+export async function lockAccount(trx: Database, userId: string): Promise<Moment> {
   const account = await trx
     .updateTable('users')
     .set((eb) => ({ version: eb.ref('version') }))
     .where('id', '=', userId)
-    .returning('version')
+    .returning(['version', 'epoch'])
     .executeTakeFirst();
   if (!account) throw new Refusal('unauthorized', 'This account no longer exists.');
   return account;
 }
 
-/** Applies one change to an account's synced records: wholly or not at all, and only once. */
+/**
+ * Applies one change to an account's synced records: wholly or not at all, and only once. A caller
+ * that says what it has seen is refused until it has seen everything, so it overwrites nothing blindly.
+ */
 export async function write(
   { db, clock }: Context,
-  { userId, writeId }: Caller,
+  { userId, writeId, seen, tell }: Caller,
   apply: (write: Write) => Promise<void>,
 ): Promise<void> {
-  await db.transaction().execute(async (trx) => {
-    const version = (await lockAccount(trx, userId)).version + 1;
+  const { cursor, isRepeat } = await db.transaction().execute(async (trx) => {
+    const account = await lockAccount(trx, userId);
+    const version = account.version + 1;
     const now = instant(clock);
     if (writeId) {
       const isFirstTime = await trx
@@ -43,9 +48,13 @@ export async function write(
         .onConflict((conflict) => conflict.doNothing())
         .returning('id')
         .executeTakeFirst();
-      if (!isFirstTime) return;
+      if (!isFirstTime) return { cursor: cursorOf(account), isRepeat: true };
+    }
+    if (seen !== undefined && seen !== cursorOf(account)) {
+      throw new Refusal('unseen_changes', 'The account has changed. Read its changes first.');
     }
     await apply({ db: trx, userId, stamp: { userId, version }, now });
-    await trx.updateTable('users').set({ version }).where('id', '=', userId).execute();
+    return { cursor: await advance(trx, userId, version, now), isRepeat: false };
   });
+  tell?.(cursor, isRepeat);
 }

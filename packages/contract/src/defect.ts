@@ -49,7 +49,12 @@ export const defectCreateSchema = defectFieldsSchema.extend({
   status: defectFieldsSchema.shape.status.default('open'),
 });
 
-export const defectPatchSchema = defectFieldsSchema.partial();
+const photoListSchema = z.array(photoPathSchema).max(LIMITS.photosPerDefect);
+
+/** `photoPaths` replaces the list. The other two merge with what another device did to it. */
+export const defectPatchSchema = defectFieldsSchema
+  .extend({ addedPhotos: photoListSchema, removedPhotos: photoListSchema })
+  .partial();
 
 export const defectSchema = defectFieldsSchema.extend({
   id: idSchema,
@@ -63,3 +68,13 @@ export type PhotoSize = z.infer<typeof photoQuerySchema>['size'];
 export type DefectCreate = z.infer<typeof defectCreateSchema>;
 export type DefectPatch = z.infer<typeof defectPatchSchema>;
 export type Defect = z.infer<typeof defectSchema>;
+
+/** A defect is never left without a photo, as when two devices each remove a different one. */
+export function patchedDefect<Fields extends Pick<Defect, 'photoPaths'>>(
+  defect: Fields,
+  { addedPhotos = [], removedPhotos = [], ...fields }: DefectPatch,
+): Fields {
+  const all = [...new Set([...(fields.photoPaths ?? defect.photoPaths), ...addedPhotos])];
+  const left = all.filter((path) => !removedPhotos.includes(path));
+  return { ...defect, ...fields, photoPaths: left.length > 0 ? left : all };
+}

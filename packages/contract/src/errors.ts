@@ -5,11 +5,18 @@ export const ERROR_STATUS = {
   invalid: 400,
   sign_in_failed: 400,
   unauthorized: 401,
+  /** The account that the request names was deleted, so devices erase their copy. */
+  account_deleted: 401,
   not_found: 404,
   /** The caller's own record, or its plan, was deleted. A delete wins over a later write. */
   deleted: 404,
   plan_limit: 409,
   stale_revision: 409,
+  /** The account has changed since the cursor that the write names. */
+  unseen_changes: 409,
+  /** The server has gone back to before the cursor that the request names. */
+  history_lost: 409,
+  photo_limit: 409,
   expense_limit: 409,
   defect_limit: 409,
   off_day_limit: 409,
@@ -21,6 +28,7 @@ export const ERROR_STATUS = {
   body_too_large: 413,
   photo_too_large: 413,
   not_an_image: 415,
+  update_needed: 426,
   rate_limited: 429,
   internal: 500,
   unavailable: 503,

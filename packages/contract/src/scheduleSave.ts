@@ -19,6 +19,8 @@ export const scheduleSaveSchema = planChoicesSchema
     /** Made by the device, so that queued saves can chain before any of them is answered. */
     revision: idSchema,
     status: planStatusSchema,
+    /** If given, only these are removed, so a process that the sender cannot read stays. */
+    removed: z.array(idSchema).optional(),
     processes: z
       .array(savedProcessSchema)
       .max(LIMITS.processesPerPlan)

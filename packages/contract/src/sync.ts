@@ -13,6 +13,20 @@ export const WRITE_ID_HEADER = 'idempotency-key';
 /** Carries `PROTOCOL_VERSION`. A request without it is answered as version 1 was. */
 export const VERSION_HEADER = 'chagok-version';
 export const PROTOCOL_VERSION = 2;
+/** An app that names an earlier one is told to update. */
+export const OLDEST_PROTOCOL_VERSION = 2;
+
+/**
+ * In a request, how far its sender has seen the account. In a write's answer, where the account now
+ * stands; with `history_lost`, where the two histories parted.
+ */
+export const CURSOR_HEADER = 'chagok-cursor';
+
+/** Set in the answer to a write that had been applied before. */
+export const REPEAT_HEADER = 'idempotent-replayed';
+
+/** Carries the user's id, so that a 401 can say that the account was deleted. */
+export const ACCOUNT_HEADER = 'chagok-account';
 
 export const RECORD_KINDS = [
   'plan',
@@ -23,6 +37,20 @@ export const RECORD_KINDS = [
   'offDay',
   ...ITEM_KINDS,
 ] as const;
+
+/** Where `GET /changes` lists each kind. */
+export const RECORD_LISTS = {
+  plan: 'plans',
+  process: 'processes',
+  expense: 'expenses',
+  defect: 'defects',
+  share: 'shares',
+  offDay: 'offDays',
+  quote: 'quotes',
+  payment: 'payments',
+  tick: 'ticks',
+  call: 'calls',
+} as const satisfies Record<RecordKind, keyof Changes>;
 
 export const changesQuerySchema = z.object({ cursor: z.string().max(100).optional() });
 
@@ -42,6 +70,8 @@ export const changesSchema = z.object({
   payments: z.array(ITEM_SCHEMAS.payment),
   ticks: z.array(ITEM_SCHEMAS.tick),
   calls: z.array(ITEM_SCHEMAS.call),
+  /** Ids of the photos that defects name and the server lacks, whenever they were named. */
+  missingPhotos: z.array(z.string()),
   /** A deleted plan takes its records along unlisted. A share's id is its token. */
   deleted: z.array(z.object({ kind: z.enum(RECORD_KINDS), id: z.string() })),
 });

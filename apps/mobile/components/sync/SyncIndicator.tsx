@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
+import { reviewCount } from '@/lib/sync/rules/reviews';
 import { beginSyncing } from '@/lib/sync/startEngine';
 import { useDeviceState } from '@/lib/sync/useDeviceState';
 import { OtherSaveNotice } from './OtherSaveNotice';
@@ -10,7 +11,7 @@ import { useSyncCondition } from './useSyncSummary';
 export function SyncIndicator(): ReactNode {
   const [isOpen, setOpen] = useState(false);
   const condition = useSyncCondition();
-  const rejected = useDeviceState(({ queue }) => queue.filter(({ rejection }) => rejection));
+  const count = useDeviceState(reviewCount);
   useEffect(() => {
     const frame = requestAnimationFrame(() => setTimeout(beginSyncing));
     return () => cancelAnimationFrame(frame);
@@ -18,17 +19,11 @@ export function SyncIndicator(): ReactNode {
 
   return (
     <>
-      {condition || rejected.length > 0 ? (
-        <SyncStrip
-          condition={condition}
-          rejectedCount={rejected.length}
-          onPress={() => setOpen(true)}
-        />
+      {condition || count > 0 ? (
+        <SyncStrip condition={condition} reviewCount={count} onPress={() => setOpen(true)} />
       ) : null}
       <OtherSaveNotice />
-      {isOpen ? (
-        <SyncSheet condition={condition} rejected={rejected} onClose={() => setOpen(false)} />
-      ) : null}
+      {isOpen ? <SyncSheet condition={condition} onClose={() => setOpen(false)} /> : null}
     </>
   );
 }

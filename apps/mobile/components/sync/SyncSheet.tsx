@@ -7,25 +7,22 @@ import { layout } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { syncNow, withEngine } from '@/lib/sync/activeEngine';
-import type { QueuedWrite } from '@/lib/store/queuedWrite';
-import { dependentsOf } from '@/lib/sync/rules/dependencies';
+import { type Review, reviewsOf } from '@/lib/sync/rules/reviews';
 import { useDeviceState } from '@/lib/sync/useDeviceState';
-import { RejectedEdit } from './RejectedEdit';
+import { ReviewCard } from './ReviewCard';
 import { type SyncCondition, useSyncSummary } from './useSyncSummary';
 
 interface Props {
   condition: SyncCondition | null;
-  rejected: readonly QueuedWrite[];
   onClose: () => void;
 }
 
-export function SyncSheet({ condition, rejected, onClose }: Props): ReactNode {
+export function SyncSheet({ condition, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const queue = useDeviceState((state) => state.queue);
+  const reviews = reviewsOf(useDeviceState((state) => state));
   const summary = useSyncSummary(condition);
   const [isSyncing, setSyncing] = useState(false);
-  const [doomed, setDoomed] = useState<readonly QueuedWrite[]>([]);
-  const lostCount = new Set(doomed.flatMap((it) => [it, ...dependentsOf(queue, it)])).size;
+  const [doomed, setDoomed] = useState<readonly Review[]>([]);
   // A write that is being retried is waiting again, and all is not yet well.
   const state = condition ?? (summary ? 'sending' : 'upToDate');
 
@@ -49,19 +46,13 @@ export function SyncSheet({ condition, rejected, onClose }: Props): ReactNode {
   );
   return (
     <Sheet
-      title={
-        rejected.length > 0 ? t('sync.attention', { count: rejected.length }) : t('sync.title')
-      }
+      title={reviews.length > 0 ? t('sync.attention', { count: reviews.length }) : t('sync.title')}
       onClose={onClose}
       scroll={false}
       footer={
         <>
-          {rejected.length > 1 ? (
-            <Button
-              kind="danger"
-              label={t('sync.discardAll')}
-              onPress={() => setDoomed(rejected)}
-            />
+          {reviews.length > 1 ? (
+            <Button kind="danger" label={t('sync.discardAll')} onPress={() => setDoomed(reviews)} />
           ) : null}
           {condition ? <Button label={t('sync.syncNow')} busy={isSyncing} onPress={sync} /> : null}
           <Button kind="outlined" label={t('common.done')} onPress={onClose} />
@@ -69,22 +60,16 @@ export function SyncSheet({ condition, rejected, onClose }: Props): ReactNode {
       }
     >
       <FlatList
-        data={rejected}
+        data={reviews}
         keyExtractor={({ id }) => id}
         contentContainerStyle={layout.stack}
-        ListHeaderComponent={condition || rejected.length === 0 ? status : null}
-        renderItem={({ item }) => (
-          <RejectedEdit
-            queued={item}
-            dependentCount={dependentsOf(queue, item).length}
-            onDiscard={() => setDoomed([item])}
-          />
-        )}
+        ListHeaderComponent={condition || reviews.length === 0 ? status : null}
+        renderItem={({ item }) => <ReviewCard review={item} onDiscard={() => setDoomed([item])} />}
       />
       {doomed.length > 0 ? (
         <ConfirmSheet
           title={t('sync.confirm.title')}
-          message={t('sync.confirm.message', { count: lostCount })}
+          message={t('sync.confirm.message')}
           confirmLabel={t('common.discard')}
           onConfirm={discard}
           onClose={() => setDoomed([])}

@@ -15,22 +15,24 @@ const LOOKS: Record<SyncCondition | 'attention', { tone: Tone; icon: IconName }>
   serverBusy: { tone: 'caution', icon: 'cloud-offline-outline' },
   serverFull: { tone: 'bad', icon: 'alert-circle-outline' },
   deviceFailed: { tone: 'bad', icon: 'alert-circle-outline' },
+  needsUpdate: { tone: 'bad', icon: 'alert-circle-outline' },
+  partlyRead: { tone: 'caution', icon: 'alert-circle-outline' },
   attention: { tone: 'caution', icon: 'warning-outline' },
 };
 
 interface Props {
   condition: SyncCondition | null;
-  rejectedCount: number;
+  reviewCount: number;
   onPress: () => void;
 }
 
-export function SyncStrip({ condition, rejectedCount, onPress }: Props): ReactNode {
+export function SyncStrip({ condition, reviewCount, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const summary = useSyncSummary(condition);
-  const { tone, icon } = LOOKS[rejectedCount > 0 || !condition ? 'attention' : condition];
+  const { tone, icon } = LOOKS[reviewCount > 0 || !condition ? 'attention' : condition];
   const { fill, border } = tones[tone];
   const label = dotted(
-    rejectedCount > 0 && t('sync.attention', { count: rejectedCount }),
+    reviewCount > 0 && t('sync.attention', { count: reviewCount }),
     condition && summary,
   );
   return (

@@ -4,18 +4,27 @@ import { sendable } from '@/lib/sync/rules/dependencies';
 import { type SyncStatus, useSyncStatus } from '@/lib/sync/syncStatus';
 import { useDeviceState } from '@/lib/sync/useDeviceState';
 
-export type SyncCondition = 'offline' | 'serverBusy' | 'serverFull' | 'deviceFailed' | 'sending';
+export type SyncCondition =
+  | 'offline'
+  | 'serverBusy'
+  | 'serverFull'
+  | 'deviceFailed'
+  | 'needsUpdate'
+  | 'partlyRead'
+  | 'sending';
 
 /** Null while all is well, which includes an edit that is briefly on its way. */
 export function useSyncCondition(): SyncCondition | null {
   const hasPhotos = useDeviceState(({ queue }) =>
     queue.some(({ write, state }) => write.type === 'uploadPhoto' && state === 'waiting'),
   );
+  const hasUnread = useDeviceState(({ unread }) => unread.size > 0);
   return useSyncStatus(({ edits, photos, isConnected, isSlow }: SyncStatus) => {
     if (!isConnected || edits === 'unreachable') return 'offline';
     const cause = edits ?? (hasPhotos ? photos : null);
     if (cause && cause !== 'unreachable' && cause !== 'signedOut') return cause;
-    return isSlow ? 'sending' : null;
+    if (isSlow) return 'sending';
+    return hasUnread ? 'partlyRead' : null;
   });
 }
 

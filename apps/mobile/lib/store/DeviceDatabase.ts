@@ -1,7 +1,7 @@
 import type { User } from '@chagok/contract';
 import pLimit from 'p-limit';
 import type { DeviceState } from './deviceState';
-import { readEntries, removeEntries, type SqlDriver, writeEntries } from './entryTable';
+import { readEntries, readUsers, removeEntries, type SqlDriver, writeEntries } from './entryTable';
 import { MIGRATIONS } from './migrations';
 import { entriesBetween, stateFrom } from './stateEntries';
 
@@ -46,6 +46,16 @@ export class DeviceDatabase {
     // One statement is a transaction by itself, and most edits need only one.
     if (removed.length === 0) await this.inTurn(write);
     else await this.transaction(() => removeEntries(this.sql, id, removed).then(write));
+  }
+
+  users(): Promise<User[]> {
+    return this.inTurn(() => readUsers(this.sql));
+  }
+
+  /** Gives one account's rows to another that has none. */
+  async handOver(fromId: string, toId: string): Promise<void> {
+    const move = 'UPDATE OR IGNORE entries SET account = ? WHERE account = ?';
+    await this.inTurn(() => this.sql.runAsync(move, [toId, fromId]));
   }
 
   async erase(userId: string): Promise<void> {

@@ -1,5 +1,6 @@
 import {
   type ItemKind,
+  patchedDefect,
   patchedProcess,
   PLAN_DEFAULTS,
   type RecordKind,
@@ -50,7 +51,7 @@ const APPLY: { [Kind in RecordKind]: Apply<Kind> } = {
     if (write.type === 'updatePlan') update(plans, write.planId, write.body);
     if (write.type === 'deletePlan') plans.delete(write.planId);
     if (write.type === 'saveSchedule') {
-      const { baseRevision, processes, status, ...fields } = write.body;
+      const { baseRevision, processes, removed, status, ...fields } = write.body;
       const saved = status === 'saved' && { status };
       update(plans, write.planId, { ...fields, ...saved });
     }
@@ -80,7 +81,10 @@ const APPLY: { [Kind in RecordKind]: Apply<Kind> } = {
     if (write.type === 'createDefect') {
       create(defects, { ...write.body, planId: write.planId, createdAt: queuedAt });
     }
-    if (write.type === 'updateDefect') update(defects, write.id, write.body);
+    if (write.type === 'updateDefect') {
+      const defect = defects.get(write.id);
+      if (defect) defects.set(write.id, patchedDefect(defect, write.body));
+    }
     if (write.type === 'deleteDefect') defects.delete(write.id);
   },
   share(shares, { write }) {

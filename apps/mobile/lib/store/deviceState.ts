@@ -10,6 +10,7 @@ import type {
   User,
 } from '@chagok/contract';
 import type { ScheduleDraft } from '@chagok/scheduler';
+import type { Kept } from './kept';
 import type { QueuedWrite } from './queuedWrite';
 
 export interface RecordOf extends ItemOf {
@@ -23,11 +24,14 @@ export interface RecordOf extends ItemOf {
 
 export type Records = { [Kind in RecordKind]: ReadonlyMap<string, RecordOf[Kind]> };
 
-export const NOTICES = ['savedElsewhere', 'offeredAsDraft'] as const;
+export const NOTICES = ['savedElsewhere', 'offeredAsDraft', 'removalUndone'] as const;
 export type Notice = (typeof NOTICES)[number];
 
-/** A cursor that makes the next refresh bring the whole account. */
-export const FETCH_ALL = '';
+/** A record on the server that this release cannot read. */
+export interface Unread {
+  id: string;
+  planId?: string;
+}
 
 /** All that this device holds of one account. It is never changed in place. */
 export interface DeviceState {
@@ -36,10 +40,14 @@ export interface DeviceState {
   cursor: string | null;
   /** The server's copy as of the cursor. Only a refresh changes it. */
   confirmed: Records;
+  /** The version that read the copy. A later one fetches it again, for what this one skipped. */
+  protocol: number | null;
+  unread: ReadonlyMap<string, Unread>;
   queue: readonly QueuedWrite[];
   /** These two are by plan id. */
   drafts: ReadonlyMap<string, ScheduleDraft>;
   notices: ReadonlyMap<string, Notice>;
+  kept: ReadonlyMap<string, Kept>;
 }
 
 export const NO_RECORDS: Records = {
@@ -55,7 +63,10 @@ export const NO_RECORDS: Records = {
   call: new Map(),
 };
 
+/** The copy stays while anything that only this device has is laid on it. */
 export function withoutServerCopy(state: DeviceState): DeviceState {
+  const hasDraft = [...state.drafts.values()].some(({ change }) => change);
+  if (state.queue.length > 0 || state.kept.size > 0 || hasDraft) return state;
   return { ...state, cursor: null, confirmed: NO_RECORDS };
 }
 

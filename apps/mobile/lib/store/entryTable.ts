@@ -1,3 +1,5 @@
+import type { User } from '@chagok/contract';
+
 /** The part of expo-sqlite's database that is used. */
 export interface SqlDriver {
   execAsync(sql: string): Promise<void>;
@@ -9,6 +11,8 @@ export type Entry = [kind: string, id: string, value: unknown];
 
 // Rows travel as one JSON text, because each call into SQLite costs far more than a row does.
 const ACCOUNTS = 'SELECT json_group_array(DISTINCT account) AS json FROM entries';
+const USERS = `SELECT json_group_array(json_set(json, '$.id', account)) AS json
+  FROM entries WHERE kind = 'account' AND id = 'user'`;
 const READ = `SELECT json_group_array(json_array(kind, id, json(json))) AS json
   FROM entries WHERE account = ?`;
 const WRITE = `INSERT OR REPLACE INTO entries
@@ -23,6 +27,10 @@ async function readList<Item>(sql: SqlDriver, query: string, params: string[]): 
 
 export function readAccountIds(sql: SqlDriver): Promise<string[]> {
   return readList(sql, ACCOUNTS, []);
+}
+
+export function readUsers(sql: SqlDriver): Promise<User[]> {
+  return readList(sql, USERS, []);
 }
 
 export function readEntries(sql: SqlDriver, account: string): Promise<Entry[]> {

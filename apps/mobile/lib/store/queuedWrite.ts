@@ -1,9 +1,13 @@
-import type { ErrorCode, ScheduledProcess } from '@chagok/contract';
-import { actionOf, type Write } from './write';
+import type { ErrorCode } from '@chagok/contract';
+import type { RecordRef, Values } from './kept';
+import { actionOf, kindOf, type Write } from './write';
 
 export interface Rejection {
-  /** `refused` is a 4xx that names no known code, as from a proxy. */
-  code: ErrorCode | 'refused' | 'photo_lost';
+  /**
+   * `refused` is a 4xx that names no known code, as from a proxy. The device itself withholds what a
+   * server that went back in time has lost, and a queue that came out of a phone's backup.
+   */
+  code: ErrorCode | 'refused' | 'photo_lost' | 'server_lost' | 'old_copy';
   field?: string;
 }
 
@@ -15,10 +19,12 @@ export interface QueuedWrite {
   queuedAt: string;
   write: Write;
   /** Names what was edited, which may be gone by the time that the user has to be asked. */
-  about: { planName?: string; process?: Pick<ScheduledProcess, 'code' | 'name' | 'secondVisit'> };
+  about: { planName?: string; naming?: Values };
   /** An accepted write stays until a refresh has brought its result. */
   state: 'waiting' | 'accepted' | 'rejected';
   rejection?: Rejection;
+  /** Where the account stood once the server had accepted it. */
+  cursor?: string;
 }
 
 export function planIdOf(write: Write): string | undefined {
@@ -41,6 +47,16 @@ export function targetOf(write: Write): string {
   }
 }
 
+/** The record that a write is made to. A photo is none. */
+export function refOf(write: Write): RecordRef | undefined {
+  const kind = kindOf(write);
+  return kind && { kind, id: targetOf(write), planId: planIdOf(write) };
+}
+
+export function isWithheld({ rejection }: QueuedWrite): boolean {
+  return rejection?.code === 'server_lost' || rejection?.code === 'old_copy';
+}
+
 export function isCreate(write: Write): boolean {
   return actionOf(write) === 'create';
 }
@@ -50,8 +66,8 @@ export function isDelete(write: Write): boolean {
 }
 
 export function photoPathsOf(write: Write): readonly string[] {
-  const namesPhotos = write.type === 'createDefect' || write.type === 'updateDefect';
-  return (namesPhotos && write.body.photoPaths) || [];
+  if (write.type === 'createDefect') return write.body.photoPaths;
+  return (write.type === 'updateDefect' && (write.body.addedPhotos ?? write.body.photoPaths)) || [];
 }
 
 export function isOverPlanLimit({ rejection }: QueuedWrite): boolean {

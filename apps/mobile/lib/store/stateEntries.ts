@@ -2,6 +2,7 @@ import { RECORD_KINDS, type User } from '@chagok/contract';
 import { z } from 'zod';
 import { type DeviceState, NO_RECORDS, NOTICES, type Records } from './deviceState';
 import type { Entry } from './entryTable';
+import { KEPT_REASONS } from './kept';
 import type { QueuedWrite } from './queuedWrite';
 
 // A device's state as rows of JSON, each under a kind and an id.
@@ -32,6 +33,7 @@ const SCHEMAS: Record<string, z.ZodType> = {
     redo: z.array(changeSchema),
   }),
   notice: z.enum(NOTICES),
+  kept: z.object({ reason: z.enum(KEPT_REASONS), excerpts: z.array(z.object({})) }),
 };
 
 function mapsOf(state: DeviceState): Record<string, ReadonlyMap<string, unknown>> {
@@ -40,10 +42,13 @@ function mapsOf(state: DeviceState): Record<string, ReadonlyMap<string, unknown>
     account: new Map<string, unknown>([
       ['user', state.user],
       ['cursor', state.cursor],
+      ['protocol', state.protocol],
     ]),
     write: new Map(state.queue.map((queued) => [queued.id, queued])),
     draft: state.drafts,
     notice: state.notices,
+    kept: state.kept,
+    unread: state.unread,
   };
 }
 
@@ -75,8 +80,13 @@ export function stateFrom(entries: readonly Entry[], user: User): DeviceState {
     (maps.get(kind) ?? new Map()) as ReadonlyMap<string, Value>;
 
   const records = Object.fromEntries(RECORD_KINDS.map((kind) => [kind, mapOf(kind)]));
+  const stored = mapOf<User>('account').get('user');
   return {
-    user: mapOf<User>('account').get('user') ?? user,
+    // Rows that were handed over still name the account that they came from.
+    user: stored?.id === user.id ? stored : user,
+    protocol: mapOf<number>('account').get('protocol') ?? null,
+    unread: mapOf('unread'),
+    kept: mapOf('kept'),
     cursor: mapOf<string>('account').get('cursor') ?? null,
     confirmed: { ...NO_RECORDS, ...(records as Partial<Records>) },
     queue: [...mapOf<QueuedWrite>('write').values()].sort((a, b) => a.order - b.order),

@@ -82,8 +82,28 @@ export function actionOf({ type }: Write): WriteClass['action'] {
   return CLASSES[type].action;
 }
 
+export function kindOf(write: Write): RecordKind | 'user' | undefined {
+  if (write.type === 'updateUser') return 'user';
+  return 'kind' in write ? write.kind : CLASSES[write.type].kinds[0];
+}
+
 export function showsIn(write: Write, kind: RecordKind): boolean {
   return 'kind' in write ? write.kind === kind : CLASSES[write.type].kinds.includes(kind);
+}
+
+/** A defect's new list of photos becomes additions and removals, which merge with another device's. */
+export function withPhotoChanges(write: Write, seen: { photoPaths?: unknown } = {}): Write {
+  if (write.type !== 'updateDefect' || !write.body.photoPaths) return write;
+  const { photoPaths, ...fields } = write.body;
+  const before = (seen.photoPaths ?? []) as string[];
+  const addedPhotos = photoPaths.filter((path) => !before.includes(path));
+  const removedPhotos = before.filter((path) => !photoPaths.includes(path));
+  const body = {
+    ...fields,
+    ...(addedPhotos.length > 0 && { addedPhotos }),
+    ...(removedPhotos.length > 0 && { removedPhotos }),
+  };
+  return { ...write, body };
 }
 
 /** A write from a form, which may have been open while another device changed its record. */

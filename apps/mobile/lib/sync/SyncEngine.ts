@@ -1,38 +1,27 @@
-import type { Changes } from '@chagok/contract';
+import { PROTOCOL_VERSION } from '@chagok/contract';
 import type { AccountData } from '@/lib/store/accountData';
 import type { AccountStore } from '@/lib/store/AccountStore';
 import { type DeviceState, filterMap } from '@/lib/store/deviceState';
-import { overlay, type Snapshot } from '@/lib/store/overlay';
-import { type QueuedWrite, uploadIdsOf } from '@/lib/store/queuedWrite';
-import type { Commit } from '@/lib/store/write';
+import { overlay } from '@/lib/store/overlay';
+import type { QueuedWrite } from '@/lib/store/queuedWrite';
+import { type Commit, type FormWrite, withPhotoChanges } from '@/lib/store/write';
+import { fetchChanges } from './fetchChanges';
 import { Lane, type Timers } from './Lane';
-import { adoptChanges } from './rules/adoptChanges';
+import { type PhotoFiles, removeSettledPhotos, sparePhotoIds } from './photoKeeping';
 import { type LaneName, nextToSend } from './rules/dependencies';
-import { enqueue } from './rules/enqueue';
-import { accept, discard, retry, setAside, writesAfterDiscarding } from './rules/settle';
-import { takeBackSaves } from './rules/takeBackSaves';
-import { type Reply, type Stall, stallOf, verdictOn } from './rules/verdict';
-
-/** One account's way to the server. Neither call rejects. */
-export interface Transport {
-  send(queued: QueuedWrite): Promise<Reply>;
-  /** `changes` is null when nothing changed since the cursor. */
-  refresh(cursor: string | null): Promise<{ changes: Changes | null } | Reply>;
-}
-
-export interface PhotoFiles {
-  /** The photo at full size, whether it waits or is a copy. Null if this device has neither. */
-  part(id: string): Promise<Blob | null>;
-  /** The server has it now, so the waiting file becomes a copy. */
-  keepUploaded(id: string): Promise<void>;
-  remove(id: string): Promise<void>;
-}
+import { enqueue, type WriteStamps } from './rules/enqueue';
+import { accept, type Answer, discard, retry, setAside } from './rules/settle';
+import { takeIn } from './rules/takeIn';
+import { tidy } from './rules/tidy';
+import { type Stall, stallOf, verdictOn } from './rules/verdict';
+import type { Transport } from './transport';
 
 export interface Surroundings extends Timers {
   transport: Transport;
   newId(): string;
   now(): Date;
   photos: PhotoFiles;
+  readOpenForms(): FormWrite[];
   /** Told after each pass how it ended. */
   onPass(lane: LaneName, stall: Stall | null): void;
 }
@@ -43,6 +32,10 @@ export class SyncEngine {
   private readonly photos: Lane;
   /** Writes from an earlier run of the app are never here, as they may have been sent. */
   private readonly untried = new Set<string>();
+  /** How far this device has seen the account, its own writes included. Unknown until a refresh. */
+  private seen: string | undefined;
+  /** The app may have been updated, and read what it had to skip. */
+  private needsAll: boolean;
   private isStopped = false;
 
   constructor(
@@ -53,7 +46,12 @@ export class SyncEngine {
       new Lane(pass, world, (stall) => world.onPass(name, stall));
     this.edits = lane('edits', () => this.sendEditsAndRefresh());
     this.photos = lane('photos', () => this.sendAll('photos'));
-    store.subscribe((now, before) => this.removeSettledPhotos(now.state, before.state));
+    store.subscribe((now, before) => removeSettledPhotos(world.photos, now.state, before.state));
+
+    const { cursor, protocol, unread, queue } = store.snapshot.state;
+    this.needsAll = protocol !== PROTOCOL_VERSION || unread.size > 0;
+    const isUpToDate = !this.needsAll && queue.every(({ state }) => state !== 'accepted');
+    this.seen = (isUpToDate && cursor) || undefined;
   }
 
   /** Resolves once the change is stored on the device, and rejects if it cannot be. */
@@ -62,7 +60,7 @@ export class SyncEngine {
     await this.store.update((snapshot) => {
       const commit = change(snapshot.data);
       hasWrites = Boolean(commit.writes?.length);
-      return this.withCommit(snapshot, commit);
+      return enqueue(snapshot, commit, this.stamps());
     });
     if (hasWrites) this.edits.nudge();
   }
@@ -84,20 +82,13 @@ export class SyncEngine {
     this.edits.nudge();
   }
 
-  async retry(id: string): Promise<void> {
-    await this.store.update(({ state }) => retry(state, id));
-    await this.sync();
+  /** Answers a review: sends again, restores, or removes after all. */
+  retry(id: string): Promise<void> {
+    return this.answer((state) => retry(state, id));
   }
 
-  async discard(id: string): Promise<void> {
-    await this.store.update((last) => {
-      const write = last.state.queue.find((queued) => queued.id === id && queued.rejection)?.write;
-      if (!write) return last.state;
-      const state = discard(last.state, id);
-      const data = overlay(state, last);
-      return this.withCommit({ state, data }, { writes: writesAfterDiscarding(write, data) });
-    });
-    this.edits.nudge();
+  discard(id: string): Promise<void> {
+    return this.answer((state) => discard(state, id));
   }
 
   dismissNotice(planId: string): Promise<void> {
@@ -114,8 +105,8 @@ export class SyncEngine {
     this.photos.stop();
   }
 
-  private withCommit(snapshot: Snapshot, commit: Commit): DeviceState {
-    return enqueue(snapshot, commit, {
+  private stamps(): WriteStamps {
+    return {
       now: this.world.now().toISOString(),
       isUntried: (id) => this.untried.has(id),
       newId: () => {
@@ -123,7 +114,16 @@ export class SyncEngine {
         this.untried.add(id);
         return id;
       },
+    };
+  }
+
+  private async answer(answerOf: (state: DeviceState) => Answer): Promise<void> {
+    await this.store.update((last) => {
+      const { state, commit } = answerOf(last.state);
+      const stamps = this.stamps();
+      return tidy(enqueue({ state, data: overlay(state, last) }, commit, stamps), stamps);
     });
+    void this.refresh();
   }
 
   private async sendEditsAndRefresh(): Promise<Stall | null> {
@@ -157,37 +157,51 @@ export class SyncEngine {
   }
 
   private async send(queued: QueuedWrite): Promise<Stall | null> {
-    const verdict = verdictOn(queued.write, await this.world.transport.send(queued));
+    const { id, write } = queued;
+    const isPhoto = write.type === 'uploadPhoto';
+    const { seen } = this;
+    if (!isPhoto && !seen) return this.pull();
+    const reply = await this.world.transport.send(queued, isPhoto ? undefined : seen);
+    const verdict = verdictOn(write, reply);
     if (verdict.type === 'stalled') return verdict.stall;
-    if (verdict.type === 'stale') return this.pull((state) => takeBackSaves(state, queued.id));
-    if (verdict.type === 'accepted' && queued.write.type === 'uploadPhoto') {
-      // Without its copy, the photo is fetched again.
-      await this.world.photos.keepUploaded(queued.write.id).catch(() => undefined);
+    if (verdict.type === 'stale') return this.pull(id);
+    if (verdict.type === 'behind') {
+      return (await this.pull()) ?? (this.seen === seen ? { cause: 'serverBusy' } : null);
     }
-    await this.store.update(({ state }) =>
-      verdict.type === 'accepted'
-        ? accept(state, queued.id)
-        : setAside(state, queued.id, verdict.rejection),
+    if (verdict.type === 'rejected') {
+      const { rejection } = verdict;
+      await this.store.update(({ state }) => tidy(setAside(state, id, rejection), this.stamps()));
+      return null;
+    }
+
+    const { cursor, isRepeat } = reply.type === 'ok' ? reply : { cursor: seen, isRepeat: true };
+    // Without its copy, the photo is fetched again.
+    if (isPhoto) await this.world.photos.keepUploaded(write.id).catch(() => undefined);
+    await this.store.update(({ state }) => accept(state, id, cursor));
+    if (!isPhoto) this.seen = isRepeat ? undefined : cursor;
+    return null;
+  }
+
+  /** `staleId` is a save to take back in the same transaction. */
+  private async pull(staleId?: string): Promise<Stall | null> {
+    const { store, world } = this;
+    if (this.isStopped) return { cause: 'signedOut' };
+    const fetched = await fetchChanges(world.transport, store.snapshot.state, this.needsAll);
+    if (!('changes' in fetched)) return stallOf(fetched);
+    const { changes } = fetched;
+    const spare = await sparePhotoIds(
+      world.photos,
+      changes?.missingPhotos ?? [],
+      store.snapshot.state,
     );
-    return null;
-  }
-
-  /** `andThen` is stored in the same transaction as the refresh. */
-  private async pull(andThen = (state: DeviceState) => state): Promise<Stall | null> {
     if (this.isStopped) return { cause: 'signedOut' };
-    const reply = await this.world.transport.refresh(this.store.snapshot.state.cursor);
-    if (!('changes' in reply)) return stallOf(reply);
-    if (this.isStopped) return { cause: 'signedOut' };
-    await this.store.update(({ state }) => andThen(adoptChanges(state, reply.changes)));
-    return null;
-  }
 
-  private removeSettledPhotos(state: DeviceState, before: DeviceState): void {
-    if (state.queue === before.queue) return;
-    const waiting = new Set(uploadIdsOf(state.queue));
-    for (const id of uploadIdsOf(before.queue)) {
-      // A file left behind costs only its space.
-      if (!waiting.has(id)) this.world.photos.remove(id).catch(() => undefined);
-    }
+    const isNews = changes !== null && changes.cursor !== this.seen;
+    const forms = isNews ? world.readOpenForms().map((it) => withPhotoChanges(it, it.seen)) : [];
+    const refresh = { ...fetched, forms, sparePhotoIds: spare, staleId };
+    await store.update(({ state }) => takeIn(state, refresh, this.stamps()));
+    this.seen = store.snapshot.state.cursor ?? undefined;
+    this.needsAll = false;
+    return null;
   }
 }

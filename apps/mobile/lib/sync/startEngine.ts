@@ -2,9 +2,11 @@ import { randomUUID } from 'expo-crypto';
 import { api } from '@/lib/api/client';
 import type { AccountStore } from '@/lib/store/AccountStore';
 import { activeAccount } from '@/lib/store/activeAccount';
+import { readOpenForms } from '@/lib/store/openForms';
 import { activeEngine } from './activeEngine';
 import { keepInSync } from './keepInSync';
-import { type PhotoFiles, SyncEngine } from './SyncEngine';
+import type { PhotoFiles } from './photoKeeping';
+import { SyncEngine } from './SyncEngine';
 import { ALL_WELL, useSyncStatus } from './syncStatus';
 import { createTransport } from './transport';
 
@@ -25,8 +27,9 @@ export function startEngine(
 ): () => void {
   useSyncStatus.setState(ALL_WELL);
   const engine = new SyncEngine(store, {
-    transport: createTransport(api, token, photos.part),
+    transport: createTransport(api, { token, user: store.snapshot.state.user }, photos.part),
     photos,
+    readOpenForms,
     newId: randomUUID,
     now: () => new Date(),
     random: Math.random,

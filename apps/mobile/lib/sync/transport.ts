@@ -1,9 +1,23 @@
-import { changesSchema, PROTOCOL_VERSION, VERSION_HEADER, WRITE_ID_HEADER } from '@chagok/contract';
-import { type AxiosInstance, type AxiosRequestConfig, isAxiosError } from 'axios';
+import {
+  ACCOUNT_HEADER,
+  CURSOR_HEADER,
+  PROTOCOL_VERSION,
+  REPEAT_HEADER,
+  type Session,
+  VERSION_HEADER,
+  WRITE_ID_HEADER,
+} from '@chagok/contract';
+import {
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  isAxiosError,
+} from 'axios';
 import { apiErrorOf } from '@/lib/api/apiErrorOf';
+import type { QueuedWrite } from '@/lib/store/queuedWrite';
 import type { Write } from '@/lib/store/write';
+import { readChanges, type ReadChanges } from './rules/readChanges';
 import type { Reply } from './rules/verdict';
-import type { Transport } from './SyncEngine';
 
 const REFRESH_TIMEOUT_MS = 30_000;
 const UPLOAD_TIMEOUT_MS = 120_000;
@@ -60,33 +74,58 @@ function failureOf(error: unknown): Reply {
     status: response.status,
     error: apiErrorOf(error) ?? undefined,
     retryAfterMs: Number(response.headers['retry-after']) * 1000 || undefined,
+    cursor: response.headers[CURSOR_HEADER],
   };
 }
 
-/** Bound to one session's token, so that no other account can ever send this one's writes. */
+export interface Reading {
+  /** Without it, the whole account is read. */
+  since?: string;
+  /** The furthest that this device has seen the account go. */
+  seen?: string;
+}
+
+/** One account's way to the server. Neither call rejects. */
+export interface Transport {
+  send(queued: QueuedWrite, seen?: string): Promise<Reply>;
+  /** `changes` is null when nothing changed. */
+  refresh(reading: Reading): Promise<{ changes: ReadChanges | null } | Reply>;
+}
+
+function bodyOf(write: Write): unknown {
+  if (write.type === 'saveSchedule') return { ...write.body, removed: write.change.removed };
+  return 'body' in write ? write.body : undefined;
+}
+
+/** Bound to one session, so that no other account can ever send this one's writes. */
 export function createTransport(
   http: AxiosInstance,
-  token: string,
+  { token, user }: Session,
   photoPart: (id: string) => Promise<Blob | null>,
 ): Transport {
-  async function request(config: AxiosRequestConfig): Promise<unknown> {
+  async function request(
+    config: AxiosRequestConfig,
+    seen?: string,
+  ): Promise<AxiosResponse<unknown>> {
     const headers = {
       ...config.headers,
       Authorization: `Bearer ${token}`,
+      [ACCOUNT_HEADER]: user.id,
       [VERSION_HEADER]: PROTOCOL_VERSION,
+      [CURSOR_HEADER]: seen,
     };
-    const { status, data } = await http.request<unknown>({ ...config, headers });
-    if (status === 204) return null;
+    const response = await http.request<unknown>({ ...config, headers });
     // A Wi-Fi login page answers anything with 200, and has stored nothing.
-    if (typeof data !== 'object') throw new Error('The reply is not from the backend.');
-    return data;
+    if (response.status !== 204 && typeof response.data !== 'object') {
+      throw new Error('The reply is not from the backend.');
+    }
+    return response;
   }
 
   return {
-    async send({ id, write }) {
+    async send({ id, write }, seen) {
       const [method, url] = routeOf(write);
-      const config: AxiosRequestConfig = { method, url, headers: { [WRITE_ID_HEADER]: id } };
-      if ('body' in write) config.data = write.body;
+      const config = { method, url, data: bodyOf(write), headers: { [WRITE_ID_HEADER]: id } };
       if (write.type === 'uploadPhoto') {
         const photo = await photoPart(write.id);
         if (!photo) return { type: 'photoLost' };
@@ -95,14 +134,22 @@ export function createTransport(
         form.append('photo', photo);
         Object.assign(config, { data: form, timeout: UPLOAD_TIMEOUT_MS });
       }
-      return request(config).then((): Reply => ({ type: 'ok' }), failureOf);
+      return request(config, seen).then(
+        ({ headers }): Reply => ({
+          type: 'ok',
+          cursor: headers[CURSOR_HEADER],
+          isRepeat: REPEAT_HEADER in headers,
+        }),
+        failureOf,
+      );
     },
 
-    refresh(cursor) {
-      const params = { cursor: cursor ?? undefined };
-      return request({ url: '/changes', params, timeout: REFRESH_TIMEOUT_MS })
-        .then((data) => ({ changes: changesSchema.nullable().parse(data) }))
-        .catch(failureOf);
+    refresh({ since, seen }) {
+      const config = { url: '/changes', params: { cursor: since }, timeout: REFRESH_TIMEOUT_MS };
+      return request(config, seen).then(({ status, data }) => {
+        const changes = status === 204 ? null : readChanges(data, user);
+        return changes || status === 204 ? { changes } : { type: 'error', status };
+      }, failureOf);
     },
   };
 }

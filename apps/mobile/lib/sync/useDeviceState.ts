@@ -25,7 +25,9 @@ export function useIsRefusedPlan(planId: string): boolean {
   );
 }
 
-/** The edits and photos that the server does not have, those set aside included. */
+/** The edits and photos that the server does not have, those set aside or kept included. */
 export function useUnsentCount(): number {
-  return useDeviceState(({ queue }) => queue.filter(({ state }) => state !== 'accepted').length);
+  return useDeviceState(
+    ({ queue, kept }) => kept.size + queue.filter(({ state }) => state !== 'accepted').length,
+  );
 }

@@ -48,6 +48,21 @@ async function addPlanItems(db: Database): Promise<void> {
   }
 }
 
+async function addAccountHistory(db: Database): Promise<void> {
+  await db.schema
+    .createTable('history')
+    .addColumn('userId', 'text', (it) => it.notNull().references('users.id').onDelete('cascade'))
+    .addColumn('version', 'bigint', (it) => it.notNull())
+    .addColumn('epoch', 'text', (it) => it.notNull())
+    .addColumn('endedAt', 'text', (it) => it.notNull())
+    .addPrimaryKeyConstraint('history_key', ['userId', 'version'])
+    .execute();
+  await db.schema
+    .createTable('deletedAccounts')
+    .addColumn('idHash', 'text', (it) => it.notNull().primaryKey())
+    .execute();
+}
+
 /** A plan at a time, so that memory does not grow with the database. */
 async function upgradeProcesses(db: Database): Promise<void> {
   for (const plan of await db.selectFrom('plans').select(['id', 'createdAt']).execute()) {
@@ -83,6 +98,7 @@ export async function up(db: Database): Promise<void> {
     .addColumn('id', 'integer', (it) => it.notNull().primaryKey())
     .addColumn('marker', 'text', (it) => it.notNull())
     .execute();
+  await addAccountHistory(db);
   await addPlanItems(db);
   await upgradeProcesses(db);
 }

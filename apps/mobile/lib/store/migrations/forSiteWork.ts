@@ -1,4 +1,5 @@
 import {
+  type Defect,
   firstPayment,
   PLAN_DEFAULTS,
   type Plan,
@@ -9,10 +10,10 @@ import {
 } from '@chagok/contract';
 import type { ScheduleChange, ScheduleDraft } from '@chagok/scheduler';
 import { withWrites, writesTo } from '../applyWrite';
-import { FETCH_ALL } from '../deviceState';
 import type { Entry } from '../entryTable';
+import type { Values } from '../kept';
 import { type QueuedWrite, targetOf } from '../queuedWrite';
-import type { Write } from '../write';
+import { withPhotoChanges, type Write } from '../write';
 
 // Database 1 to 2: real dates leave the drafts and become facts, and a paid figure becomes a payment.
 
@@ -41,12 +42,18 @@ function upgradeDraft({ change, undo, redo }: ScheduleDraft): ScheduleDraft {
   };
 }
 
-/** A request's body stays as it is, since the server may have had it already. */
-function upgradeQueued(queued: QueuedWrite): QueuedWrite {
-  const { write } = queued;
-  return write.type === 'saveSchedule'
-    ? { ...queued, write: { ...write, change: upgradeChange(write.change) } }
-    : queued;
+/** Each write keeps its id, since the server may have had it already. */
+function upgradeQueue(queue: readonly QueuedWrite[], defects: Map<string, Defect>): QueuedWrite[] {
+  return queue.map((queued, index) => {
+    const { process: naming, ...about } = queued.about as { planName?: string; process?: Values };
+    let { write } = queued;
+    if (write.type === 'saveSchedule') write = { ...write, change: upgradeChange(write.change) };
+    if (write.type === 'updateDefect') {
+      const earlier = writesTo('defect', queue.slice(0, index));
+      write = withPhotoChanges(write, withWrites('defect', defects, earlier, '').get(write.id));
+    }
+    return { ...queued, write, about: { ...about, naming } };
+  });
 }
 
 function draftedFacts(process: PlanProcess, { start, end }: OldFields = {}): Write[] {
@@ -113,16 +120,12 @@ export function forSiteWork(entries: readonly Entry[]): Entry[] {
     });
 
   return [
-    // The backend may hold records of the new kinds that are older than the cursor.
-    ['account', 'cursor', recordsOf(entries, 'account').get('cursor') ? FETCH_ALL : null],
     ...[...plans].map(([id, plan]): Entry => ['plan', id, { ...PLAN_DEFAULTS, ...plan }]),
     ...[...confirmed].map(([id, process]): Entry => ['process', id, process]),
     ...payments.map((payment): Entry => ['payment', payment.id, payment]),
     ...[...drafts].map(([id, draft]): Entry => ['draft', id, upgradeDraft(draft)]),
-    ...[...queue.map(upgradeQueued), ...queuedAfter(queue, writes)].map((queued): Entry => [
-      'write',
-      queued.id,
-      queued,
-    ]),
+    ...[...upgradeQueue(queue, recordsOf(entries, 'defect')), ...queuedAfter(queue, writes)].map(
+      (queued): Entry => ['write', queued.id, queued],
+    ),
   ];
 }

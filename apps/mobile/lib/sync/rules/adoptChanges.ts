@@ -1,4 +1,4 @@
-import { type Changes, LIMITS, type RecordKind } from '@chagok/contract';
+import { type Changes, LIMITS, PROTOCOL_VERSION, type RecordKind } from '@chagok/contract';
 import {
   type DeviceState,
   filterMap,
@@ -8,10 +8,11 @@ import {
 } from '@/lib/store/deviceState';
 import { keyOf } from '@/lib/store/overlay';
 import { isOverPlanLimit } from '@/lib/store/queuedWrite';
+import { recordsIn } from './news';
+import type { ReadChanges } from './readChanges';
 import { asWaiting } from './settle';
-import { tidy } from './tidy';
 
-function recordsAfter(before: Records, changes: Changes): Records {
+function recordsAfter(before: Records, changes: ReadChanges): Records {
   const known = changes.full ? NO_RECORDS : before;
   const deletedPlans = changes.deleted.filter(({ kind }) => kind === 'plan').map(({ id }) => id);
 
@@ -19,7 +20,7 @@ function recordsAfter(before: Records, changes: Changes): Records {
     kind: Kind,
     changed: RecordOf[Kind][],
   ): ReadonlyMap<string, RecordOf[Kind]> {
-    const deleted = changes.deleted.filter((it) => it.kind === kind);
+    const deleted = [...changes.deleted.filter((it) => it.kind === kind), ...changes.unread];
     if (changed.length + deleted.length + deletedPlans.length === 0) return known[kind];
     const records = new Map(known[kind]);
     for (const { id } of deleted) records.delete(id);
@@ -41,6 +42,16 @@ function recordsAfter(before: Records, changes: Changes): Records {
   };
 }
 
+function unreadAfter({ unread }: DeviceState, changes: ReadChanges): DeviceState['unread'] {
+  if (unread.size + changes.unread.length === 0) return unread;
+  const settled = new Set([...changes.deletedIds, ...recordsIn(changes).map(({ id }) => id)]);
+  const still = [...unread.values()].filter(
+    ({ id, planId = '' }) =>
+      !changes.full && !settled.has(id) && !changes.deletedIds.includes(planId),
+  );
+  return new Map([...still, ...changes.unread].map((it) => [it.id, it]));
+}
+
 function noticesAfter(state: DeviceState, { plans }: Changes): DeviceState['notices'] {
   const ownRevisions = state.queue.map(
     ({ write }) => write.type === 'saveSchedule' && write.body.revision,
@@ -54,20 +65,22 @@ function noticesAfter(state: DeviceState, { plans }: Changes): DeviceState['noti
   return notices.length === 0 ? state.notices : new Map([...state.notices, ...notices]);
 }
 
-/** Takes in a refresh, which is null when nothing changed. It began after every accepted write. */
-export function adoptChanges(state: DeviceState, changes: Changes | null): DeviceState {
+/** Updates the server's copy from a refresh, which is null when nothing changed. It began after every accepted write. */
+export function adoptChanges(state: DeviceState, changes: ReadChanges | null): DeviceState {
   const unsettled = state.queue.filter((queued) => queued.state !== 'accepted');
   if (!changes) {
-    return unsettled.length === state.queue.length ? state : tidy({ ...state, queue: unsettled });
+    return unsettled.length === state.queue.length ? state : { ...state, queue: unsettled };
   }
   const confirmed = recordsAfter(state.confirmed, changes);
   const hasRoom = confirmed.plan.size < LIMITS.plans;
-  return tidy({
+  return {
     ...state,
     user: changes.user,
     cursor: changes.cursor,
     confirmed,
+    protocol: changes.full ? PROTOCOL_VERSION : state.protocol,
+    unread: unreadAfter(state, changes),
     queue: unsettled.map((it) => (hasRoom && isOverPlanLimit(it) ? asWaiting(it) : it)),
     notices: noticesAfter(state, changes),
-  });
+  };
 }

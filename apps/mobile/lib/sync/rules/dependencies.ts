@@ -1,6 +1,7 @@
 import { photoPathOf } from '@chagok/contract';
 import {
   isCreate,
+  isWithheld,
   photoPathsOf,
   planIdOf,
   type QueuedWrite,
@@ -25,6 +26,8 @@ function buildsOn(later: Write, earlier: Write): boolean {
 
 function setsSameField(later: Write, earlier: Write): boolean {
   if (later.type !== earlier.type || targetOf(later) !== targetOf(earlier)) return false;
+  const removed = later.type === 'updateDefect' ? later.body.removedPhotos : undefined;
+  if (removed?.some((path) => photoPathsOf(earlier).includes(path))) return true;
   return (
     'body' in later && 'body' in earlier && Object.keys(later.body).some((it) => it in earlier.body)
   );
@@ -58,12 +61,30 @@ export function nextToSend(queue: readonly QueuedWrite[], lane: LaneName): Queue
   );
 }
 
-/** The later writes that are discarded with this one. */
-export function dependentsOf(queue: readonly QueuedWrite[], root: QueuedWrite): QueuedWrite[] {
-  const family = [root];
+/** The later writes that are discarded with these. */
+export function dependentsOf(
+  queue: readonly QueuedWrite[],
+  roots: readonly QueuedWrite[],
+): QueuedWrite[] {
+  const family = new Set(roots);
   for (const queued of queue) {
-    if (queued.order <= root.order || queued.state === 'accepted') continue;
-    if (family.some(({ write }) => buildsOn(queued.write, write))) family.push(queued);
+    if (family.has(queued) || queued.state === 'accepted') continue;
+    const isBuiltOn = ({ order, write }: QueuedWrite): boolean =>
+      order < queued.order && buildsOn(queued.write, write);
+    if ([...family].some(isBuiltOn)) family.add(queued);
   }
-  return family.slice(1);
+  return [...family].slice(roots.length);
+}
+
+export type Group = [QueuedWrite, ...QueuedWrite[]];
+
+/** The writes that are set aside. Those withheld for one reason are answered together. */
+export function setAsideGroups(queue: readonly QueuedWrite[]): Group[] {
+  const groups = new Map<string, Group>();
+  for (const queued of queue) {
+    if (!queued.rejection) continue;
+    const key = isWithheld(queued) ? queued.rejection.code : queued.id;
+    if (!groups.get(key)?.push(queued)) groups.set(key, [queued]);
+  }
+  return [...groups.values()];
 }

@@ -1,10 +1,12 @@
 import { photoPathOf } from '@chagok/contract';
-import type { AccountData } from '@/lib/store/accountData';
-import type { DeviceState } from '@/lib/store/deviceState';
+import { composeChanges, EMPTY_DRAFT, NO_CHANGE } from '@chagok/scheduler';
+import { visibleRecords } from '@/lib/store/applyWrite';
+import { type DeviceState, filterMap } from '@/lib/store/deviceState';
 import type { QueuedWrite, Rejection } from '@/lib/store/queuedWrite';
-import type { Write } from '@/lib/store/write';
-import { dependentsOf } from './dependencies';
-import { tidy } from './tidy';
+import type { Commit, Write } from '@/lib/store/write';
+import { dependentsOf, setAsideGroups } from './dependencies';
+import { finderOf } from './finder';
+import { canRestore } from './keep';
 
 // The write may have left the queue meanwhile, when the user has deleted its record.
 function replace(
@@ -20,39 +22,66 @@ export function asWaiting(queued: QueuedWrite): QueuedWrite {
 }
 
 /** A refresh brings nothing for a photo, so its write is done with at once. */
-export function accept(state: DeviceState, id: string): DeviceState {
+export function accept(state: DeviceState, id: string, cursor?: string): DeviceState {
   return replace(state, id, (queued) =>
-    queued.write.type === 'uploadPhoto' ? [] : [{ ...queued, state: 'accepted' }],
+    queued.write.type === 'uploadPhoto' ? [] : [{ ...queued, state: 'accepted', cursor }],
   );
 }
 
 export function setAside(state: DeviceState, id: string, rejection: Rejection): DeviceState {
-  return tidy(replace(state, id, (queued) => [{ ...queued, state: 'rejected', rejection }]));
+  return replace(state, id, (queued) => [{ ...queued, state: 'rejected', rejection }]);
 }
 
-export function retry(state: DeviceState, id: string): DeviceState {
-  return replace(state, id, (queued) => [queued.rejection ? asWaiting(queued) : queued]);
+/** The user's answer to a review: the state without it, and what is committed on top of that. */
+export interface Answer {
+  state: DeviceState;
+  commit: Commit;
 }
 
-/** Takes a write that is set aside out of the queue, with those that build on it. */
-export function discard(state: DeviceState, id: string): DeviceState {
-  const root = state.queue.find((queued) => queued.id === id);
-  if (!root?.rejection) return state;
-  const discarded = new Set([root, ...dependentsOf(state.queue, root)]);
-  return tidy({ ...state, queue: state.queue.filter((queued) => !discarded.has(queued)) });
+function groupOf({ queue }: DeviceState, id: string): QueuedWrite[] {
+  return setAsideGroups(queue).find((group) => group.some((queued) => queued.id === id)) ?? [];
 }
 
-/** Takes a photo that will never arrive off its defect, unless that would leave it with none. */
-export function writesAfterDiscarding(discarded: Write, data: AccountData): Write[] {
-  if (discarded.type !== 'uploadPhoto') return [];
-  const path = photoPathOf(discarded.id);
-  return data.plans
-    .flatMap(({ defects }) => defects)
+function withoutKept(state: DeviceState, id: string): DeviceState {
+  return { ...state, kept: filterMap(state.kept, (other) => other !== id) };
+}
+
+/** Sends writes again, or does what was kept for. */
+export function retry(state: DeviceState, id: string): Answer {
+  const kept = state.kept.get(id);
+  if (!kept) {
+    const group = new Set(groupOf(state, id));
+    const queue = state.queue.map((queued) => (group.has(queued) ? asWaiting(queued) : queued));
+    return { state: { ...state, queue }, commit: {} };
+  }
+  if (!canRestore(kept, finderOf(state))) return { state, commit: {} };
+  const { write, change, planId = '' } = kept;
+  const draft = state.drafts.get(planId) ?? EMPTY_DRAFT;
+  const drafts = change && {
+    [planId]: { ...draft, change: composeChanges(draft.change ?? NO_CHANGE, change) },
+  };
+  return { state: withoutKept(state, id), commit: { writes: write && [write], drafts } };
+}
+
+/** Takes a photo that will never arrive off its defect. */
+function withoutPhoto({ write }: QueuedWrite, state: DeviceState): Write[] {
+  if (write.type !== 'uploadPhoto') return [];
+  const path = photoPathOf(write.id);
+  return [...visibleRecords('defect', state).values()]
     .filter(({ photoPaths }) => photoPaths.includes(path) && photoPaths.length > 1)
-    .map(({ id, planId, photoPaths }) => ({
+    .map(({ id, planId }) => ({
       type: 'updateDefect',
       planId,
       id,
-      body: { photoPaths: photoPaths.filter((other) => other !== path) },
+      body: { removedPhotos: [path] },
     }));
+}
+
+/** Lets go of what was kept, or of writes that are set aside with those that build on them. */
+export function discard(state: DeviceState, id: string): Answer {
+  const group = groupOf(state, id);
+  const discarded = new Set([...group, ...dependentsOf(state.queue, group)]);
+  const queue = state.queue.filter((queued) => !discarded.has(queued));
+  const next = { ...withoutKept(state, id), queue };
+  return { state: next, commit: { writes: group.flatMap((it) => withoutPhoto(it, next)) } };
 }

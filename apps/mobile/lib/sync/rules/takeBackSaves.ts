@@ -1,26 +1,32 @@
 import {
   EMPTY_DRAFT,
+  isEmptyChange,
+  type ScheduleChange,
   type ScheduleDraft,
   withDraftedDetails,
   withRefusedChanges,
 } from '@chagok/scheduler';
-import type { DeviceState } from '@/lib/store/deviceState';
+import type { DeviceState, Notice } from '@/lib/store/deviceState';
 import type { QueuedWrite } from '@/lib/store/queuedWrite';
 import { dependentsOf } from './dependencies';
-import { tidy } from './tidy';
+
+/** For a draft that something was taken out of. */
+export function openOrNull(change: ScheduleChange): ScheduleChange | null {
+  return isEmptyChange(change) ? null : change;
+}
 
 /**
- * Another device saved first. This device's save, and those chained on it, go back into the draft,
+ * Another device got there first. This device's save, and those chained on it, go back into the draft,
  * to be reviewed on top of the newer schedule, which `state` already holds.
  */
-export function takeBackSaves(state: DeviceState, staleId: string): DeviceState {
+export function takeBackSaves(state: DeviceState, staleId: string, notice: Notice): DeviceState {
   const stale = state.queue.find(({ id }) => id === staleId);
   if (stale?.write.type !== 'saveSchedule') return state;
   const { planId } = stale.write;
 
   const takenBack = new Set<QueuedWrite>();
   let refused: ScheduleDraft = EMPTY_DRAFT;
-  for (const queued of [stale, ...dependentsOf(state.queue, stale)]) {
+  for (const queued of [stale, ...dependentsOf(state.queue, [stale])]) {
     const { write } = queued;
     if (write.type === 'saveSchedule') {
       const changes = refused.change ? [refused.change, write.change] : [write.change];
@@ -34,10 +40,10 @@ export function takeBackSaves(state: DeviceState, staleId: string): DeviceState 
 
   const open = state.drafts.get(planId) ?? EMPTY_DRAFT;
   const draft = withRefusedChanges(open, refused.change ? [refused.change] : []);
-  return tidy({
+  return {
     ...state,
     queue: state.queue.filter((queued) => !takenBack.has(queued)),
     drafts: new Map(state.drafts).set(planId, draft),
-    notices: new Map(state.notices).set(planId, 'offeredAsDraft'),
-  });
+    notices: new Map(state.notices).set(planId, notice),
+  };
 }

@@ -9,54 +9,88 @@ import {
   type QueuedWrite,
   targetOf,
 } from '@/lib/store/queuedWrite';
+import { dependentsOf } from './dependencies';
+import { excerptsOf } from './excerpts';
+import { widerFinderOf } from './finder';
+import { keepDeleted, type Stamps, withoutAnswered } from './keep';
+
+function without(state: DeviceState, dropped: ReadonlySet<QueuedWrite>): DeviceState {
+  return dropped.size === 0
+    ? state
+    : { ...state, queue: state.queue.filter((it) => !dropped.has(it)) };
+}
 
 /**
- * A delete makes the earlier writes to its record pointless. A waiting create is still sent, as it
- * may be on its way, and the server must know the id to keep it deleted.
+ * A delete answers the writes to its record that are set aside. Waiting ones are still sent, as the
+ * delete may yet come back for review.
  */
-function withoutDeleted(queue: readonly QueuedWrite[]): readonly QueuedWrite[] {
-  const dropped = new Set<QueuedWrite>();
-  const deletes = new Map<string, QueuedWrite>();
-  for (const queued of [...queue].reverse()) {
-    const { write, state } = queued;
-    if (state === 'accepted') continue;
-    const deletion = deletes.get(planIdOf(write) ?? '') ?? deletes.get(targetOf(write));
-    if (!deletion) {
-      if (isDelete(write)) deletes.set(targetOf(write), queued);
-      continue;
-    }
-    const isItsCreate = isCreate(write) && targetOf(write) === targetOf(deletion.write);
-    if (isItsCreate && state === 'waiting') continue;
-    dropped.add(queued);
-    // A create that the backend itself refused has left nothing to delete.
-    if (isItsCreate && queued.rejection?.code !== 'refused') dropped.add(deletion);
-  }
-  return dropped.size === 0 ? queue : queue.filter((queued) => !dropped.has(queued));
-}
-
-function withoutUnusedPhotos(state: DeviceState): readonly QueuedWrite[] {
+function withoutDeleted(state: DeviceState): DeviceState {
   const { queue } = state;
-  if (!queue.some(({ write }) => write.type === 'uploadPhoto')) return queue;
-  const named = new Set([
-    ...[...visibleRecords('defect', state).values()].flatMap(({ photoPaths }) => photoPaths),
-    ...queue.flatMap(({ write, rejection }) => (rejection ? photoPathsOf(write) : [])),
-  ]);
-  const plans = visibleRecords('plan', state);
-  const kept = queue.filter(
-    ({ write }) =>
-      write.type !== 'uploadPhoto' || (plans.has(write.planId) && named.has(photoPathOf(write.id))),
-  );
-  return kept.length === queue.length ? queue : kept;
+  if (!queue.some(({ rejection }) => rejection)) return state;
+  const dropped = new Set<QueuedWrite>();
+  for (const deletion of queue.filter((it) => isDelete(it.write) && it.state === 'waiting')) {
+    const id = targetOf(deletion.write);
+    const answered = queue.filter(
+      ({ write, order, rejection }) =>
+        rejection && order < deletion.order && [targetOf(write), planIdOf(write)].includes(id),
+    );
+    // Only a create that the backend itself refused is sure to have left nothing to delete.
+    const mayExist = answered.some(
+      ({ write, rejection }) =>
+        isCreate(write) && /^(refused|old_copy)$/.test(rejection?.code ?? ''),
+    );
+    for (const queued of [...answered, ...dependentsOf(queue, answered)]) {
+      if (queued !== deletion || !mayExist) dropped.add(queued);
+    }
+  }
+  return without(state, dropped);
 }
 
-/** Drops the writes, photos, drafts and notices that belong to something deleted. */
-export function tidy(untidy: DeviceState): DeviceState {
-  const state = { ...untidy, queue: withoutDeleted(untidy.queue) };
-  const queue = withoutUnusedPhotos(state);
+/** A write to a deleted record can never go through, so it is kept instead. */
+function withDeletedKept(state: DeviceState, stamps: Stamps): DeviceState {
+  const refused = state.queue.filter(({ rejection }) => rejection?.code === 'deleted');
+  if (refused.length === 0) return state;
+  const family = [...refused, ...dependentsOf(state.queue, refused)].sort(
+    (a, b) => a.order - b.order,
+  );
+  const keeping = { ...stamps, find: widerFinderOf(state) };
+  return family.reduce(
+    (all, { write, about: { naming, planName } }) => {
+      const excerpts = excerptsOf(write).map((it) => ({ naming, ...it }));
+      return keepDeleted(all, excerpts, keeping, planName);
+    },
+    without(state, new Set(family)),
+  );
+}
+
+/** A photo is sent while a defect names it, or may again if a delete comes back for review. */
+function withoutUnusedPhotos(state: DeviceState): DeviceState {
+  const { queue, confirmed } = state;
+  const uploads = queue.filter(({ write }) => write.type === 'uploadPhoto');
+  if (uploads.length === 0 || state.cursor === null) return state;
+  const named = new Set([
+    ...[...confirmed.defect.values()].flatMap(({ photoPaths }) => photoPaths),
+    ...queue.flatMap(({ write }) => photoPathsOf(write)),
+  ]);
+  const isUsed = ({ write }: QueuedWrite): boolean => named.has(photoPathOf(targetOf(write)));
+  return without(state, new Set(uploads.filter((it) => !isUsed(it))));
+}
+
+function withoutStrayDrafts(state: DeviceState): DeviceState {
   // Without the server's copy, a plan that is not here may well exist.
-  if (state.cursor === null) return { ...state, queue };
+  if (state.cursor === null) return state;
   const plans = visibleRecords('plan', state);
-  const drafts = filterMap(state.drafts, (planId) => plans.has(planId));
-  const notices = filterMap(state.notices, (planId) => plans.has(planId));
-  return { ...state, queue, drafts, notices };
+  const exists = (id: string): boolean =>
+    plans.has(id) || state.confirmed.plan.has(id) || state.unread.has(id);
+  return {
+    ...state,
+    drafts: filterMap(state.drafts, exists),
+    notices: filterMap(state.notices, exists),
+  };
+}
+
+/** Clears away what belongs to something deleted, once whatever was entered for it is kept. */
+export function tidy(state: DeviceState, stamps: Stamps): DeviceState {
+  const settled = withDeletedKept(withoutDeleted(state), stamps);
+  return withoutAnswered(withoutStrayDrafts(withoutUnusedPhotos(settled)));
 }

@@ -4,20 +4,22 @@ import type { Write } from '@/lib/store/write';
 
 /** What came back for a request. */
 export type Reply =
-  | { type: 'ok' }
+  /** `cursor` is where the account then stood. A repeat says nothing of what came between. */
+  | { type: 'ok'; cursor?: string; isRepeat?: boolean }
   | { type: 'silence' }
-  | { type: 'error'; status: number; error?: ApiError; retryAfterMs?: number }
+  | { type: 'error'; status: number; error?: ApiError; retryAfterMs?: number; cursor?: string }
   | { type: 'photoLost' };
 
 /** Why syncing has paused. It goes on by itself, unless the session has ended. */
 export interface Stall {
-  cause: 'unreachable' | 'serverBusy' | 'serverFull' | 'deviceFailed' | 'signedOut';
+  cause: 'unreachable' | 'serverBusy' | 'serverFull' | 'deviceFailed' | 'needsUpdate' | 'signedOut';
   retryAfterMs?: number;
 }
 
 export type Verdict =
   | { type: 'accepted' }
   | { type: 'stale' }
+  | { type: 'behind' }
   | { type: 'rejected'; rejection: Rejection }
   | { type: 'stalled'; stall: Stall };
 
@@ -37,16 +39,22 @@ export function stallOf(reply: Reply): Stall {
   if (reply.type !== 'error') return { cause: 'unreachable' };
   const { status, retryAfterMs } = reply;
   if (status === 401) return { cause: 'signedOut' };
+  if (status === 426) return { cause: 'needsUpdate' };
   return { cause: status === 507 ? 'serverFull' : 'serverBusy', retryAfterMs };
 }
 
 export function verdictOn(write: Write, reply: Reply): Verdict {
   if (reply.type === 'ok') return { type: 'accepted' };
   if (reply.type === 'photoLost') return { type: 'rejected', rejection: { code: 'photo_lost' } };
-  if (reply.type === 'silence' || reply.status >= 500 || [401, 408, 429].includes(reply.status)) {
+  if (
+    reply.type === 'silence' ||
+    reply.status >= 500 ||
+    [401, 408, 426, 429].includes(reply.status)
+  ) {
     return { type: 'stalled', stall: stallOf(reply) };
   }
   const { code = 'refused', field } = reply.error ?? {};
+  if (code === 'unseen_changes') return { type: 'behind' };
   if (code === 'stale_revision' && write.type === 'saveSchedule') return { type: 'stale' };
   if (isDelete(write) && (code === 'deleted' || code === 'not_found')) return { type: 'accepted' };
   return { type: 'rejected', rejection: { code, field } };

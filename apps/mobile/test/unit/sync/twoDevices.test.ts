@@ -25,6 +25,7 @@ describe('edits', () => {
     const { phone, tablet, planId } = await newHousehold();
     await scheduleOn(phone, planId).describe('flooring', { estimateKrw: 900_000 });
     await scheduleOn(tablet, planId).describe('flooring', { contactName: 'Kim' });
+    await tablet.sync();
     await phone.sync();
     expect(scheduleOn(phone, planId).shown('flooring')).toMatchObject({
       estimateKrw: 900_000,
@@ -54,11 +55,12 @@ describe('edits', () => {
     await scheduleOn(phone, planId).describe('flooring', { notes: 'Oak, not ash' });
     await phone.sync();
     expect(phone.data.plans).toEqual([]);
-    expect(phone.rejected).toMatchObject([
+    expect(phone.reviews).toMatchObject([
       {
-        write: { body: { notes: 'Oak, not ash' } },
-        about: { planName: 'Our flat', process: { code: 'flooring' } },
-        rejection: { code: 'deleted' },
+        cause: 'deleted',
+        planName: 'Our flat',
+        excerpts: [{ naming: { code: 'flooring' }, values: { notes: 'Oak, not ash' } }],
+        canRetry: false,
       },
     ]);
   });

@@ -5,7 +5,8 @@ import { createTransport } from '@/lib/sync/transport';
 import { type AccountData, planDataOf } from '@/lib/store/accountData';
 import { AccountStore } from '@/lib/store/AccountStore';
 import { DeviceDatabase } from '@/lib/store/DeviceDatabase';
-import type { Commit, Write } from '@/lib/store/write';
+import type { Commit, FormWrite } from '@/lib/store/write';
+import { reviewsOf } from '@/lib/sync/rules/reviews';
 import type { Stall } from '@/lib/sync/rules/verdict';
 import { SyncEngine } from '@/lib/sync/SyncEngine';
 import { Disk } from './Disk';
@@ -18,6 +19,8 @@ export class Device {
   readonly timers = new Set<{ delayMs: number; callback: () => void }>();
   session!: Session;
   engine!: SyncEngine;
+  /** What a form that is open would write. */
+  openForm?: FormWrite[];
   stall: Stall | null = null;
   private ticks = 0;
 
@@ -37,6 +40,10 @@ export class Device {
 
   get rejected() {
     return this.state.queue.filter(({ rejection }) => rejection);
+  }
+
+  get reviews() {
+    return reviewsOf(this.state);
   }
 
   plan(id: string) {
@@ -61,7 +68,7 @@ export class Device {
       return bytes ? new Blob([bytes]) : null;
     };
     this.engine = new SyncEngine(store, {
-      transport: createTransport(this.wire.http, this.session.token, part),
+      transport: createTransport(this.wire.http, this.session, part),
       newId: this.newId,
       now: () => new Date(Date.UTC(2027, 0, 6) + this.ticks++),
       random: () => 0,
@@ -72,6 +79,7 @@ export class Device {
         },
         remove: async (id) => void this.photoFiles.delete(id),
       },
+      readOpenForms: () => this.openForm ?? [],
       onPass: (_lane, stall) => (this.stall = stall),
       after: (delayMs, callback) => {
         const timer = { delayMs, callback };
@@ -93,7 +101,7 @@ export class Device {
     await settle();
   }
 
-  write(...writes: Write[]) {
+  write(...writes: FormWrite[]) {
     return this.commit(() => ({ writes }));
   }
 

@@ -63,7 +63,11 @@ export class Wire {
       payload: encoded ? Buffer.from(await encoded.arrayBuffer()) : config.data,
     });
     if (!/^GET|photos$/.test(line) && reply.statusCode < 300) await this.afterWrite();
-    return { status: reply.statusCode, data: reply.body };
+    return {
+      status: reply.statusCode,
+      data: reply.body,
+      headers: reply.headers as Answer['headers'],
+    };
   }
 
   /** Handles requests until none is left. By default each is delivered and answered. */

@@ -1,0 +1,55 @@
+import { type Changes, RECORD_KINDS, RECORD_LISTS } from '@chagok/contract';
+import { type DeviceState } from '@/lib/store/deviceState';
+import type { Excerpt, RecordRef, Values } from '@/lib/store/kept';
+import { isCreate, isDelete, isWithheld } from '@/lib/store/queuedWrite';
+import { ENTERED_FIELDS, excerptsOf, hasValues, keyOfRef, lackedBy, valuesOf } from './excerpts';
+import { finderOf } from './finder';
+
+export interface Listed extends RecordRef {
+  record: Values;
+}
+
+export function listed(kind: RecordRef['kind'], record: Values): Listed {
+  const id = (record.token ?? record.id) as string;
+  return { kind, id, planId: kind === 'plan' ? id : (record.planId as string | undefined), record };
+}
+
+export function recordsIn(changes: Changes): Listed[] {
+  return RECORD_KINDS.flatMap((kind) => changes[RECORD_LISTS[kind]].map((it) => listed(kind, it)));
+}
+
+/** The state with only the writes that the server has taken. */
+export function asSent(state: DeviceState): DeviceState {
+  return { ...state, queue: state.queue.filter((queued) => queued.state === 'accepted') };
+}
+
+/**
+ * What other devices entered, among these changes. A write whose reply was lost can be among them
+ * too, so a value that this device's queue holds is no news.
+ */
+export function newsIn(changes: Changes, before: DeviceState): Excerpt[] {
+  const queue = before.queue.filter((queued) => !isWithheld(queued));
+  const findSent = finderOf(asSent(before));
+  const findNew = finderOf({
+    ...before,
+    queue: queue.filter(({ write }) => isCreate(write) || write.type === 'saveSchedule'),
+  });
+  const unanswered = new Map<string, Values[]>();
+  for (const { write, state } of queue) {
+    if (state === 'accepted' || isDelete(write)) continue;
+    for (const it of excerptsOf(write)) {
+      unanswered.set(keyOfRef(it), [...(unanswered.get(keyOfRef(it)) ?? []), it.values]);
+    }
+  }
+
+  return recordsIn(changes)
+    .map(({ record, ...ref }) => {
+      const { kind, id } = ref;
+      const confirmed = kind === 'user' ? undefined : before.confirmed[kind].get(id);
+      const known = findSent(ref) ?? findNew(ref) ?? confirmed;
+      const fresh = lackedBy(known, valuesOf(record, ENTERED_FIELDS[kind]));
+      const own = unanswered.get(keyOfRef(ref)) ?? [];
+      return { ...ref, values: own.reduce((left, values) => lackedBy(values, left), fresh) };
+    })
+    .filter(hasValues);
+}

@@ -1,0 +1,60 @@
+import type { Changes } from '@chagok/contract';
+import type { DeviceState } from '@/lib/store/deviceState';
+import { isDelete, isWithheld, type QueuedWrite, refOf } from '@/lib/store/queuedWrite';
+import {
+  ENTERED_FIELDS,
+  excerptsOf,
+  keyOfRef,
+  lackedBy,
+  mergeExcerpts,
+  valuesOf,
+} from './excerpts';
+import { keepFields, type Keeping } from './keep';
+import { recordsIn } from './news';
+
+/** This copy of the app's data came out of a phone's backup, so its queue may be long out of date. */
+export function withholdQueue(state: DeviceState): DeviceState {
+  const withhold = (queued: QueuedWrite): QueuedWrite =>
+    queued.state === 'waiting' && queued.write.type !== 'uploadPhoto'
+      ? { ...queued, state: 'rejected', rejection: { code: 'old_copy' } }
+      : queued;
+  return { ...state, queue: state.queue.map(withhold) };
+}
+
+/**
+ * A withheld write is older than anything that the server has been sent since. It leaves the queue
+ * when its record changes there, and those of its values that the server lacks are kept.
+ */
+export function yieldWithheld(state: DeviceState, changes: Changes, keeping: Keeping): DeviceState {
+  const withheld = state.queue.filter(isWithheld);
+  if (withheld.length === 0) return state;
+  const changed = new Map(recordsIn(changes).map((it) => [keyOfRef(it), it.record]));
+  const deleted = new Set(changes.deleted.map(keyOfRef));
+
+  const isOvertaken = ({ write, order }: QueuedWrite): boolean => {
+    const ref = refOf(write);
+    if (!ref) return false;
+    if (write.type !== 'saveSchedule') {
+      return (isDelete(write) ? deleted : changed).has(keyOfRef(ref));
+    }
+    const revision = state.confirmed.plan.get(write.planId)?.revision;
+    return withheld.some(
+      (it) =>
+        it.order >= order && it.write.type === write.type && it.write.body.revision === revision,
+    );
+  };
+  const overtaken = new Set(withheld.filter(isOvertaken));
+  const entered = [...overtaken].flatMap(({ write }) =>
+    write.type === 'saveSchedule' ? [] : excerptsOf(write),
+  );
+  return mergeExcerpts(entered).reduce<DeviceState>(
+    (all, it) => {
+      const values = lackedBy(
+        changed.get(keyOfRef(it)),
+        valuesOf(it.values, ENTERED_FIELDS[it.kind]),
+      );
+      return keepFields(all, 'superseded', { ...it, values }, keeping);
+    },
+    { ...state, queue: state.queue.filter((queued) => !overtaken.has(queued)) },
+  );
+}
