@@ -24,30 +24,47 @@ function latest(
   return found;
 }
 
-/** At most one warning of each kind per process, in rank order. */
+/** At most one warning of each kind on a process, among others that are in rank order. */
+export function warningsOn(process: Arranged, ordered: readonly Arranged[]): Warning[] {
+  const { id, rank, start, end, mustFollow, keptDates, sharesDayWith } = process;
+  const earlier = ordered.filter((it) => it.rank <= rank && it.id !== id);
+  const later = ordered.filter((it) => it.rank > rank);
+  const isNeeded = (other: Arranged): boolean => mustFollow.includes(other.id);
+  const warnings: Warning[] = [];
+  const warn = (kind: WarningKind, other: Arranged, until: IsoDate, extraDays = 0): void => {
+    const daysEarly = daysBetween(start, until) + extraDays;
+    warnings.push({ processId: id, kind, otherId: other.id, daysEarly });
+  };
+  // Two crews that have both begun are past warning about, apart from a cure.
+  const isOpen = (other: Arranged): boolean => !keptDates || !other.keptDates;
+  const mustBeAway = (other: Arranged): boolean =>
+    isOpen(other) && !sharesDayWith?.includes(other.id);
+
+  const curing = latest(
+    [...earlier, ...later.filter((it) => it.keptDates && it.start <= end)],
+    'waitUntil',
+    (it) => start < it.waitUntil && isNeeded(it) && (it.waitDays > 0 || mustBeAway(it)),
+  );
+  if (curing) warn('short_wait', curing, curing.waitUntil);
+
+  const overtakes = (other: Arranged): boolean => start < other.start && isOpen(other);
+  const overtaken =
+    latest(earlier, 'start', (it) => overtakes(it) && (mustBeAway(it) || isNeeded(it))) ??
+    // A prerequisite that the user has moved to come later.
+    latest(later, 'start', (it) => overtakes(it) && isNeeded(it));
+  if (overtaken) warn('reversed_order', overtaken, overtaken.start);
+
+  const running = latest(
+    earlier,
+    'end',
+    (it) => it.start <= start && start <= it.end && mustBeAway(it),
+  );
+  if (running) warn('overlap', running, running.end, 1);
+  return warnings;
+}
+
+/** The warnings of a plan in order, in rank order. */
 export function findWarnings(arranged: readonly Arranged[]): Warning[] {
   const ordered = byRank(arranged);
-  const warnings: Warning[] = [];
-
-  ordered.forEach(({ id, start, mustFollow }, index) => {
-    const earlier = ordered.slice(0, index);
-    const isNeeded = (other: Arranged): boolean => mustFollow.includes(other.id);
-    const warn = (kind: WarningKind, other: Arranged, until: IsoDate, extraDays = 0): void => {
-      const daysEarly = daysBetween(start, until) + extraDays;
-      warnings.push({ processId: id, kind, otherId: other.id, daysEarly });
-    };
-
-    const curing = latest(earlier, 'waitUntil', (it) => start < it.waitUntil && isNeeded(it));
-    if (curing) warn('short_wait', curing, curing.waitUntil);
-
-    const overtaken =
-      latest(earlier, 'start', (it) => start < it.start) ??
-      // A prerequisite that the user has moved to come later.
-      latest(ordered.slice(index + 1), 'start', (it) => start < it.start && isNeeded(it));
-    if (overtaken) warn('reversed_order', overtaken, overtaken.start);
-
-    const running = latest(earlier, 'end', (it) => it.start <= start && start <= it.end);
-    if (running) warn('overlap', running, running.end, 1);
-  });
-  return warnings;
+  return ordered.flatMap((process) => warningsOn(process, ordered));
 }

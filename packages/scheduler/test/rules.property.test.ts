@@ -5,7 +5,6 @@ import {
   addDays,
   earliestSafeStart,
   explainStart,
-  findRisks,
   fixAll,
   isFixableByPin,
   moveInOutlook,
@@ -25,6 +24,7 @@ import {
   edit,
   get,
   pin,
+  risksIn,
   seeded,
 } from './support';
 
@@ -47,8 +47,8 @@ test('adding work days agrees with counting them one by one', () => {
 });
 
 test('no pins means no warnings', () => {
-  holds(anyUnpinnedSchedule, ({ processes }) => {
-    expect(findRisks(processes)).toEqual([]);
+  holds(anyUnpinnedSchedule, (schedule) => {
+    expect(risksIn(schedule)).toEqual([]);
   });
 });
 
@@ -59,7 +59,9 @@ test('nothing unpinned starts inside the wait of an earlier prerequisite', () =>
       inputs
         .slice(0, index)
         .filter((other) => other.waitDays > 0 && process.mustFollow.includes(other.id))
-        .filter((other) => !process.pinnedStart && process.start < other.waitUntil),
+        .filter(
+          (other) => !process.pinnedStart && !process.keptDates && process.start < other.waitUntil,
+        ),
     );
     expect(violations).toEqual([]);
   });
@@ -69,6 +71,7 @@ test('a pin holds, and never moves an earlier process', () => {
   holds(anySchedule, fc.nat(), anyDate, (schedule, choice, date) => {
     fc.pre(schedule.processes.length > 0);
     const index = choice % schedule.processes.length;
+    fc.pre(schedule.processes[index].status === 'todo');
     const { processes } = edit(schedule, pin(schedule.processes[index].id, date));
     expect(processes[index].start).toBe(date);
     expect(processes.slice(0, index)).toEqual(schedule.processes.slice(0, index));
@@ -109,10 +112,12 @@ test('every work day shows a task, and every task is shown in order', () => {
 
 test('the earliest safe day is safe, and the work day before it is not', () => {
   holds(anyUnpinnedSchedule, fc.nat(), (schedule, choice) => {
-    fc.pre(schedule.processes.length > 1);
+    // The boiler shares any day, so it may have no unsafe one.
+    fc.pre(schedule.processes.length > 1 && !get(schedule, 'boiler'));
     const { id } = schedule.processes[1 + (choice % (schedule.processes.length - 1))];
-    const risksOn = (date) => findRisks(edit(schedule, pin(id, date)).processes).length;
-    const safe = earliestSafeStart(schedule.processes, id, calendar, '2027-01-06');
+    const risksOn = (date) => risksIn(edit(schedule, pin(id, date))).length;
+    const early = edit(schedule, pin(id, '2027-01-06'));
+    const safe = earliestSafeStart(early, get(early, id), calendar, '2027-01-06');
     expect(risksOn(safe)).toBe(0);
     expect(risksOn(toDate(calendar.lastWorkDay(toDay(safe) - 1)))).toBeGreaterThan(0);
   });
@@ -125,7 +130,7 @@ test('"Fix all" moves only unstarted work, only later, and leaves nothing it cou
     const fixed = edit(schedule, ...fixes.map(({ process, date }) => pin(process.id, date)));
     fixedCount += fixes.length;
 
-    expect(findRisks(fixed.processes).filter(isFixableByPin)).toEqual([]);
+    expect(risksIn(fixed).filter(isFixableByPin)).toEqual([]);
     for (const before of schedule.processes) {
       const after = get(fixed, before.id);
       const listed = fixes.some(({ process }) => process.id === before.id);
@@ -143,7 +148,7 @@ test('"Fix all" moves only unstarted work, only later, and leaves nothing it cou
 
 test('"Fix all" skips accepted warnings', () => {
   holds(anySchedule, anyDate, (schedule, today) => {
-    const accepted = { ...schedule, processes: acceptRisks(schedule.processes) };
+    const accepted = acceptRisks(schedule, calendar);
     expect(fixAll(accepted, calendar, today)).toEqual([]);
   });
 });

@@ -3,6 +3,9 @@ import {
   addDays,
   catalogue,
   editSchedule,
+  emptySchedule,
+  findRisks,
+  scheduleFrom,
   OWN_CODE,
   publicHolidays,
   type ScheduleEdit,
@@ -14,8 +17,11 @@ export const calendar = workCalendar(holidayDates);
 export const seeded = { seed: 20270106, numRuns: 300 };
 
 /** Each process has its code as its id. */
-export function scheduleOf(codes, { startDate = '2027-03-08', areaM2 = 84 } = {}) {
-  return edit({ startDate, areaM2, processes: [] }, ...codes.map(pick));
+export function scheduleOf(
+  codes,
+  { startDate = '2027-03-08', areaM2 = 84, arrangement = 'inOrder' } = {},
+) {
+  return edit({ ...emptySchedule({ startDate, areaM2 }), arrangement }, ...codes.map(pick));
 }
 
 export const edit = (schedule, ...edits: ScheduleEdit[]) => editSchedule(schedule, edits, calendar);
@@ -37,6 +43,16 @@ export function withDetails(schedule, id, details) {
   const processes = schedule.processes.map((it) => (it.id === id ? { ...it, ...details } : it));
   return { ...schedule, processes };
 }
+
+/** Lays real dates on a process, and moves nothing else. */
+export function withFacts(schedule, id, actualStart, actualEnd = null) {
+  const facts = { status: actualEnd ? 'done' : 'doing', actualStart, actualEnd };
+  return scheduleFrom(schedule, withDetails(schedule, id, facts).processes, calendar);
+}
+
+export const risksIn = (schedule) => findRisks(schedule, calendar);
+export const risksOf = (schedule) =>
+  risksIn(schedule).map((it) => `${it.process.id} ${it.kind} ${it.other.id}`);
 
 const codes = catalogue.map(({ code }) => code);
 const anyCode = fc.constantFrom(...codes);
@@ -69,13 +85,19 @@ export const anyEdit = fc.oneof(
   }),
 );
 
-/** With pins, reorderings, own work, and some of it started or done. */
+/** With pins, reorderings, own work, and its first processes started or done as planned. */
 export const anySchedule = fc
   .tuple(
     anyUnpinnedSchedule,
     fc.array(anyEdit, { maxLength: 10, size: 'max' }),
-    fc.array(fc.tuple(anyCode, fc.constantFrom('doing', 'done')), { maxLength: 4 }),
+    fc.array(fc.boolean(), { maxLength: 4 }),
   )
-  .map(([schedule, edits, marks]) =>
-    marks.reduce((it, [id, status]) => withDetails(it, id, { status }), edit(schedule, ...edits)),
-  );
+  .map(([schedule, edits, marks]) => {
+    const edited = edit(schedule, ...edits);
+    return edited.processes
+      .slice(0, marks.length)
+      .reduce(
+        (it, { id, start, end }, index) => withFacts(it, id, start, marks[index] ? end : null),
+        edited,
+      );
+  });

@@ -1,4 +1,4 @@
-import { catalogueEntry, type IsoDate, type Localized } from '@chagok/scheduler';
+import { catalogueEntry, type IsoDate, type Localized, visitNumber } from '@chagok/scheduler';
 import type { ScheduledProcess } from '@chagok/contract';
 import dayjs from 'dayjs';
 import 'dayjs/locale/ko';
@@ -112,7 +112,9 @@ function createFormat(language: Language, thisYear: number): Format {
     shortName: ({ code, name }) => catalogueEntry(code)?.shortName[language] ?? (name || code),
     processName({ code, name, secondVisit }) {
       const trade = catalogueEntry(code)?.name[language] ?? (name || code);
-      return secondVisit ? t('common.secondVisit', { name: trade }) : trade;
+      return secondVisit
+        ? t('common.secondVisit', { name: trade, number: visitNumber({ name }) })
+        : trade;
     },
   };
 }

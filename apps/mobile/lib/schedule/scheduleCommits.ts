@@ -1,27 +1,44 @@
-import { LIMITS, pickFields, PLAN_CHOICE_FIELDS, type ProcessPatch } from '@chagok/contract';
+import {
+  isNeverSaved,
+  LIMITS,
+  pickFields,
+  PLAN_CHOICE_FIELDS,
+  type PlanStatus,
+  type ProcessDetails,
+} from '@chagok/contract';
 import {
   acceptRisks,
   changeBetween,
   draftedSchedule,
   type DraftStep,
   EMPTY_DRAFT,
-  NO_CHANGE,
+  type FactRefusal,
+  type IsoDate,
+  isStarted,
+  reviewDraft,
   type Schedule,
+  type ScheduleDraft,
+  scheduleFrom,
   spanOf,
   stepDraft,
   withDraftedDetails,
+  withShownStarts,
   type WorkCalendar,
 } from '@chagok/scheduler';
 import type { PlanData } from '@/lib/store/accountData';
 import type { Commit, Write } from '@/lib/store/write';
 
-export type ScheduleRefusal = 'tooManyProcesses' | 'pastLastDate';
+export type ScheduleRefusal =
+  'tooManyProcesses' | 'pastLastDate' | 'alreadyStarted' | 'onlyDrafted' | FactRefusal;
 
-export function storedSchedule({
-  plan,
-  processes,
-}: Pick<PlanData, 'plan' | 'processes'>): Schedule {
-  return { ...pickFields(plan, PLAN_CHOICE_FIELDS), processes };
+export type Outcome = Commit | { refusal: ScheduleRefusal };
+
+/** The saved schedule, with what really happened laid over it. */
+export function storedSchedule(
+  { plan, processes }: Pick<PlanData, 'plan' | 'processes'>,
+  calendar: WorkCalendar,
+): Schedule {
+  return scheduleFrom(plan, processes, calendar);
 }
 
 /** A stated limit that this schedule passes, and that the server would refuse it for. */
@@ -31,71 +48,105 @@ export function refusalOf({ processes }: Schedule): ScheduleRefusal | null {
 }
 
 function saveWrite(
-  data: PlanData,
+  { plan }: PlanData,
+  stored: Schedule,
   schedule: Schedule,
-  status: 'draft' | 'saved',
+  status: PlanStatus,
   revision: string,
 ): Write {
   return {
     type: 'saveSchedule',
-    planId: data.plan.id,
+    planId: plan.id,
     body: {
-      baseRevision: data.plan.revision,
+      baseRevision: plan.revision,
       revision,
       status,
       ...pickFields(schedule, PLAN_CHOICE_FIELDS),
       processes: [...schedule.processes],
     },
-    change: changeBetween(storedSchedule(data), schedule),
+    change: changeBetween(stored, schedule),
   };
 }
 
-/** An edit, undo or redo. It goes into the draft, or straight to a plan that was never saved. */
+/** Keeps a draft. A plan that was never saved takes its dates at once, as no crew knows them. */
+export function draftCommit(
+  data: PlanData,
+  draft: ScheduleDraft,
+  calendar: WorkCalendar,
+  revision: string,
+  today?: IsoDate,
+): Outcome {
+  const { plan } = data;
+  const stored = storedSchedule(data, calendar);
+  const schedule = draftedSchedule(stored, draft, calendar, today);
+  const refusal = refusalOf(schedule);
+  if (refusal) return { refusal };
+  if (!isNeverSaved(plan) || !draft.change) return { drafts: { [plan.id]: draft } };
+  return {
+    writes: [saveWrite(data, stored, schedule, plan.status, revision)],
+    drafts: { [plan.id]: { ...draft, change: null } },
+  };
+}
+
+/** An edit, undo or redo. */
 export function stepCommit(
   data: PlanData,
   step: DraftStep,
   calendar: WorkCalendar,
   revision: string,
-): Commit | { refusal: ScheduleRefusal } {
-  const stored = storedSchedule(data);
-  const draft = stepDraft(stored, data.draft, step, calendar);
-  if (draft === data.draft) return {};
-  const schedule = draftedSchedule(stored, draft, calendar);
-  const refusal = refusalOf(schedule);
-  if (refusal) return { refusal };
-
-  const planId = data.plan.id;
-  if (data.plan.status === 'saved' || !draft.change) return { drafts: { [planId]: draft } };
-  return {
-    writes: [saveWrite(data, schedule, 'draft', revision)],
-    drafts: { [planId]: { ...draft, change: null } },
-  };
+  today?: IsoDate,
+): Outcome {
+  const stored = storedSchedule(data, calendar);
+  const pinned =
+    typeof step === 'string' ? [] : step.flatMap((it) => (it.type === 'pin' ? it.id : []));
+  if (stored.processes.some((it) => isStarted(it) && pinned.includes(it.id)))
+    return { refusal: 'alreadyStarted' };
+  const draft = stepDraft(stored, data.draft, step, calendar, today);
+  return draft === data.draft ? {} : draftCommit(data, draft, calendar, revision, today);
 }
 
-/** Save, or "Save anyway": the dates on screen become facts, and their warnings are accepted. */
+/** Save, or "Save anyway": the dates on screen are stored, and their warnings are accepted. */
 export function saveCommit(
   data: PlanData,
   calendar: WorkCalendar,
   revision: string,
-): Commit | { refusal: ScheduleRefusal } {
-  const schedule = draftedSchedule(storedSchedule(data), data.draft, calendar);
+  today?: IsoDate,
+): Outcome {
+  const stored = storedSchedule(data, calendar);
+  const schedule = draftedSchedule(stored, data.draft, calendar, today);
   const refusal = refusalOf(schedule);
   if (refusal) return { refusal };
-  const accepted = { ...schedule, processes: acceptRisks(schedule.processes) };
-  return { writes: [saveWrite(data, accepted, 'saved', revision)], ...discardCommit(data) };
+  const write = saveWrite(data, stored, acceptRisks(schedule, calendar), 'saved', revision);
+  return { writes: [write], ...discardCommit(data) };
 }
 
 export function discardCommit({ plan }: PlanData): Commit {
   return { drafts: { [plan.id]: EMPTY_DRAFT } };
 }
 
-/** Opens what today's calendar and catalogue make of the saved dates, as a draft. */
-export function reviewCommit({ plan, draft }: PlanData): Commit {
-  return { drafts: { [plan.id]: { ...draft, change: draft.change ?? NO_CHANGE } } };
+/** Opens what the facts and today's calendar and catalogue make of the dates, as a draft. */
+export function reviewCommit(data: PlanData, calendar: WorkCalendar, today: IsoDate): Commit {
+  const draft = reviewDraft(storedSchedule(data, calendar), data.draft, calendar, today);
+  return { drafts: { [data.plan.id]: draft } };
 }
 
-/** Contact, estimate, notes and status are stored at once, unless the process is only drafted. */
-export function detailsCommit(data: PlanData, id: string, details: ProcessPatch): Commit {
+/** Makes the draft hold the dates that are on screen, where another device has moved them. */
+export function keepShownCommit(data: PlanData, calendar: WorkCalendar, today: IsoDate): Commit {
+  const stored = storedSchedule(data, calendar);
+  const draft = withShownStarts(
+    stored,
+    data.draft,
+    draftedSchedule(stored, data.draft, calendar, today),
+  );
+  return draft === data.draft ? {} : { drafts: { [data.plan.id]: draft } };
+}
+
+/** Contact, estimate and notes are stored at once, unless the process is only drafted. */
+export function detailsCommit(
+  data: PlanData,
+  id: string,
+  details: Partial<ProcessDetails>,
+): Commit {
   const planId = data.plan.id;
   return data.processes.some((process) => process.id === id)
     ? { writes: [{ type: 'updateProcess', planId, id, body: details }] }

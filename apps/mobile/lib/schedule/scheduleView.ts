@@ -17,7 +17,7 @@ export interface ScheduleView {
   draft: ScheduleDraft;
   calendar: NamedCalendar;
   today: IsoDate;
-  /** What is stored. */
+  /** What is stored, with the facts laid over it. */
   stored: Schedule;
   /** What is on screen. It is `stored` itself when there are no unsaved changes. */
   schedule: Schedule;
@@ -35,8 +35,8 @@ export function scheduleViewOf(
   const known = views.get(data);
   if (known?.calendar === calendar && known.today === today) return known;
   const { plan, draft } = data;
-  const stored = storedSchedule(data);
-  const schedule = draftedSchedule(stored, draft, calendar);
+  const stored = storedSchedule(data, calendar);
+  const schedule = draftedSchedule(stored, draft, calendar, today);
   const view = {
     plan,
     draft,
@@ -44,7 +44,7 @@ export function scheduleViewOf(
     today,
     stored,
     schedule,
-    risks: findRisks(schedule.processes),
+    risks: findRisks(schedule, calendar),
   };
   views.set(data, view);
   return view;

@@ -1,10 +1,21 @@
+import { withShownStarts } from '@chagok/scheduler';
+import { useEffect } from 'react';
 import { useToday } from '@/lib/dates/useToday';
 import { usePlanData } from '@/lib/plan/usePlanData';
 import { useAccount } from '@/lib/store/useAccount';
+import { commitToPlan } from './commitToPlan';
 import { calendarOf } from './namedCalendar';
+import { keepShownCommit } from './scheduleCommits';
 import { type ScheduleView, scheduleViewOf } from './scheduleView';
 
+/** The plan's schedule. Drafted dates that it has once shown stay as they are when days pass. */
 export function useScheduleView(): ScheduleView {
   const offDays = useAccount((data) => data.offDays);
-  return scheduleViewOf(usePlanData(), calendarOf(offDays), useToday());
+  const view = scheduleViewOf(usePlanData(), calendarOf(offDays), useToday());
+  useEffect(() => {
+    const { plan, stored, draft, schedule } = view;
+    if (withShownStarts(stored, draft, schedule) !== draft)
+      void commitToPlan(plan.id, keepShownCommit);
+  }, [view]);
+  return view;
 }

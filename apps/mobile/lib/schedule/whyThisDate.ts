@@ -3,6 +3,7 @@ import {
   explainLength,
   explainStart,
   type IsoDate,
+  isStarted,
   isWeekend,
   offDatesBetween,
   toDay,
@@ -27,7 +28,7 @@ export function holidaysBetween(
 
 export function whyStart(process: ScheduledProcess, view: ScheduleView, format: Format): string {
   const { t } = format;
-  const reason = explainStart(view.schedule, process, view.calendar);
+  const reason = explainStart(view.schedule, process, view.calendar, view.today);
   const start = format.date(process.start);
   if (!('from' in reason)) return t(`process.why.${reason.cause}`, { start });
 
@@ -36,10 +37,15 @@ export function whyStart(process: ScheduledProcess, view: ScheduleView, format: 
   switch (reason.cause) {
     case 'planStart':
       return t(onTheDay ? 'process.why.planStart' : 'process.why.planStartOff', { from, start });
+    case 'crewFree':
+      return t('process.why.crewFree', { from, start });
+    case 'flatTaken':
+    case 'sameDay':
     case 'previous': {
       const { other } = reason;
       const end = format.date(other.end);
-      return t('process.why.previous', { other: format.processName(other), end, start });
+      const names = { name: format.processName(process), other: format.processName(other) };
+      return t(`process.why.${reason.cause}`, { ...names, end, start });
     }
     case 'wait': {
       const subject = waitSubject(reason.other, format);
@@ -60,16 +66,20 @@ export function whyLength(process: ScheduledProcess, areaM2: number, { t }: Form
 
 /** What is unusual about a pin that is kept all the same. */
 export function pinNotes(
-  { pinnedStart }: ScheduledProcess,
+  process: ScheduledProcess,
   { calendar, schedule }: Pick<ScheduleView, 'calendar' | 'schedule'>,
   format: Format,
 ): string[] {
-  if (!pinnedStart) return [];
+  const { pinnedStart } = process;
+  if (!pinnedStart || isStarted(process)) return [];
   const { t } = format;
   const notes: string[] = [];
   if (!calendar.isWorkDay(toDay(pinnedStart))) {
     const day = calendar.nameOf(pinnedStart, format) ?? format.pattern(pinnedStart, 'dddd');
     notes.push(t('schedule.pinnedOffDay', { day }));
+  }
+  if (process.awayDates.includes(pinnedStart) || pinnedStart < (process.freeFrom ?? '')) {
+    notes.push(t('process.pinnedCrewAway'));
   }
   if (pinnedStart < schedule.startDate) {
     notes.push(t('schedule.pinnedBeforeStart', { date: format.date(schedule.startDate) }));

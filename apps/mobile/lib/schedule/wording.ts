@@ -25,13 +25,18 @@ export function waitText(process: ScheduledProcess, format: Format): string {
 }
 
 /** States the requirement and the shortfall. */
-export function riskReason({ kind, process, other, daysEarly }: Risk, format: Format): string {
+export function riskReason(
+  { kind, process, other, daysEarly, dates = [] }: Risk,
+  format: Format,
+): string {
   const { t } = format;
   const facts = {
     name: format.processName(process),
     other: format.processName(other),
     early: t('common.days', { count: daysEarly }),
   };
+  if (kind === 'noise')
+    return t('risks.noise', { ...facts, dates: dates.map((it) => format.date(it)).join(', ') });
   if (kind === 'overlap') return t('risks.overlap', { ...facts, end: format.date(other.end) });
 
   if (kind === 'reversed_order') {

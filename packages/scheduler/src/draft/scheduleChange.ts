@@ -1,20 +1,24 @@
 import {
+  CHOICE_FIELDS,
   pickFields,
   PLAN_CHOICE_FIELDS,
   type PlanChoices,
+  PROCESS_DEFAULTS,
+  type ProcessChoices,
   type ScheduledProcess,
 } from '@chagok/contract';
-import { amendProcess } from '../plan/amendProcess';
+import type { IsoDate } from '../days';
 import { hasDetails } from '../plan/compareSchedules';
-import { pickedProcess } from '../plan/editSchedule';
-import { rearrange, type Schedule } from '../plan/schedule';
+import { pickedProcess } from '../plan/order';
+import { rearrange, type Schedule, withOwnDates } from '../plan/schedule';
+import { isStarted } from '../rules/dated';
 import type { WorkCalendar } from '../workCalendar';
 
-type Fields = Partial<ScheduledProcess>;
+type Fields = Partial<ProcessChoices & { start: IsoDate }>;
 
 /**
- * What the user chose, without the dates that follow from it. It is plain JSON, and can be laid on
- * a newer schedule than the one that it was made on.
+ * What the user chose, and the starts that they saw unstarted work move to. It holds no facts. It
+ * is plain JSON, and can be laid on a newer schedule than the one that it was made on.
  */
 export interface ScheduleChange {
   plan: Partial<PlanChoices>;
@@ -31,23 +35,25 @@ export function isEmptyChange({ plan, added, removed, changed }: ScheduleChange)
   return [Object.keys(plan), added, removed, Object.keys(changed)].every((it) => it.length === 0);
 }
 
+type Choice = keyof ProcessChoices;
+
+/** Values that follow the catalogue until their flag says that the user set them. */
+const OVERRIDES: readonly (readonly [flag: Choice, ...values: Choice[]])[] = [
+  ['workDaysEdited', 'workDays'],
+  ['waitEdited', 'waitDays', 'waitIsCalendar'],
+];
+const PLAIN_CHOICES = CHOICE_FIELDS.filter((field) => !OVERRIDES.flat().includes(field));
+
 function chosenFields(before: ScheduledProcess, after: ScheduledProcess): Fields {
-  const { rank, pinnedStart, start, end, status } = after;
-  const { workDays, workDaysEdited, waitDays, waitIsCalendar, waitEdited } = after;
-  const workDaysDiffer =
-    workDaysEdited !== before.workDaysEdited || (workDaysEdited && workDays !== before.workDays);
-  const waitDiffers =
-    waitEdited !== before.waitEdited ||
-    (waitEdited && (waitDays !== before.waitDays || waitIsCalendar !== before.waitIsCalendar));
-  const startDiffers = status !== 'todo' && start !== before.start;
-  return {
-    ...(rank !== before.rank && { rank }),
-    ...(pinnedStart !== before.pinnedStart && { pinnedStart }),
-    ...(workDaysDiffer && { workDays, workDaysEdited }),
-    ...(waitDiffers && { waitDays, waitIsCalendar, waitEdited }),
-    ...(startDiffers && { start }),
-    ...(status === 'done' && (workDaysDiffer || end !== before.end) && { end }),
-  };
+  const differs = (field: Choice): boolean =>
+    before[field] !== after[field] && String(before[field]) !== String(after[field]);
+  const overrides = OVERRIDES.filter(
+    ([flag, ...values]) => differs(flag) || (after[flag] && values.some(differs)),
+  );
+  const fields: Fields = pickFields(after, [...PLAIN_CHOICES.filter(differs), ...overrides.flat()]);
+  return !isStarted(after) && after.start !== before.start
+    ? { ...fields, start: after.start }
+    : fields;
 }
 
 /** The change that turns one schedule into another. */
@@ -87,33 +93,43 @@ export function composeChanges(first: ScheduleChange, second: ScheduleChange): S
 }
 
 /** Both devices may have picked one trade. Neither side's choices or typed details are dropped. */
-function withAdded(
-  processes: ScheduledProcess[],
-  added: ScheduledProcess,
-  calendar: WorkCalendar,
-): ScheduledProcess[] {
+function withAdded(processes: ScheduledProcess[], added: ScheduledProcess): ScheduledProcess[] {
   const same = processes.find(({ id }) => id === added.id);
   const twin = added.secondVisit ? undefined : pickedProcess(processes, added.code);
   const existing = same ?? twin;
   if (!existing) return [...processes, added];
   if (!same && hasDetails(added)) return [...processes, { ...added, secondVisit: true }];
 
-  const untouched = { ...existing, pinnedStart: null, workDaysEdited: false, waitEdited: false };
+  const untouched = { ...existing, ...PROCESS_DEFAULTS, start: added.start };
   const choices = chosenFields(same ?? untouched, added);
-  return processes.map((it) => (it === existing ? amendProcess(it, choices, calendar) : it));
+  return processes.map((it) => (it === existing ? { ...it, ...choices } : it));
 }
 
-/** Lays a change on a schedule and arranges it. Edits to a process that is gone are left out. */
-export function applyChange(
+/** Lays a change on a schedule, and moves nothing else. Edits to a process that is gone are left out. */
+export function withChange(
   schedule: Schedule,
   { plan, added, removed, changed }: ScheduleChange,
-  calendar: WorkCalendar,
 ): Schedule {
-  const amended = (process: ScheduledProcess): ScheduledProcess => {
-    const fields = changed[process.id];
-    return fields ? amendProcess(process, fields, calendar) : process;
-  };
+  const amended = (process: ScheduledProcess): ScheduledProcess => ({
+    ...process,
+    ...changed[process.id],
+  });
   const kept = schedule.processes.filter(({ id }) => !removed.includes(id)).map(amended);
-  const processes = added.map(amended).reduce((all, it) => withAdded(all, it, calendar), kept);
-  return rearrange({ ...schedule, ...plan, processes }, calendar);
+  return { ...schedule, ...plan, processes: added.map(amended).reduce(withAdded, kept) };
+}
+
+/**
+ * A schedule with a change on it. In order, the dates follow from the choices. Flexible dates are
+ * the very ones that the user saw, and where they clash with a newer save, that is a warning.
+ */
+export function applyChange(
+  schedule: Schedule,
+  change: ScheduleChange,
+  calendar: WorkCalendar,
+  today?: IsoDate,
+): Schedule {
+  const changed = withChange(schedule, change);
+  return changed.arrangement === 'flexible'
+    ? withOwnDates(changed, calendar)
+    : rearrange(changed, calendar, { today });
 }

@@ -1,6 +1,11 @@
 import type { ProcessPatch } from '@chagok/contract';
-import { editSchedule, pickedProcess, type ScheduleEdit } from '../plan/editSchedule';
-import { needsReview, type Schedule } from '../plan/schedule';
+import type { IsoDate } from '../days';
+import { editSchedule } from '../plan/editSchedule';
+import { factsOf } from '../plan/facts';
+import { pickedProcess } from '../plan/order';
+import { needsReview, rearrange, sameDates, type Schedule } from '../plan/schedule';
+import type { ScheduleEdit } from '../plan/scheduleEdit';
+import { isStarted } from '../rules/dated';
 import type { WorkCalendar } from '../workCalendar';
 import {
   applyChange,
@@ -8,6 +13,7 @@ import {
   composeChanges,
   isEmptyChange,
   type ScheduleChange,
+  withChange,
 } from './scheduleChange';
 
 /** Unsaved work on a stored schedule, with its history. It is plain JSON. */
@@ -23,16 +29,63 @@ export const EMPTY_DRAFT: ScheduleDraft = { change: null, undo: [], redo: [] };
 
 const UNDO_STEPS = 100;
 
-/** What the user sees. Stored dates are facts, and are arranged again only under a draft. */
+/** What the user sees. Stored dates are what crews were told, and move only under a draft. */
 export function draftedSchedule(
   stored: Schedule,
   { change }: ScheduleDraft,
   calendar: WorkCalendar,
+  today?: IsoDate,
 ): Schedule {
-  return change ? applyChange(stored, change, calendar) : stored;
+  return change ? applyChange(stored, change, calendar, today) : stored;
+}
+
+/** The change that shows `next`, or null if that is what is stored. */
+export function changeToShow(stored: Schedule, next: Schedule): ScheduleChange | null {
+  const change = changeBetween(stored, next);
+  // A new off day can move an end and no start.
+  const present = new Map(stored.processes.map((it) => [it.id, it]));
+  const isAsStored = next.processes.every((it) => sameDates(it, present.get(it.id) ?? it));
+  return isEmptyChange(change) && isAsStored ? null : change;
 }
 
 export type DraftStep = readonly ScheduleEdit[] | 'undo' | 'redo';
+
+/** A trade that is unticked and ticked again is the stored process, whole. */
+function withStored(edit: ScheduleEdit, stored: Schedule, current: Schedule): ScheduleEdit {
+  if (edit.type !== 'pick' || pickedProcess(current.processes, edit.code)) return edit;
+  const process = pickedProcess(stored.processes, edit.code);
+  return process ? { type: 'restore', id: process.id, process } : edit;
+}
+
+function afterRecorded(
+  step: ScheduleChange,
+  stored: Schedule,
+  current: Schedule,
+  calendar: WorkCalendar,
+  today?: IsoDate,
+): Schedule {
+  const added = step.added.map((process) => {
+    const latest = stored.processes.find(({ id }) => id === process.id);
+    return { ...process, ...factsOf(latest ?? process) };
+  });
+  const next = applyChange(current, { ...step, added }, calendar, today);
+  // The step may be older than a fact that its dates would clash with.
+  const isFlexible = current.arrangement === 'flexible' && next.arrangement === 'flexible';
+  return isFlexible && !needsReview(current, calendar, today)
+    ? rearrange(next, calendar, { today })
+    : next;
+}
+
+/** In order, only overdue starts cannot be worked out again, so a long history stays small. */
+function stepBack(from: Schedule, to: Schedule, today = ''): ScheduleChange {
+  const back = changeBetween(from, to);
+  if (to.arrangement === 'flexible') return back;
+  const changed = Object.entries(back.changed).flatMap(([id, { start, ...choices }]) => {
+    const fields = start && start < today ? { ...choices, start } : choices;
+    return Object.keys(fields).length > 0 ? [[id, fields] as const] : [];
+  });
+  return { ...back, changed: Object.fromEntries(changed) };
+}
 
 /** Makes edits as one undo step, or walks the history. A step that changes nothing is dropped. */
 export function stepDraft(
@@ -40,27 +93,48 @@ export function stepDraft(
   draft: ScheduleDraft,
   step: DraftStep,
   calendar: WorkCalendar,
+  today?: IsoDate,
 ): ScheduleDraft {
-  const current = draftedSchedule(stored, draft, calendar);
-  // A trade that is unticked and ticked again is the stored process, with all its details.
-  const withStoredId = (edit: ScheduleEdit): ScheduleEdit =>
-    edit.type === 'pick'
-      ? { ...edit, id: pickedProcess(stored.processes, edit.code)?.id ?? edit.id }
-      : edit;
+  const current = draftedSchedule(stored, draft, calendar, today);
   const recorded = typeof step === 'string' ? draft[step].at(-1) : undefined;
+  const edits = typeof step === 'string' ? [] : step.map((it) => withStored(it, stored, current));
   const next = recorded
-    ? applyChange(current, recorded, calendar)
-    : editSchedule(current, typeof step === 'string' ? [] : step.map(withStoredId), calendar);
-  const back = changeBetween(next, current);
+    ? afterRecorded(recorded, stored, current, calendar, today)
+    : editSchedule(current, edits, calendar, today);
+  const back = stepBack(next, current, today);
   if (!recorded && isEmptyChange(back)) return draft;
 
-  const total = changeBetween(stored, next);
-  const staysOpen = !isEmptyChange(total) || (step !== 'undo' && needsReview(stored, calendar));
-  const change = staysOpen ? total : null;
+  const change = changeToShow(stored, next);
   if (step === 'undo')
     return { change, undo: draft.undo.slice(0, -1), redo: [...draft.redo, back] };
   const undo = [...draft.undo, back].slice(-UNDO_STEPS);
   return { change, undo, redo: step === 'redo' ? draft.redo.slice(0, -1) : [] };
+}
+
+/** Opens what the facts, the calendar and the catalogue now make of the dates. It is no undo step. */
+export function reviewDraft(
+  stored: Schedule,
+  draft: ScheduleDraft,
+  calendar: WorkCalendar,
+  today: IsoDate,
+): ScheduleDraft {
+  const next = rearrange(draftedSchedule(stored, draft, calendar, today), calendar, { today });
+  return { ...draft, change: changeToShow(stored, next) };
+}
+
+/**
+ * Another device's save or fact can move work under an open draft. Once the user has seen those
+ * dates, the draft has to hold them, or they would slide as the days pass.
+ */
+export function withShownStarts(
+  stored: Schedule,
+  draft: ScheduleDraft,
+  shown: Schedule,
+): ScheduleDraft {
+  if (!draft.change) return draft;
+  const held = new Map(withChange(stored, draft.change).processes.map((it) => [it.id, it.start]));
+  const hasSlid = shown.processes.some((it) => !isStarted(it) && it.start !== held.get(it.id));
+  return hasSlid ? { ...draft, change: changeBetween(stored, shown) } : draft;
 }
 
 /** Sets details of a process that exists only in the draft. This is no undo step. */

@@ -1,7 +1,15 @@
-import type { ScheduledProcess } from '@chagok/contract';
+import {
+  DETAIL_FIELDS,
+  FACT_FIELDS,
+  PROCESS_DEFAULTS,
+  type ProcessPatch,
+  type ScheduledProcess,
+} from '@chagok/contract';
 import { daysBetween } from '../days';
 import { spanOf } from './progress';
 import type { Schedule } from './schedule';
+
+export type EnteredField = Exclude<keyof ProcessPatch, 'name'>;
 
 export interface Move {
   before: ScheduledProcess;
@@ -34,8 +42,15 @@ export function compareSchedules(from: Schedule, to: Schedule): ScheduleComparis
   return { moved, added, removed: [...unmatched.values()], finishShift };
 }
 
-/** Whether the user has typed anything that would go with this process. */
+/** What the user has typed or recorded on a process, apart from what it is called. */
+export function enteredFields(process: ScheduledProcess): EnteredField[] {
+  return [...DETAIL_FIELDS, ...FACT_FIELDS].filter(
+    (field): field is EnteredField =>
+      field !== 'name' && process[field] !== PROCESS_DEFAULTS[field],
+  );
+}
+
+/** Whether anything that the user entered would go with this process. */
 export function hasDetails(process: ScheduledProcess): boolean {
-  const { estimateKrw, paidKrw, contactName, contactPhone, notes } = process;
-  return estimateKrw !== null || paidKrw > 0 || contactName + contactPhone + notes !== '';
+  return enteredFields(process).length > 0;
 }

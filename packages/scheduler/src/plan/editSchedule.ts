@@ -1,35 +1,15 @@
-import { type PlanChoices, PROCESS_DEFAULTS, type ScheduledProcess } from '@chagok/contract';
-import type { Wait } from '../arrange';
+import { PROCESS_DEFAULTS, type ScheduledProcess } from '@chagok/contract';
+import { byRank } from '../arrange';
 import { catalogueEntry, OWN_CODE } from '../catalogue';
 import type { IsoDate } from '../days';
+import { isStarted } from '../rules/dated';
+import type { Occasion } from '../rules/policy';
 import type { WorkCalendar } from '../workCalendar';
-import { amendProcess } from './amendProcess';
-import { placeAt, usualRank } from './order';
-import { rearrange, type Schedule } from './schedule';
+import { inUsualPlace, pickedProcess, placeAt, visitNumber } from './order';
+import { rearrange, type Schedule, withOwnDates } from './schedule';
+import type { EditOf, ScheduleEdit } from './scheduleEdit';
 
-/** Everything that moves dates. A null date, day count or wait goes back to the automatic one. */
-export type ScheduleEdit =
-  | { type: 'pick'; id: string; code: string }
-  /** Own work (`OWN_CODE`, with a name) or a second visit, placed after `afterId`, or first. */
-  | {
-      type: 'add';
-      id: string;
-      code: string;
-      name: string;
-      workDays: number;
-      afterId: string | null;
-    }
-  | { type: 'remove'; id: string }
-  | { type: 'pin'; id: string; date: IsoDate | null }
-  /** The real last day of done work. */
-  | { type: 'finish'; id: string; date: IsoDate }
-  | { type: 'workDays'; id: string; workDays: number | null }
-  | { type: 'wait'; id: string; wait: Partial<Wait> | null }
-  | { type: 'move'; id: string; by: -1 | 1 }
-  | { type: 'restoreOrder'; id: string }
-  | ({ type: 'plan' } & Partial<PlanChoices>);
-
-type FieldEdit = Exclude<ScheduleEdit, { type: 'pick' | 'add' | 'remove' | 'move' | 'plan' }>;
+type Processes = readonly ScheduledProcess[];
 
 /** Its days and dates are stand-ins until `rearrange` has run. */
 function newProcess(id: string, code: string, date: IsoDate): ScheduledProcess {
@@ -46,24 +26,13 @@ function newProcess(id: string, code: string, date: IsoDate): ScheduledProcess {
   };
 }
 
-/** The process that the picker's checkbox for this trade stands for. */
-export function pickedProcess(
-  processes: readonly ScheduledProcess[],
-  code: string,
-): ScheduledProcess | undefined {
-  return processes.find((it) => it.code === code && usualRank(it) !== undefined);
-}
-
-function editedFields(process: ScheduledProcess, edit: FieldEdit): Partial<ScheduledProcess> {
+function editedFields(
+  process: ScheduledProcess,
+  edit: EditOf<'pin' | 'workDays' | 'wait' | 'crew'>,
+): Partial<ScheduledProcess> {
   switch (edit.type) {
     case 'pin':
-      // Work that began on its planned day needs no pin to stay there.
-      if (process.status !== 'todo' && edit.date === process.start) return {};
-      return { pinnedStart: edit.date };
-    case 'finish':
-      return edit.date < process.start
-        ? { end: edit.date, pinnedStart: edit.date }
-        : { end: edit.date };
+      return isStarted(process) ? {} : { pinnedStart: edit.date };
     case 'workDays':
       return {
         workDays: edit.workDays ?? process.workDays,
@@ -76,62 +45,118 @@ function editedFields(process: ScheduledProcess, edit: FieldEdit): Partial<Sched
       };
       return { waitDays, waitIsCalendar, waitEdited: edit.wait !== null };
     }
-    case 'restoreOrder':
-      return { rank: usualRank(process) ?? process.rank };
+    case 'crew':
+      return edit.choices;
   }
 }
 
+function withPair(processes: Processes, { id, otherId, paired }: EditOf<'pair'>): Processes {
+  return processes.map((process) => {
+    if (process.id !== id && process.id !== otherId) return process;
+    const rest = process.sharesDayWith.filter((it) => it !== id && it !== otherId);
+    return { ...process, sharesDayWith: paired && process.id === id ? [...rest, otherId] : rest };
+  });
+}
+
+/** From the third on, a visit has its number as its name, so that it never changes. */
+function visitName(processes: Processes, code: string): string {
+  const numbers = processes.filter((it) => it.code === code && it.secondVisit).map(visitNumber);
+  return numbers.length > 0 ? String(Math.max(...numbers) + 1) : '';
+}
+
+function withAdded(processes: Processes, edit: EditOf<'add'>, date: IsoDate): Processes {
+  const { id, code, name, workDays, afterId, shortVisit = false } = edit;
+  const secondVisit = code !== OWN_CODE;
+  const added = {
+    ...newProcess(id, code, date),
+    name: secondVisit ? visitName(processes, code) : name,
+    workDays,
+    workDaysEdited: true,
+    secondVisit,
+    shortVisit,
+  };
+  const ranked = byRank(processes);
+  return placeAt(ranked, added, ranked.findIndex((other) => other.id === afterId) + 1);
+}
+
+/** The processes after an edit, and what the policy has to know of it. */
 function editedProcesses(
-  { processes, startDate }: Schedule,
-  edit: Exclude<ScheduleEdit, { type: 'plan' }>,
-  calendar: WorkCalendar,
-): readonly ScheduledProcess[] {
-  const others = processes.filter(({ id }) => id !== edit.id);
+  { processes, arrangement }: Schedule,
+  edit: Exclude<ScheduleEdit, EditOf<'plan' | 'place'>>,
+  firstOpenDate: IsoDate,
+): { processes: Processes } & Pick<Occasion, 'newId' | 'moved'> {
+  const { id } = edit;
+  const others = processes.filter((it) => it.id !== id);
+  const process = processes.find((it) => it.id === id);
   switch (edit.type) {
     case 'pick':
-      if (pickedProcess(processes, edit.code)) return processes;
-      return [...others, newProcess(edit.id, edit.code, startDate)];
-    case 'add': {
-      const { id, code, name, workDays, afterId } = edit;
-      const added = {
-        ...newProcess(id, code, startDate),
-        name,
-        workDays,
-        workDaysEdited: true,
-        secondVisit: code !== OWN_CODE,
-      };
-      return placeAt(others, added, others.findIndex((other) => other.id === afterId) + 1);
-    }
+      if (pickedProcess(processes, edit.code)) return { processes };
+      return { processes: [...others, newProcess(id, edit.code, firstOpenDate)], newId: id };
+    case 'add':
+      return { processes: withAdded(others, edit, firstOpenDate), newId: id };
     case 'remove':
-      return others;
-    case 'move': {
-      const index = processes.findIndex(({ id }) => id === edit.id);
-      const process = processes[index];
-      return process && processes[index + edit.by]
-        ? placeAt(others, process, index + edit.by)
-        : processes;
+      return { processes: others };
+    case 'restore':
+      return { processes: [...others, edit.process] };
+    case 'pair':
+      return { processes: withPair(processes, edit) };
+    case 'restoreOrder':
+      return { processes: process ? inUsualPlace(byRank(processes), process) : processes };
+    case 'move':
+    case 'moveBefore': {
+      if (!process) return { processes };
+      const from = processes.indexOf(process);
+      const index =
+        edit.type === 'move' ? from + edit.by : others.findIndex((it) => it.id === edit.otherId);
+      if (index === from || !processes[index]) return { processes };
+      return arrangement === 'flexible'
+        ? { processes, moved: { id, index } }
+        : { processes: placeAt(others, process, index) };
     }
     default:
-      return processes.map((process) =>
-        process.id === edit.id
-          ? amendProcess(process, editedFields(process, edit), calendar)
-          : process,
-      );
+      return {
+        processes: processes.map((it) =>
+          it === process ? { ...it, ...editedFields(it, edit) } : it,
+        ),
+      };
   }
 }
 
-/** Makes the edits in turn, and arranges the result. */
+function withStarts(
+  schedule: Schedule,
+  { starts, sharesDays = schedule.sharesDays, saturdays = [] }: EditOf<'place'>,
+): Schedule {
+  const processes = schedule.processes.map((process) => {
+    if (isStarted(process)) return process;
+    const start = starts[process.id] ?? process.start;
+    const worksSaturdays = process.worksSaturdays || saturdays.includes(process.id);
+    return { ...process, start, worksSaturdays, pinnedStart: process.pinnedStart && start };
+  });
+  return { ...schedule, arrangement: 'flexible', sharesDays, processes };
+}
+
+function afterEdit(
+  before: Schedule,
+  edit: ScheduleEdit,
+  calendar: WorkCalendar,
+  today?: IsoDate,
+): Schedule {
+  if (edit.type === 'place') return withOwnDates(withStarts(before, edit), calendar);
+  if (edit.type === 'plan') {
+    const { type, ...choices } = edit;
+    return rearrange({ ...before, ...choices }, calendar, { today, before });
+  }
+  const firstOpenDate = today && today > before.startDate ? today : before.startDate;
+  const { processes, ...occasion } = editedProcesses(before, edit, firstOpenDate);
+  return rearrange({ ...before, processes }, calendar, { ...occasion, today, before });
+}
+
+/** Makes the edits in turn. None but a pin gives unstarted work a new date before `today`. */
 export function editSchedule(
   schedule: Schedule,
   edits: readonly ScheduleEdit[],
   calendar: WorkCalendar,
+  today?: IsoDate,
 ): Schedule {
-  return edits.reduce((current, edit) => {
-    if (edit.type === 'plan') {
-      const { type, ...choices } = edit;
-      return rearrange({ ...current, ...choices }, calendar);
-    }
-    const edited = { ...current, processes: editedProcesses(current, edit, calendar) };
-    return rearrange(edited, calendar);
-  }, schedule);
+  return edits.reduce((current, edit) => afterEdit(current, edit, calendar, today), schedule);
 }

@@ -1,9 +1,10 @@
 import type { ScheduledProcess } from '@chagok/contract';
 import { type IsoDate, toDate, toDay } from '../days';
+import { isStarted } from '../rules/dated';
 import type { WorkCalendar } from '../workCalendar';
 import { editSchedule } from './editSchedule';
 import { findRisks, type Risk } from './risks';
-import { type Schedule, withPrerequisites } from './schedule';
+import { policyOf, type Schedule } from './schedule';
 
 export interface PinFix {
   /** As it was before the fix. */
@@ -11,41 +12,35 @@ export interface PinFix {
   date: IsoDate;
 }
 
-/** The first work day, from today on, on which this process clashes with none before it. */
+/** The crew's first day, from today and from its present start on, that gives it no warning. */
 export function earliestSafeStart(
-  processes: readonly ScheduledProcess[],
-  id: string,
+  schedule: Schedule,
+  process: ScheduledProcess,
   calendar: WorkCalendar,
   today: IsoDate,
 ): IsoDate {
-  const index = processes.findIndex((process) => process.id === id);
-  const mustFollow = withPrerequisites(processes)[index]?.mustFollow ?? [];
-  const bounds = processes
-    .slice(0, index)
-    .flatMap((other) => [
-      toDay(other.end) + 1,
-      ...(mustFollow.includes(other.id) ? [toDay(other.waitUntil)] : []),
-    ]);
-  return toDate(calendar.firstWorkDay(Math.max(toDay(today), ...bounds)));
+  const from = Math.max(toDay(today), toDay(process.start));
+  return toDate(policyOf(schedule).safeStart(schedule, process, from, calendar));
 }
 
 /** Whether starting later would clear it. A reordering is fixed by restoring the order instead. */
 export function isFixableByPin({ settled, cause, process }: Risk): boolean {
-  return !settled && cause.type === 'pin' && process.status === 'todo';
+  return !settled && cause.type === 'pin' && !isStarted(process);
 }
 
-/** The pins that clear every fixable risk, found in one pass through the order. */
+/** The pins, to be set in turn, that clear every fixable risk.  */
 export function fixAll(schedule: Schedule, calendar: WorkCalendar, today: IsoDate): PinFix[] {
   const fixes: PinFix[] = [];
   let fixed = schedule;
-  let risks = findRisks(fixed.processes);
-  for (const process of schedule.processes) {
+  let risks = findRisks(fixed, calendar);
+  for (const process of policyOf(schedule).fixingOrder(schedule)) {
     const { id } = process;
-    if (!risks.some((risk) => risk.process.id === id && isFixableByPin(risk))) continue;
-    const date = earliestSafeStart(fixed.processes, id, calendar, today);
+    const risk = risks.find((it) => it.process.id === id && isFixableByPin(it));
+    if (!risk) continue;
+    const date = earliestSafeStart(fixed, risk.process, calendar, today);
     fixes.push({ process, date });
-    fixed = editSchedule(fixed, [{ type: 'pin', id, date }], calendar);
-    risks = findRisks(fixed.processes);
+    fixed = editSchedule(fixed, [{ type: 'pin', id, date }], calendar, today);
+    risks = findRisks(fixed, calendar);
   }
   return fixes;
 }

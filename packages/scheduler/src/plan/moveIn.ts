@@ -1,7 +1,8 @@
 import { arrange, type Dates } from '../arrange';
 import { type Day, type IsoDate, toDate, toDay } from '../days';
+import { withPrerequisites } from '../rules/inOrder';
 import type { WorkCalendar } from '../workCalendar';
-import { type Schedule, withPrerequisites } from './schedule';
+import { rearrange, type Schedule } from './schedule';
 
 export interface MoveInOutlook {
   /** The first day with no crew in the home and nothing left drying. */
@@ -16,10 +17,23 @@ function readyDay(processes: readonly Dates[]): Day {
   return Math.max(...processes.flatMap(({ end, waitUntil }) => [toDay(end) + 1, toDay(waitUntil)]));
 }
 
-function latestStart({ processes }: Schedule, moveIn: Day, calendar: WorkCalendar): IsoDate {
-  const unpinned = withPrerequisites(processes).map((it) => ({ ...it, pinnedStart: null }));
-  const overrunFrom = (start: Day): number =>
-    readyDay(arrange({ startDate: toDate(start), processes: unpinned }, calendar)) - moveIn;
+/** Gives the dates from any start, as they would be with no pins and no crew booked elsewhere. */
+function datesFromAnyStart(
+  schedule: Schedule,
+  calendar: WorkCalendar,
+): (startDate: IsoDate) => readonly Dates[] {
+  const processes = schedule.processes.map((it) => ({ ...it, pinnedStart: null, freeFrom: null }));
+  if (schedule.arrangement === 'flexible') {
+    const before = { ...schedule, processes };
+    return (startDate) => rearrange({ ...before, startDate }, calendar, { before }).processes;
+  }
+  const inputs = withPrerequisites(processes);
+  return (startDate) => arrange({ startDate, processes: inputs }, calendar);
+}
+
+function latestStart(schedule: Schedule, moveIn: Day, calendar: WorkCalendar): IsoDate {
+  const datesFrom = datesFromAnyStart(schedule, calendar);
+  const overrunFrom = (start: Day): number => readyDay(datesFrom(toDate(start))) - moveIn;
 
   // A later start never finishes sooner, so go back until it fits and then halve the distance.
   let tooLate = moveIn;

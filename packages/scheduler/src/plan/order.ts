@@ -29,6 +29,32 @@ export function placeAt(
 
 /** Of two processes in the wrong order, the one that the user moved. */
 export function movedOne(first: ScheduledProcess, second: ScheduledProcess): ScheduledProcess {
+  if (first.secondVisit) return first;
   const distance = (it: ScheduledProcess): number => Math.abs(it.rank - (usualRank(it) ?? it.rank));
   return distance(second) > distance(first) ? second : first;
+}
+
+/** Back at the catalogue's rank, or for a second visit, just after its first. */
+export function inUsualPlace(
+  ranked: readonly ScheduledProcess[],
+  process: ScheduledProcess,
+): ScheduledProcess[] {
+  const others = ranked.filter((it) => it !== process);
+  const first = pickedProcess(others, process.code);
+  return process.secondVisit && first && first.rank > process.rank
+    ? placeAt(others, process, others.indexOf(first) + 1)
+    : [...others, { ...process, rank: usualRank(process) ?? process.rank }];
+}
+
+/** The process that the picker's checkbox for this trade stands for. */
+export function pickedProcess(
+  processes: readonly ScheduledProcess[],
+  code: string,
+): ScheduledProcess | undefined {
+  return processes.find((it) => it.code === code && usualRank(it) !== undefined);
+}
+
+/** Which visit of its trade a second or later one is. */
+export function visitNumber({ name }: Pick<ScheduledProcess, 'name'>): number {
+  return Number(name) || 2;
 }

@@ -1,17 +1,30 @@
 import type { ScheduledProcess } from '@chagok/contract';
-import { findWarnings, type WarningKind } from '../findWarnings';
+import { catalogueEntry } from '../catalogue';
+import { type IsoDate, toDay } from '../days';
+import type { WarningKind } from '../findWarnings';
+import { acceptanceKey, isAccepted, isOrderAccepted } from '../rules/acceptance';
+import { isStarted } from '../rules/dated';
+import { breachOf } from '../rules/siteRules';
+import type { WorkCalendar } from '../workCalendar';
 import { movedOne } from './order';
-import { withPrerequisites } from './schedule';
+import { policyOf, type Schedule } from './schedule';
+import { workDates } from './workDates';
 
 /** A warning as the user meets it: with its processes, its cause and whether it is settled. */
 export interface Risk {
-  kind: WarningKind;
+  kind: WarningKind | 'noise';
   process: ScheduledProcess;
+  /** For noise, the process itself. */
   other: ScheduledProcess;
   daysEarly: number;
-  /** The pin or the reordering behind it, which may be on an earlier process that pulls this one. */
-  cause: { type: 'pin' | 'order'; process: ScheduledProcess };
-  /** Accepted with "Save anyway", or on done work. */
+  /** For noise: the days off that it falls on. */
+  dates?: IsoDate[];
+  /**
+   * The date, the reordering or the crew's days behind it. In order, that may be the pin of an
+   * earlier process, which pulls this one.
+   */
+  cause: { type: 'pin' | 'order' | 'crew'; process: ScheduledProcess };
+  /** Accepted with "Save anyway". */
   settled: boolean;
 }
 
@@ -21,42 +34,64 @@ export interface RiskGroup {
   risks: Risk[];
 }
 
-/** Holds both processes' dates, so that acceptance lapses when either of them moves. */
-function acceptanceKey({ kind, process, other }: Pick<Risk, 'kind' | 'process' | 'other'>): string {
-  const dates = [process, other].flatMap(({ start, end, waitUntil }) => [start, end, waitUntil]);
-  return [kind, other.id, ...dates].join(' ');
-}
-
 function causeOf(
   process: ScheduledProcess,
   other: ScheduledProcess,
-  processes: readonly ScheduledProcess[],
+  { arrangement, processes }: Schedule,
 ): Risk['cause'] {
-  if (other.rank > process.rank) return { type: 'order', process: movedOne(process, other) };
+  if (arrangement === 'flexible') return { type: 'pin', process };
+  if (other.rank > process.rank) {
+    return isStarted(other)
+      ? { type: 'pin', process }
+      : { type: 'order', process: movedOne(process, other) };
+  }
   const anchors = processes.filter(
-    ({ rank, pinnedStart, status }) => rank <= process.rank && (pinnedStart || status !== 'todo'),
+    (it) => it.rank <= process.rank && (it.pinnedStart || isStarted(it)),
   );
   return { type: 'pin', process: anchors[anchors.length - 1] ?? process };
 }
 
-export function findRisks(processes: readonly ScheduledProcess[]): Risk[] {
-  const byId = new Map(processes.map((process) => [process.id, process]));
-  return findWarnings(withPrerequisites(processes)).flatMap((warning) => {
-    const { kind, daysEarly } = warning;
-    const process = byId.get(warning.processId);
-    const other = byId.get(warning.otherId);
-    if (!process || !other) return [];
-    const accepted = process.acceptedWarnings.includes(acceptanceKey({ kind, process, other }));
-    const cause = causeOf(process, other, processes);
-    return {
-      kind,
-      process,
-      other,
-      daysEarly,
-      cause,
-      settled: accepted || process.status === 'done',
-    };
+/** The weekends, holidays and off days on which this process would make noise. */
+function noisyDaysOff(process: ScheduledProcess, calendar: WorkCalendar): IsoDate[] {
+  if (process.shortVisit || !catalogueEntry(process.code)?.noisy) return [];
+  const { pinnedStart, worksSaturdays } = process;
+  // Any other day off is one that became so after the dates were saved, which a review mends.
+  if (!pinnedStart && !worksSaturdays) return [];
+  return workDates(process, calendar).filter((date) => !calendar.isWorkDay(toDay(date)));
+}
+
+function noiseRisks(process: ScheduledProcess, calendar: WorkCalendar): Risk[] {
+  const dates = noisyDaysOff(process, calendar);
+  if (dates.length === 0) return [];
+  const warning = { kind: 'noise', process, other: process } as const;
+  const type = process.worksSaturdays || process.worksDaysOff ? 'crew' : 'pin';
+  return [
+    { ...warning, daysEarly: 0, dates, cause: { type, process }, settled: isAccepted(warning) },
+  ];
+}
+
+/** In the schedule's order. Done work is past warning about. */
+export function findRisks(schedule: Schedule, calendar: WorkCalendar): Risk[] {
+  const byId = new Map(schedule.processes.map((process) => [process.id, process]));
+  const warnings = policyOf(schedule).warnings(schedule);
+  return schedule.processes.flatMap((process) => {
+    if (process.status === 'done') return [];
+    const clashes = warnings
+      .filter(({ processId }) => processId === process.id)
+      .map(({ kind, otherId, daysEarly }): Risk => {
+        const other = byId.get(otherId) as ScheduledProcess;
+        const cause = causeOf(process, other, schedule);
+        const warning = { kind, process, other };
+        const settled = (cause.type === 'order' ? isOrderAccepted : isAccepted)(warning);
+        return { ...warning, daysEarly, cause, settled };
+      });
+    return [...clashes, ...noiseRisks(process, calendar)];
   });
+}
+
+/** Whether a flexible plan would give no warning about these two on the same dates. */
+export function vanishesIfFlexible({ kind, process, other }: Risk): boolean {
+  return kind !== 'noise' && !breachOf(process, other) && !breachOf(other, process);
 }
 
 /** One group per cause, the new ones before the settled ones. */
@@ -73,10 +108,11 @@ export function groupRisks(risks: readonly Risk[]): RiskGroup[] {
 }
 
 /** Marks every present warning as accepted, and forgets those that have lapsed. */
-export function acceptRisks(processes: readonly ScheduledProcess[]): ScheduledProcess[] {
-  const risks = findRisks(processes);
-  return processes.map((process) => ({
+export function acceptRisks(schedule: Schedule, calendar: WorkCalendar): Schedule {
+  const risks = findRisks(schedule, calendar);
+  const processes = schedule.processes.map((process) => ({
     ...process,
     acceptedWarnings: risks.filter((risk) => risk.process === process).map(acceptanceKey),
   }));
+  return { ...schedule, processes };
 }

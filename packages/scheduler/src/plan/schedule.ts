@@ -1,12 +1,30 @@
-import { PLAN_DEFAULTS, type PlanChoices, type ScheduledProcess } from '@chagok/contract';
-import { arrange, type Arranged, byRank, type Dates } from '../arrange';
-import { catalogueEntry, needs } from '../catalogue';
+import {
+  pickFields,
+  PLAN_CHOICE_FIELDS,
+  PLAN_DEFAULTS,
+  type PlanChoices,
+  type ScheduledProcess,
+} from '@chagok/contract';
+import { byRank, type Dates } from '../arrange';
+import { catalogueEntry } from '../catalogue';
+import type { IsoDate } from '../days';
+import { dated, withFacts } from '../rules/dated';
+import { flexible } from '../rules/flexible';
+import { inOrder } from '../rules/inOrder';
+import type { Occasion, Policy } from '../rules/policy';
 import { typicalWorkDays } from '../scaledWorkDays';
 import type { WorkCalendar } from '../workCalendar';
 
-/** All of a plan that bears on its dates. The processes are in rank order. */
+/**
+ * All of a plan that bears on its dates. The processes are in the order shown: by rank, or by date
+ * in a flexible plan. Started work has its real dates as `start` and `end`.
+ */
 export interface Schedule extends PlanChoices {
   processes: readonly ScheduledProcess[];
+}
+
+export function policyOf({ arrangement }: Pick<Schedule, 'arrangement'>): Policy {
+  return arrangement === 'flexible' ? flexible : inOrder;
 }
 
 export function emptySchedule({
@@ -17,38 +35,14 @@ export function emptySchedule({
   return { startDate, areaM2, moveInDate, arrangement, sharesDays, processes: [] };
 }
 
-function isPrerequisite(other: ScheduledProcess, process: ScheduledProcess): boolean {
-  if (!process.secondVisit && !other.secondVisit) return needs(process.code, other.code);
-  // A second visit has no place in the catalogue's order, so its rank decides.
-  return (
-    other.rank < process.rank && (other.code === process.code || needs(process.code, other.code))
-  );
-}
-
-/** A schedule's processes as `arrange` and `findWarnings` take them, with their present dates. */
-export function withPrerequisites(processes: readonly ScheduledProcess[]): Arranged[] {
-  return processes.map((process, index) => {
-    const { id, rank, workDays, waitDays, waitIsCalendar, status, start, end, waitUntil } = process;
-    const mustFollow = processes
-      .filter((other) => isPrerequisite(other, process))
-      .map((other) => other.id);
-    const previous = processes[index - 1];
-    if (previous && !catalogueEntry(previous.code)) mustFollow.push(previous.id);
-
-    return {
-      id,
-      rank,
-      workDays,
-      waitDays,
-      waitIsCalendar,
-      mustFollow,
-      pinnedStart: process.pinnedStart ?? (status === 'todo' ? null : start),
-      keptDates: status === 'done' ? { start, end, waitUntil } : undefined,
-      start,
-      end,
-      waitUntil,
-    };
-  });
+/** Stored records as a schedule. Facts are laid over them, and nothing else moves. */
+export function scheduleFrom(
+  plan: PlanChoices,
+  stored: readonly ScheduledProcess[],
+  calendar: WorkCalendar,
+): Schedule {
+  const processes = policyOf(plan).sorted(stored.map((it) => withFacts(it, calendar)));
+  return { ...pickFields(plan, PLAN_CHOICE_FIELDS), processes };
 }
 
 function withTypicalValues(process: ScheduledProcess, areaM2: number): ScheduledProcess {
@@ -68,18 +62,23 @@ function inStrictOrder(processes: readonly ScheduledProcess[]): ScheduledProcess
   });
 }
 
-/** Works out every date again from the plan's start, the catalogue and what the user has set. */
-export function rearrange(schedule: Schedule, calendar: WorkCalendar): Schedule {
-  const { startDate, areaM2 } = schedule;
-  const processes = inStrictOrder(schedule.processes).map((it) => withTypicalValues(it, areaM2));
-  const arranged = arrange({ startDate, processes: withPrerequisites(processes) }, calendar);
-  return {
-    ...schedule,
-    processes: processes.map((process, index) => {
-      const { start, end, waitUntil } = arranged[index] ?? process;
-      return { ...process, start, end, waitUntil };
-    }),
-  };
+/** Works out each process's length, end and wait from its own start. None moves another. */
+export function withOwnDates(schedule: Schedule, calendar: WorkCalendar): Schedule {
+  const processes = inStrictOrder(schedule.processes).map((it) =>
+    dated(withTypicalValues(it, schedule.areaM2), calendar),
+  );
+  return { ...schedule, processes: policyOf(schedule).sorted(processes) };
+}
+
+/** Works out the dates again from the facts, the catalogue and what the user has set. */
+export function rearrange(
+  schedule: Schedule,
+  calendar: WorkCalendar,
+  occasion: Partial<Occasion> = {},
+): Schedule {
+  const whole = { before: schedule, isReview: !occasion.before, ...occasion };
+  const processes = policyOf(schedule).place(withOwnDates(schedule, calendar), calendar, whole);
+  return { ...schedule, processes };
 }
 
 export function sameDates(first: Dates, second: Dates): boolean {
@@ -88,8 +87,9 @@ export function sameDates(first: Dates, second: Dates): boolean {
   );
 }
 
-/** Whether a new off day, catalogue or holiday table would move these saved dates. */
-export function needsReview(schedule: Schedule, calendar: WorkCalendar): boolean {
-  const { processes } = rearrange(schedule, calendar);
-  return processes.some((fresh, index) => !sameDates(fresh, schedule.processes[index] ?? fresh));
+/** Whether a fact, or a new off day, catalogue or holiday table, would move these dates. */
+export function needsReview(schedule: Schedule, calendar: WorkCalendar, today?: IsoDate): boolean {
+  const present = new Map(schedule.processes.map((it) => [it.id, it]));
+  const { processes } = rearrange(schedule, calendar, { today });
+  return processes.some((fresh) => !sameDates(fresh, present.get(fresh.id) ?? fresh));
 }

@@ -7,64 +7,69 @@ import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { layout } from '@/components/ui/layout';
 import { useFormat } from '@/lib/i18n/useFormat';
-import { correctDate, pinProcess, stepSchedule } from '@/lib/schedule/scheduleActions';
+import { reportProgress } from '@/lib/schedule/reportProgress';
+import { pinProcess, stepSchedule } from '@/lib/schedule/scheduleActions';
 import { pinNotes } from '@/lib/schedule/whyThisDate';
 import { DaysField } from './DaysField';
 import type { ProcessProps } from './processProps';
 import { ProcessRisks } from './ProcessRisks';
 
-function StartField({ process, view }: ProcessProps): ReactNode {
+function RealDateField({
+  process,
+  view,
+  type,
+}: ProcessProps & { type: 'startedOn' | 'finishedOn' }): ReactNode {
+  const format = useFormat();
+  const isStart = type === 'startedOn';
+  return (
+    <DateField
+      label={format.t(isStart ? 'process.realStart' : 'process.realEnd')}
+      value={isStart ? process.start : process.end}
+      onChange={(date) => void reportProgress(view.plan.id, process, { type, date }, format)}
+    />
+  );
+}
+
+function PinField({ process, view }: ProcessProps): ReactNode {
   const format = useFormat();
   const { t } = format;
   const { id, start, pinnedStart } = process;
   const planId = view.plan.id;
-  const started = process.status !== 'todo';
   return (
     <View style={layout.stack}>
       <DateField
-        label={t(started ? 'process.realStart' : 'process.pin')}
-        hint={started || pinnedStart ? undefined : t('process.pinHint')}
-        value={started ? start : pinnedStart}
+        label={t('process.pin')}
+        hint={pinnedStart ? undefined : t('process.pinHint')}
+        value={pinnedStart}
         suggested={start}
         onChange={(date) => void pinProcess(planId, id, date)}
       />
       {pinNotes(process, view, format).map((note) => (
-        <Banner key={note} text={note} />
+        <Banner key={note} tone="caution" text={note} />
       ))}
-      {started ? null : (
-        <Button
-          kind="outlined"
-          icon={pinnedStart ? 'close' : 'pin-outline'}
-          label={
-            pinnedStart ? t('process.unpin') : t('process.pinHere', { date: format.date(start) })
-          }
-          onPress={() =>
-            void (pinnedStart
-              ? stepSchedule(planId, [{ type: 'pin', id, date: null }])
-              : pinProcess(planId, id, start))
-          }
-        />
-      )}
+      <Button
+        kind="outlined"
+        icon={pinnedStart ? 'close' : 'pin-outline'}
+        label={
+          pinnedStart ? t('process.unpin') : t('process.pinHere', { date: format.date(start) })
+        }
+        onPress={() =>
+          void (pinnedStart
+            ? stepSchedule(planId, [{ type: 'pin', id, date: null }])
+            : pinProcess(planId, id, start))
+        }
+      />
     </View>
   );
 }
 
-function LengthField({ process, view }: ProcessProps): ReactNode {
+function WorkDaysField({ process, view }: ProcessProps): ReactNode {
   const { t } = useFormat();
   const { id } = process;
   const planId = view.plan.id;
   const setWorkDays = (workDays: number | null): Promise<boolean> =>
     stepSchedule(planId, [{ type: 'workDays', id, workDays }]);
 
-  if (process.status === 'done') {
-    return (
-      <DateField
-        label={t('process.realEnd')}
-        value={process.end}
-        onChange={(date) => void correctDate(planId, id, 'done', date)}
-      />
-    );
-  }
   return (
     <View>
       <DaysField
@@ -86,11 +91,16 @@ function LengthField({ process, view }: ProcessProps): ReactNode {
 }
 
 export function DateControls(props: ProcessProps): ReactNode {
+  const { status } = props.process;
   return (
     <>
-      <StartField {...props} />
+      {status === 'todo' ? <PinField {...props} /> : <RealDateField {...props} type="startedOn" />}
       <ProcessRisks {...props} />
-      <LengthField {...props} />
+      {status === 'done' ? (
+        <RealDateField {...props} type="finishedOn" />
+      ) : (
+        <WorkDaysField {...props} />
+      )}
     </>
   );
 }

@@ -22,7 +22,7 @@ export function ProcessRisks({ process, view, today }: ProcessProps): ReactNode 
   const moved = risks.find(({ cause }) => cause.type === 'order')?.cause.process;
   const safeDay =
     process.status === 'todo' && risks.some(({ cause }) => cause.type === 'pin')
-      ? earliestSafeStart(view.schedule.processes, id, view.calendar, today)
+      ? earliestSafeStart(view.schedule, process, view.calendar, today)
       : null;
   const tone = risks.every(({ settled }) => settled) ? 'settled' : 'fresh';
 

@@ -1,4 +1,5 @@
 import { PROCESS_STATUSES, type ProcessStatus } from '@chagok/contract';
+import type { Report } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
@@ -6,19 +7,22 @@ import { Button } from '@/components/ui/Button';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { layout } from '@/components/ui/layout';
 import { useFormat } from '@/lib/i18n/useFormat';
-import { correctDate, saveDetails } from '@/lib/schedule/scheduleActions';
+import { reportProgress } from '@/lib/schedule/reportProgress';
 import type { ProcessProps } from './processProps';
 
-/** Stores the status at once, then offers today as the real date if the plan had another. */
+/** Records the status on the dates shown, then offers today as the real date if that was another. */
 export function StatusControl({ process, view, today }: ProcessProps): ReactNode {
-  const { t, date } = useFormat();
-  const { id, status } = process;
+  const format = useFormat();
+  const { t, date } = format;
+  const { status } = process;
   const [justMarked, setJustMarked] = useState(false);
   const planned = status === 'done' ? process.end : process.start;
+  const report = (what: Report): Promise<boolean> =>
+    reportProgress(view.plan.id, process, what, format);
 
   const mark = (marked: ProcessStatus): void => {
     setJustMarked(true);
-    if (marked !== status) void saveDetails(view.plan.id, id, { status: marked });
+    void report({ type: 'asPlanned', status: marked });
   };
 
   return (
@@ -35,7 +39,9 @@ export function StatusControl({ process, view, today }: ProcessProps): ReactNode
           <Button
             kind="outlined"
             label={t(`schedule.now.${status}`)}
-            onPress={() => void correctDate(view.plan.id, id, status, today)}
+            onPress={() =>
+              void report({ type: status === 'done' ? 'finishedOn' : 'startedOn', date: today })
+            }
           />
         </Banner>
       ) : null}

@@ -8,8 +8,8 @@ import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { whyLength, whyStart } from '@/lib/schedule/whyThisDate';
 import { waitText } from '@/lib/schedule/wording';
+import { CatchUpButton } from '../schedule/CatchUpButton';
 import { ProcessBadge } from '../schedule/ProcessBadge';
-import { CatchUpButton } from './CatchUpButton';
 import type { ProcessProps } from './processProps';
 
 function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
@@ -46,7 +46,7 @@ export function WhyCard({ process, view, today }: ProcessProps): ReactNode {
       {orderBy ? (
         <Fact icon="cart-outline" text={t('schedule.orderBy', { date: format.date(orderBy) })} />
       ) : null}
-      <CatchUpButton process={process} view={view} today={today} />
+      <CatchUpButton process={process} view={view} />
     </View>
   );
 }

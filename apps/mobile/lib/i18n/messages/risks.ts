@@ -8,17 +8,20 @@ export const risks = defineMessages(
     settledCount: '{{count}} accepted warnings',
     settledCount_one: '1 accepted warning',
     noneNew: 'No new warnings.',
-    settled: 'Accepted, or on done work',
+    settled: 'Accepted',
     kind: {
       short_wait: 'Short wait',
       unfinished: 'Starts too soon',
       reversed_order: 'Reversed order',
       overlap: 'Overlap',
+      noise: 'Noise on a day off',
     },
     cause: {
       pin: '{{name}} is pinned to {{date}}',
       started: '{{name}} started on {{date}}',
       order: '{{name}} is out of its usual order',
+      date: '{{name}} starts on {{date}}',
+      crew: '{{name}} works on days off',
     },
     shortWait: '{{name}} needs {{waitFor}} for {{length}}; it starts {{early}} early.',
     shortOwnWait: '{{name}} needs a wait of {{length}} after {{other}}; it starts {{early}} early.',
@@ -27,6 +30,8 @@ export const risks = defineMessages(
     reversedNeeded: '{{name}} should follow {{other}}, but starts {{early}} before it. {{why}}',
     overlap:
       '{{name}} would share the site with {{other}}, which runs until {{end}}; it starts {{early}} early.',
+    noise:
+      '{{name}} is noisy, and works on {{dates}}. Most buildings forbid noisy work on weekends and holidays; ask the management office.',
     more: 'Show {{count}} more',
     fix: 'Fix',
     fixAll: 'Fix all',
@@ -41,17 +46,20 @@ export const risks = defineMessages(
     count: '주의할 점이 {{count}}개 있어요. 눌러서 이유를 확인하세요.',
     settledCount: '확인하고 넘어간 위험 {{count}}개',
     noneNew: '새로 주의할 점은 없어요.',
-    settled: '이미 확인했거나 끝난 공정',
+    settled: '이미 확인한 내용',
     kind: {
       short_wait: '대기 시간 부족',
       unfinished: '앞 공정 미완료',
       reversed_order: '순서 뒤바뀜',
       overlap: '일정 겹침',
+      noise: '쉬는 날 소음',
     },
     cause: {
       pin: '{{name}}: {{date}}에 고정됨',
       started: '{{name}}: {{date}}에 시작함',
       order: '{{name}}: 일반적인 순서와 다름',
+      date: '{{name}}: {{date}}에 시작',
+      crew: '{{name}}: 쉬는 날에도 작업',
     },
     shortWait: '{{name}} 전에 {{waitFor}} 기간({{length}})이 필요한데, {{early}} 일찍 시작해요.',
     shortOwnWait:
@@ -60,6 +68,8 @@ export const risks = defineMessages(
     reversed: '{{name, topic}} {{other}} 다음 순서인데, {{early}} 먼저 시작해요.',
     reversedNeeded: '{{name, topic}} {{other}} 뒤에 해야 하는데, {{early}} 먼저 시작해요. {{why}}',
     overlap: '{{name, subject}} {{end}}까지 하는 {{other, with}} 겹쳐요. {{early}} 일찍 시작해요.',
+    noise:
+      '{{name, topic}} 소음이 큰데 {{dates}}에 작업해요. 대부분의 아파트는 주말과 공휴일에 소음 공사를 금지하니 관리사무소에 확인해 주세요.',
     more: '{{count}}개 더 보기',
     fix: '고치기',
     fixAll: '모두 고치기',

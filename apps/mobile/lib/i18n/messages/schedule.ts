@@ -34,7 +34,7 @@ export const schedule = defineMessages(
     projectedHolidays: 'Holidays after {{lastGazetted}} are not official yet and may change.',
     review: {
       needed:
-        'This plan needs review: today’s non-work days, typical durations and statuses would give other dates. Nothing has moved yet.',
+        'This plan needs review: what happened on site, non-work days or typical durations now give other dates. Nothing has moved yet.',
       open: 'Review the new dates',
     },
     now: {
@@ -86,6 +86,11 @@ export const schedule = defineMessages(
     refusal: {
       tooManyProcesses: 'A plan holds at most {{processesPerPlan}} processes',
       pastLastDate: 'The schedule cannot run past {{lastDate}}',
+      alreadyStarted: 'This work has started. To correct the day, open it and set “Started on”.',
+      onlyDrafted: 'This process is not saved yet. Save the schedule, then record what happened.',
+      afterToday: 'That day is still ahead. A real date can be today at the latest.',
+      finishBeforeStart: 'Work cannot finish before it started. Correct “Started on” first.',
+      startAfterFinish: 'Work cannot start after it finished. Correct “Finished on” first.',
     },
     add: {
       open: 'Add your own or a second visit',
@@ -130,7 +135,7 @@ export const schedule = defineMessages(
     projectedHolidays: '{{lastGazetted}}년 이후의 공휴일은 아직 확정되지 않아 바뀔 수 있어요.',
     review: {
       needed:
-        '일정 확인이 필요해요. 쉬는 날이나 기본 기간, 진행 상태가 바뀌어 날짜가 달라질 수 있어요. 아직 바뀐 날짜는 없어요.',
+        '일정 확인이 필요해요. 실제 진행 상황이나 쉬는 날, 기본 기간이 바뀌어 날짜가 달라질 수 있어요. 아직 바뀐 날짜는 없어요.',
       open: '바뀔 날짜 보기',
     },
     now: {
@@ -176,6 +181,12 @@ export const schedule = defineMessages(
     refusal: {
       tooManyProcesses: '공정은 한 계획에 {{processesPerPlan}}개까지 넣을 수 있어요',
       pastLastDate: '일정은 {{lastDate}}까지만 잡을 수 있어요',
+      alreadyStarted:
+        '이미 시작한 공정이에요. 날짜가 다르면 공정을 열어 실제 시작일을 고쳐 주세요.',
+      onlyDrafted: '아직 저장하지 않은 공정이에요. 일정을 저장한 뒤에 기록해 주세요.',
+      afterToday: '아직 오지 않은 날이에요. 실제 날짜는 오늘까지만 고를 수 있어요.',
+      finishBeforeStart: '완료일이 시작일보다 빠를 수 없어요. 실제 시작일을 먼저 고쳐 주세요.',
+      startAfterFinish: '시작일이 완료일보다 늦을 수 없어요. 실제 완료일을 먼저 고쳐 주세요.',
     },
     add: {
       open: '직접 추가하거나 재방문 넣기',

@@ -21,8 +21,9 @@ export function viewOf({
     plan,
     draft: EMPTY_DRAFT,
     calendar,
+    today: '2027-01-06',
     stored: schedule,
     schedule,
-    risks: findRisks(schedule.processes),
+    risks: findRisks(schedule, calendar),
   };
 }

@@ -34,14 +34,14 @@ function isSameRisk(first: Risk, second: Risk): boolean {
 export function previewPin(view: ScheduleView, id: string, date: IsoDate): PinPreview | null {
   const moved = view.schedule.processes.some((it) => it.id === id && it.start !== date);
   const schedule = moved
-    ? editSchedule(view.schedule, [{ type: 'pin', id, date }], view.calendar)
+    ? editSchedule(view.schedule, [{ type: 'pin', id, date }], view.calendar, view.today)
     : view.schedule;
   const { processes } = schedule;
   const row = processes.findIndex((it) => it.id === id);
   const process = processes[row];
   if (!process) return null;
 
-  const risks = moved ? findRisks(processes) : view.risks;
+  const risks = moved ? findRisks(schedule, view.calendar) : view.risks;
   const isNews = (risk: Risk): boolean => !view.risks.some((known) => isSameRisk(known, risk));
   return {
     process,

@@ -23,7 +23,8 @@ export function RiskCard({ group: { cause, risks, settled }, onFix, onRestore }:
   // Work that has begun cannot move, so the fix is on the first process that it pulls along.
   const movable = risks.find((risk) => risk.process.status === 'todo')?.process;
   const toFix = started ? (movable ?? process) : process;
-  const title = cause.type === 'pin' && started ? 'started' : cause.type;
+  const dateTitle = started ? 'started' : process.pinnedStart ? 'pin' : 'date';
+  const title = cause.type === 'pin' ? dateTitle : cause.type;
 
   return (
     <View style={[layout.card, settled ? riskCardStyles.settled : riskCardStyles.fresh]}>

@@ -1,5 +1,5 @@
 import type { ScheduledProcess } from '@chagok/contract';
-import { currentWork, daysBetween, isOverdue, tasksByDate } from '@chagok/scheduler';
+import { currentWork, daysBetween, isOverdue, type Report } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
@@ -9,14 +9,13 @@ import { dotted } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormat } from '@/lib/i18n/useFormat';
-import { correctDate, saveDetails } from '@/lib/schedule/scheduleActions';
-import { waitText } from '@/lib/schedule/wording';
-import { CatchUpButton } from '../../process/CatchUpButton';
+import { reportProgress } from '@/lib/schedule/reportProgress';
+import { CatchUpButton } from '../CatchUpButton';
 import type { TabProps } from '../tabProps';
 
 type Props = Omit<TabProps, 'onPin'>;
 
-// With more than this due, the rows below say the rest.
+// Two crews may share a day. With more than that due, the rows below say the rest.
 const MOST_SHOWN = 2;
 
 function CurrentProcess({
@@ -25,24 +24,18 @@ function CurrentProcess({
   today,
   onOpen,
 }: Props & { process: ScheduledProcess }): ReactNode {
-  const { t, text, range, processName } = useFormat();
+  const format = useFormat();
+  const { t, range, processName } = format;
   const { id, status, start, end } = process;
-  const planId = view.plan.id;
   const overdue = isOverdue(process, today);
   const due = status === 'doing' || start <= today;
-  const tasks = tasksByDate(process, view.calendar).get(today)?.map(text) ?? [];
-  const nextStatus = status === 'todo' ? 'doing' : 'done';
+  const report = (what: Report): void => void reportProgress(view.plan.id, process, what, format);
 
   // Most overdue work went to plan, and was only never ticked off.
   const plannedStatus = end < today ? 'done' : 'doing';
 
-  const recordToday = async (): Promise<void> => {
-    if (!(await saveDetails(planId, id, { status: nextStatus }))) return;
-    await correctDate(planId, id, nextStatus, today);
-  };
-
   return (
-    <View style={layout.card}>
+    <View style={layout.stack}>
       <Touchable onPress={() => onOpen(id)} style={layout.tight}>
         <Text variant="label" ink={overdue ? 'bad' : due ? 'link' : 'secondary'}>
           {due
@@ -50,27 +43,22 @@ function CurrentProcess({
             : t('schedule.now.next', { count: daysBetween(today, start) })}
         </Text>
         <Text variant="rowTitle">{dotted(processName(process), range(start, end))}</Text>
-        {tasks.length > 0 ? (
-          <Text variant="detail" ink="secondary">
-            {dotted(...tasks)}
-          </Text>
-        ) : null}
       </Touchable>
       {due ? (
         <View style={layout.wrap}>
           <Button
             kind="outlined"
-            label={t(`schedule.now.${nextStatus}`)}
+            label={t(status === 'todo' ? 'schedule.now.doing' : 'schedule.now.done')}
             style={layout.grow}
-            onPress={() => void recordToday()}
+            onPress={() => report({ type: status === 'todo' ? 'startedToday' : 'finishedToday' })}
           />
-          <CatchUpButton process={process} view={view} today={today} />
+          <CatchUpButton process={process} view={view} />
           {overdue ? (
             <Button
               kind="outlined"
               label={t(`schedule.now.asPlanned.${plannedStatus}`)}
               style={layout.grow}
-              onPress={() => void saveDetails(planId, id, { status: plannedStatus })}
+              onPress={() => report({ type: 'asPlanned', status: plannedStatus })}
             />
           ) : null}
         </View>
@@ -81,22 +69,14 @@ function CurrentProcess({
 
 /** What is on today or next, with the one step that records a real start or finish. */
 export function CurrentWorkCard(props: Props): ReactNode {
-  const format = useFormat();
-  const { today } = props;
-  const { processes } = props.view.schedule;
-  const current = currentWork(processes, today);
-  const drying = processes.filter(
-    ({ status, end, waitUntil }) => status === 'done' && end <= today && today < waitUntil,
-  );
+  const { t } = useFormat();
+  const current = currentWork(props.view.schedule.processes, props.today);
+  if (current.length === 0) return <Banner tone="good" text={t('schedule.now.allDone')} />;
   return (
-    <>
-      {drying.map((process) => (
-        <Banner key={process.id} icon="hourglass-outline" text={waitText(process, format)} />
-      ))}
-      {current.length === 0 ? <Banner tone="good" text={format.t('schedule.now.allDone')} /> : null}
+    <View style={layout.card}>
       {current.slice(0, MOST_SHOWN).map((process) => (
         <CurrentProcess key={process.id} process={process} {...props} />
       ))}
-    </>
+    </View>
   );
 }

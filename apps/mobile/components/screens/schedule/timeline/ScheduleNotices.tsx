@@ -32,7 +32,7 @@ export function ScheduleNotices({
   today: IsoDate;
 }): ReactNode {
   const { t } = useTranslation();
-  const { plan, draft, stored, calendar, risks } = view;
+  const { plan, schedule, calendar, risks } = view;
   const [showingRisks, setShowingRisks] = useState(false);
   const refused = useIsRefusedPlan(plan.id);
   const newRisks = risks.filter(({ settled }) => !settled).length;
@@ -40,7 +40,7 @@ export function ScheduleNotices({
   return (
     <>
       {refused ? <Banner tone="caution" text={t('plans.refused')} /> : null}
-      {!draft.change && needsReview(stored, calendar) ? (
+      {needsReview(schedule, calendar, today) ? (
         <Banner tone="caution" text={t('schedule.review.needed')}>
           <Button
             kind="outlined"

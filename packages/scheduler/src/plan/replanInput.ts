@@ -1,0 +1,82 @@
+import type { ScheduledProcess } from '@chagok/contract';
+import { catalogueEntry } from '../catalogue';
+import { addDays, type IsoDate, toDay } from '../days';
+import type { ReplanInput, ReplanProcess } from '../replan/types';
+import { isAccepted, isOrderAccepted } from '../rules/acceptance';
+import { isStarted } from '../rules/dated';
+import { byDate, keptOrder } from '../rules/keptOrder';
+import { breachOf, needs, sharesDay, waitKeepsOut, worksBeside } from '../rules/siteRules';
+import { isShort } from '../rules/trades';
+import { crewCalendar, type WorkCalendar } from '../workCalendar';
+import type { Schedule } from './schedule';
+
+export interface ReplanRequest {
+  goal: ReplanInput['goal'];
+  today: IsoDate;
+  /** The pins that stay even for `fewestMoves`, such as the one just set. */
+  keptPins?: readonly string[];
+}
+
+/** Whether the user has accepted that a process breaks a rule against another. */
+function isExcused(process: ScheduledProcess, other: ScheduledProcess): boolean {
+  const kind = process.acceptedWarnings.length > 0 && breachOf(process, other)?.kind;
+  if (!kind) return false;
+  return (kind === 'reversed_order' ? isOrderAccepted : isAccepted)({ kind, process, other });
+}
+
+/** The later of the crew's first free day and the day by which its item could arrive. */
+function notBefore(process: ScheduledProcess, today: IsoDate): IsoDate | null {
+  const { code, secondVisit, orderedOn, start, freeFrom } = process;
+  const leadDays = secondVisit || orderedOn ? 0 : catalogueEntry(code)?.orderLeadDays;
+  if (!leadDays) return freeFrom;
+  const arrival = addDays(today, leadDays);
+  const ready = arrival < start ? arrival : start;
+  return freeFrom && freeFrom > ready ? freeFrom : ready;
+}
+
+/** A schedule of either arrangement under the flexible rules, as `replan` takes it. */
+export function replanInput(
+  schedule: Schedule,
+  { goal, today, keptPins = [] }: ReplanRequest,
+  calendar: WorkCalendar,
+): ReplanInput {
+  const all = byDate(schedule.processes);
+  const order = keptOrder(all);
+
+  const processes = all.map((process): ReplanProcess => {
+    const { id, workDays, waitDays, waitIsCalendar, worksSaturdays, start, end, waitUntil } =
+      process;
+    const others = all.filter((it) => it !== process);
+    const excused = others.filter((it) => isExcused(process, it) || isExcused(it, process));
+    const ids = (holds: (other: ScheduledProcess) => boolean): string[] =>
+      others.filter((it) => holds(it) && !excused.includes(it)).map((it) => it.id);
+
+    const isOnDayOff =
+      process.worksDaysOff || !crewCalendar(process, calendar).isWorkDay(toDay(start));
+    const pinStays = goal === 'soonest' || isOnDayOff || keptPins.includes(id);
+    const fixed = isStarted(process) || start < today || (process.pinnedStart !== null && pinStays);
+    return {
+      id,
+      workDays,
+      waitDays,
+      waitIsCalendar,
+      worksSaturdays,
+      start,
+      fixed,
+      ...(fixed && { keptDates: { start, end, waitUntil } }),
+      notBefore: notBefore(process, today),
+      unavailable: process.awayDates,
+      short: isShort(process),
+      mustFollow: ids((it) => needs(process, it) && !worksBeside(process, it)),
+      staysAfter: ids((it) =>
+        needs(process, it) ? worksBeside(process, it) : order.staysAfter(process, it),
+      ),
+      sharesDayWith: [
+        ...ids((it) => sharesDay(process, it, schedule.sharesDays)),
+        ...excused.map((it) => it.id),
+      ],
+      waitKeepsOut: ids((it) => waitKeepsOut(process, it)),
+    };
+  });
+  return { goal, startDate: today > schedule.startDate ? today : schedule.startDate, processes };
+}
