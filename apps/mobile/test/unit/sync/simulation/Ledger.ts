@@ -45,7 +45,11 @@ function viewOf(records: object[]): View {
 export function screenOf({ data }: Device): View {
   const calendar = calendarOf(data.offDays);
   const records = data.plans.flatMap((it) => {
-    const { processes, ...dates } = draftedSchedule(storedSchedule(it), it.draft, calendar);
+    const { processes, ...dates } = draftedSchedule(
+      storedSchedule(it, calendar),
+      it.draft,
+      calendar,
+    );
     const inPlan = processes.map((process) => ({ ...process, planId: it.plan.id }));
     return [{ ...it.plan, ...dates }, ...inPlan, ...it.expenses, ...it.defects, ...it.shares];
   });

@@ -111,7 +111,11 @@ export function actionsOn(
 
   const planId = planData.plan.id;
   const calendar = calendarOf(data.offDays);
-  const { processes } = draftedSchedule(storedSchedule(planData), planData.draft, calendar);
+  const { processes } = draftedSchedule(
+    storedSchedule(planData, calendar),
+    planData.draft,
+    calendar,
+  );
   const process = random.favourite(processes);
   const ofProcess = process && { id: process.id, planId, code: process.code };
   const expense = random.favourite(planData.expenses);
@@ -160,8 +164,8 @@ export function actionsOn(
     },
     pin() {
       const date = addDays(START, serial);
-      // Started work needs no pin to stay on its day.
-      if (process?.status !== 'todo' && process?.start === date) return undefined;
+      // Started work takes no pin.
+      if (process?.status !== 'todo') return undefined;
       return (
         process &&
         stepping(
@@ -187,7 +191,7 @@ export function actionsOn(
     undoOrRedo: () => stepping(random.below(3) > 0 ? 'undo' : 'redo'),
     save: (): Action => ({ commit: saveCommit(planData, calendar, random.id()) as Commit }),
     review: (): Action | false =>
-      planData.plan.status === 'saved' && { commit: reviewCommit(planData) },
+      planData.plan.status === 'saved' && { commit: reviewCommit(planData, calendar, START) },
     discardDraft: (): Action => ({ commit: discardCommit(planData), takesAway: true }),
     details(): Action | undefined {
       const status = random.oneOf(['doing', 'done'] as const);

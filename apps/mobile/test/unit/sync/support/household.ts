@@ -74,7 +74,7 @@ export function scheduleOn(device: Device, planId: string) {
     device.commit(() => stepCommit(device.plan(planId), edits, calendar(), randomUUID()) as Commit);
   const shown = (code: string) => {
     const plan = device.plan(planId);
-    return draftedSchedule(storedSchedule(plan), plan.draft, calendar()).processes.find(
+    return draftedSchedule(storedSchedule(plan, calendar()), plan.draft, calendar()).processes.find(
       (it) => it.code === code,
     )!;
   };
