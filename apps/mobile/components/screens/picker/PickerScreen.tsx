@@ -38,8 +38,9 @@ export function PickerScreen(): ReactNode {
   const previewEdits = pickEdits(view, picks, (code) => code);
   const preview = draftedSchedule(
     stored,
-    stepDraft(stored, draft, previewEdits, calendar),
+    stepDraft(stored, draft, previewEdits, calendar, view.today),
     calendar,
+    view.today,
   );
   const { guardSheet, allowLeaving } = useLeaveGuard(previewEdits.length > 0);
   // Paperwork is on the list of things to do, unless this plan has it as a process.

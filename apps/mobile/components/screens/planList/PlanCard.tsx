@@ -34,7 +34,7 @@ function PlanFlags({ view }: { view: ScheduleView }): ReactNode {
   const { t } = useFormat();
   const { plan, stored, draft, calendar, today } = view;
   const overdue = stored.processes.filter((process) => isOverdue(process, today)).length;
-  const outdated = !draft.change && needsReview(stored, calendar);
+  const outdated = !draft.change && needsReview(stored, calendar, today);
   const flags = [
     isNeverSaved(plan) && <Pill key="draft" label={t('plans.flag.draft')} />,
     draft.change && <Pill key="unsaved" tone="note" label={t('plans.flag.unsaved')} />,

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { useToday } from '@/lib/dates/useToday';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { calendarOf } from '@/lib/schedule/namedCalendar';
 import { storedSchedule } from '@/lib/schedule/scheduleCommits';
@@ -20,7 +21,8 @@ export function OffDayNotice({ data, offDays }: Props): ReactNode {
   const { t } = format;
   const { id, name } = data.plan;
   const calendar = calendarOf(offDays);
-  const schedule = storedSchedule(data);
+  const schedule = storedSchedule(data, calendar);
+  const today = useToday();
   const lines: string[] = schedule.processes
     .filter(
       ({ status, pinnedStart }) =>
@@ -33,7 +35,8 @@ export function OffDayNotice({ data, offDays }: Props): ReactNode {
         date: format.date(process.start),
       }),
     );
-  if (needsReview(schedule, calendar)) lines.push(t('settings.offDays.needsReview', { name }));
+  if (needsReview(schedule, calendar, today))
+    lines.push(t('settings.offDays.needsReview', { name }));
   if (lines.length === 0) return null;
 
   return (
