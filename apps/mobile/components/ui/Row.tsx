@@ -14,11 +14,14 @@ interface Props {
   onPress?: () => void;
   /** Makes the row a checkbox. */
   checked?: boolean;
+  /** False makes a double tap on a checkbox count once. */
+  rapid?: boolean;
 }
 
 export { dotted } from '@/lib/i18n/dotted';
 
-export function Row({ title, detail, leading, trailing, onPress, checked }: Props): ReactNode {
+export function Row(props: Props): ReactNode {
+  const { title, detail, leading, trailing, onPress, checked, rapid } = props;
   const content = (
     <>
       {leading}
@@ -38,6 +41,7 @@ export function Row({ title, detail, leading, trailing, onPress, checked }: Prop
     <Touchable
       role={checked === undefined ? 'button' : 'checkbox'}
       aria-checked={checked}
+      rapid={rapid}
       onPress={onPress}
       style={[styles.row, layout.hairline]}
     >

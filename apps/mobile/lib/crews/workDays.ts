@@ -39,8 +39,11 @@ export function onSiteText(
   return daysText(workDates(process, calendar), format, process.visitTime);
 }
 
+const USUAL_START = '09:00';
+
 /** By first day, then by the time of a visit. In a flexible plan, rank says nothing of this. */
 export function inDateOrder(processes: readonly ScheduledProcess[]): ScheduledProcess[] {
-  const when = ({ start, visitTime }: ScheduledProcess): string => start + (visitTime ?? '');
+  const when = ({ start, visitTime }: ScheduledProcess): string =>
+    start + (visitTime ?? USUAL_START);
   return [...processes].sort((first, second) => when(first).localeCompare(when(second)));
 }

@@ -84,13 +84,18 @@ function noiseTable(title: string, entries: readonly Entry[], fontSize: number):
   };
 }
 
+/** A line then breaks only after a comma or a range's mark. */
+function withWholeDates(text: string): string {
+  return text.replace(/([^,–~]) /g, '$1\u00a0');
+}
+
 /** A trade's visits make one entry. */
 function noisyTrades({ processes, calendar, format }: PageSource): Entry[] {
   return [...new Set(inDateOrder(processes).map(({ code }) => code))].flatMap((code) => {
     const visits = processes.filter((process) => process.code === code);
     const dates = noisyDates(visits, calendar);
     const trade = format.shortName({ code, name: '' });
-    return dates.length > 0 ? [[trade, daysText(dates, format)] as const] : [];
+    return dates.length > 0 ? [[trade, withWholeDates(daysText(dates, format))] as const] : [];
   });
 }
 
@@ -114,7 +119,7 @@ export function drawNoticePage(source: PageSource): Page | null {
   const span = spanOf(processes.filter(({ code }) => !PAPERWORK_CODES.includes(code)));
   const facts: Entry[] = [
     [t('pages.notice.unit'), plan.address],
-    [t('pages.notice.period'), span ? format.span(span.start, span.end) : ''],
+    [t('pages.notice.period'), span ? withWholeDates(format.span(span.start, span.end)) : ''],
     [t('pages.notice.hours'), plan.workHours],
     [t('pages.notice.contact'), plan.siteContact],
   ];

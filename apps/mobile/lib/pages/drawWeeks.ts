@@ -10,7 +10,7 @@ import { columnOf, type Strip, type Week } from './scheduleWeeks';
 const WEEKDAYS_HEIGHT = 26;
 const DATE_HEIGHT = 21;
 const GAP = 3;
-const TALLEST_LANE = 84;
+const TALLEST_LANE = 110;
 const TALLEST_STRIP = 50;
 const IDLE_WEEKEND_SHARE = 0.7;
 const GRID = '#CBD5E1';
@@ -43,16 +43,23 @@ function columnsFor(weeks: readonly Week[]): Across {
   };
 }
 
-function drawDay(date: IsoDate, box: Box, namesMonth: boolean, source: PageSource): Shape[] {
+function drawDay(date: IsoDate, box: Box, isFree: boolean, source: PageSource): Shape[] {
   const { calendar, format } = source;
   const name = calendar.nameOf(date, format);
+  const namesMonth = date.endsWith('-01') || columnOf(date) === 0;
   const isRed = name !== null || columnOf(date) === 0;
   const fill = isRed ? tones.bad.text : namesMonth ? colors.text : colors.secondary;
   const ground = calendar.isWorkDay(toDay(date)) ? colors.panel : colors.recessed;
   const number = format.pattern(date, namesMonth ? format.t('pages.monthAndDay') : 'D');
   const middle = box.y + DATE_HEIGHT / 2 + 1;
   const taken = textWidth(number, 13) + 9;
-  const room = { width: box.width - taken - 2, height: 0 };
+  const type = { fontSize: 12, fill };
+  const beside = { width: box.width - taken - 2, height: 0 };
+  const beneath = { width: box.width - 8, height: Math.min(box.height - DATE_HEIGHT, 36) };
+  const drawName = (text: string): Shape[] =>
+    isFree && !fitsIn(text, beside, type.fontSize)
+      ? fitted(text, box.x + 5, box.y + DATE_HEIGHT + beneath.height / 2, beneath, type)
+      : fitted(text, box.x + taken, middle, beside, type);
   return [
     rect(box, name ? tones.bad.fill : ground, { stroke: GRID }),
     ...lines([number], box.x + 5, middle, {
@@ -60,9 +67,7 @@ function drawDay(date: IsoDate, box: Box, namesMonth: boolean, source: PageSourc
       fill,
       fontWeight: namesMonth ? '700' : '400',
     }),
-    ...(name && room.width > 2 * SMALLEST_TYPE
-      ? fitted(name, box.x + taken, middle, room, { fontSize: 12, fill })
-      : []),
+    ...(name ? drawName(name) : []),
   ];
 }
 
@@ -79,8 +84,8 @@ function labelsOf({ process, isWait }: Strip, { format }: PageSource): string[] 
 
 function drawStrip(strip: Strip, box: Box, source: PageSource): Shape[] {
   const color = processColor(strip.process);
-  const room = { width: box.width - 6, height: box.height };
-  const largest = strip.isWait ? 12 : 17;
+  const room = { width: box.width - (strip.isWait ? 8 : 14), height: box.height };
+  const largest = strip.isWait ? 12 : 16;
   const fontSize = Math.max(SMALLEST_TYPE, Math.min(largest, Math.floor(box.height * 0.72)));
   const labels = labelsOf(strip, source);
   const label = labels.find((text) => fitsIn(text, room, fontSize)) ?? labels.at(-1) ?? '';
@@ -137,10 +142,9 @@ export function drawWeeks(
     const y = top + weeksHeight(weeks.slice(0, index), laneHeight);
     if (week.count > 1) return drawPause(week, y, source);
     const height = DATE_HEIGHT + week.lanes * laneHeight;
-    const isFirstShown = weeks[index - 1]?.count !== 1;
     const days = datesFrom(week.sunday, addDays(week.sunday, 6)).flatMap((date) => {
-      const namesMonth = date.endsWith('-01') || (isFirstShown && date === week.sunday);
-      return drawDay(date, { ...across(date), y, height }, namesMonth, source);
+      const isFree = !week.strips.some(({ start, end }) => start <= date && date <= end);
+      return drawDay(date, { ...across(date), y, height }, isFree, source);
     });
     const strips = week.strips.flatMap((strip) => {
       const { x, width } = across(strip.start, strip.end);

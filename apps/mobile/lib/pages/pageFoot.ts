@@ -1,3 +1,4 @@
+import { isNeverSaved } from '@chagok/contract';
 import dayjs from 'dayjs';
 import { colors, tones } from '@/constants/theme';
 import { localDateOf } from '@/lib/dates/localDate';
@@ -20,7 +21,7 @@ export function pageFoot({ plan, format, madeAt }: PageSource): Shape[] {
     ...lines([t(`pages.status.${plan.status}`)], PAGE.margin, MIDDLE, {
       fontSize: 13,
       fontWeight: '700',
-      fill: plan.status === 'saved' ? colors.secondary : tones.caution.text,
+      fill: isNeverSaved(plan) ? tones.caution.text : colors.secondary,
     }),
     ...lines([made], PAGE.width - PAGE.margin, MIDDLE, {
       fontSize: 13,

@@ -6,8 +6,11 @@ import { newPhone, type Phone } from './support/Phone';
 const TILING = { startDate: '2027-03-09', codes: ['tiling'] };
 const TILING_TIMES = ['03-08 20:00', '03-09 08:00'];
 
-const times = (phone: Phone) =>
+const allTimes = (phone: Phone) =>
   phone.notifications.pending.map(({ date }) => dayjs(date).format('MM-DD HH:mm'));
+
+/** Things to do come at 09:00. */
+const times = (phone: Phone) => allTimes(phone).filter((time) => !time.endsWith('09:00'));
 
 async function openSettings(phone: Phone) {
   const app = phone.launch();
@@ -38,6 +41,7 @@ test('acceptance 10: permission is asked only when notifications are turned on',
   await toggle();
   await expectTimes(TILING_TIMES);
   expect(phone.notifications.promptCount).toBe(1);
+  await app.waitFor(() => expect(allTimes(phone)).toContain('03-02 09:00'));
   expect(phone.notifications.shownAtOnce).toEqual([]);
   expect(isOn()).toBe(true);
   await app.waitFor(async () =>
@@ -124,7 +128,7 @@ test('reminders outlive the app, and are cancelled by signing out', async () => 
   const app = phone.launch();
   await app.press('Settings');
   await app.press('Sign out');
-  await app.waitFor(() => expect(times(phone)).toEqual([]));
+  await app.waitFor(() => expect(allTimes(phone)).toEqual([]));
 });
 
 test('of two plans of 28 processes the soonest are set, and the rest follow as the app is opened', async () => {

@@ -1,4 +1,11 @@
-import { deadlinesOf, type IsoDate, isOpenOn, urgencyOf } from '@chagok/scheduler';
+import {
+  deadlinesOf,
+  type IsoDate,
+  isOpenOn,
+  type Todo,
+  type Urgency,
+  urgencyOf,
+} from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -9,6 +16,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
 import { crewsOf } from '@/lib/crews/crewsOf';
 import { leftToTell } from '@/lib/crews/leftToTell';
+import type { Format } from '@/lib/i18n/format';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { usePlanData } from '@/lib/plan/usePlanData';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
@@ -18,6 +26,11 @@ import { TellCrewsSheet } from '../schedule/crews/TellCrewsSheet';
 import { TodoSheet } from './TodoSheet';
 
 const INKS = { late: 'bad', now: 'link', today: 'link', soon: 'text', later: 'secondary' } as const;
+
+function whenText(todo: Todo, urgency: Urgency, format: Format): string {
+  if (urgency === 'soon') return todoDay(todo, format);
+  return format.t(urgency === 'later' ? 'todo.next' : `todo.urgency.${urgency}`);
+}
 
 interface LineProps {
   icon: IconName;
@@ -67,11 +80,7 @@ export function NextUp({ view, today }: { view: ScheduleView; today: IsoDate }):
   const moreCount = open.filter(({ urgency }) => urgency !== 'later').length - 1;
   const more = moreCount > 0 ? t('todo.more', { count: moreCount }) : undefined;
   const text = next && todoTitle(next.todo, format);
-  const when =
-    next &&
-    (next.urgency === 'soon' || next.urgency === 'later'
-      ? todoDay(next.todo, format)
-      : t(`todo.urgency.${next.urgency}`));
+  const when = next && whenText(next.todo, next.urgency, format);
   const hasWorkLeft = schedule.processes.some(({ status }) => status !== 'done');
 
   return (

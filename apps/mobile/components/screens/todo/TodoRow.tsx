@@ -19,6 +19,7 @@ export function TodoRow({ title, detail, isDone, isLate, onPress }: Props): Reac
       title={title}
       detail={detail}
       checked={isDone}
+      rapid={false}
       leading={<CheckMark checked={isDone} />}
       trailing={isLate && !isDone ? <Pill tone="bad" label={t('todo.urgency.late')} /> : null}
       onPress={onPress}

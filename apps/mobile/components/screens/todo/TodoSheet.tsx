@@ -15,7 +15,7 @@ import { todoDay, todoReason, todoTitle } from '@/lib/todo/todoText';
 import { ShareScheduleSheet } from '../handover/ShareScheduleSheet';
 import { TodoRow } from './TodoRow';
 
-/** The list opens on this many, and the rest of the last one's day. */
+/** The list opens on this many, the rest of the last one's day, and all that is due. */
 const FIRST_SHOWN = 8;
 
 /**
@@ -57,6 +57,8 @@ export function TodoSheet({ view, today, onClose }: Props): ReactNode {
   const shown = open.filter(
     (it) => showsLater || !lastShown || it.date <= lastShown || it.date <= today,
   );
+  // Money is ticked off one payment at a time.
+  const behind = open.filter((todo) => todo.date < today && todo.kind !== 'payment');
   const yesterday = addDays(today, -1);
   const dayOf = (todo: Todo): IsoDate => (todo.date < today ? yesterday : todo.date);
   const titleOf = (day: IsoDate): string =>
@@ -86,6 +88,16 @@ export function TodoSheet({ view, today, onClose }: Props): ReactNode {
       {[...new Set(shown.map(dayOf))].map((day) => (
         <Section key={day} title={titleOf(day)}>
           <View>{shown.filter((todo) => dayOf(todo) === day).map(rowOf)}</View>
+          {day < today && behind.length > 2 ? (
+            <Button
+              kind="outlined"
+              label={t('todo.tickAll', { count: behind.length })}
+              disabled={behind.every(({ isDone }) => isDone)}
+              onPress={() =>
+                behind.forEach((todo) => todo.isDone || void setTodoDone(plan.id, todo, true))
+              }
+            />
+          ) : null}
         </Section>
       ))}
       {shown.length < open.length ? (

@@ -30,8 +30,8 @@ export const pages = defineMessages(
     shareFailed: 'The image could not be shared',
     printFailed: 'Printing could not start',
     site: {
-      open: 'Address, hours and contact',
-      missing: 'Add the unit, hours and contact',
+      open: 'Site details',
+      missing: 'Add site details',
       address: 'Address and unit',
       addressHint: 'Such as “Building 101, unit 1203”. Messages to crews carry it too.',
       workHours: 'Working hours',
@@ -47,7 +47,7 @@ export const pages = defineMessages(
     monthAndDay: 'M/D',
     wait: '대기',
     waitOf: '{{name}} 대기',
-    secondVisit: '{{name}} 2차',
+    secondVisit: '{{name}} 재방문',
     pause: '{{dates}} 공사 없음',
     notice: {
       title: '공사 안내문',
@@ -61,7 +61,7 @@ export const pages = defineMessages(
       closing:
         '소음과 먼지로 불편을 드려 죄송합니다.\n불편한 점은 연락 주시면 바로 살피겠습니다.\n너그러운 양해에 감사드립니다.',
     },
-    tab: { picture: '공정표', notice: '공사 안내문', text: '텍스트' },
+    tab: { picture: '공정표 이미지', notice: '공사 안내문', text: '텍스트' },
     shareImage: '이미지 공유',
     print: 'A4 인쇄',
     zoom: '{{title}}. 누르면 확대돼요',

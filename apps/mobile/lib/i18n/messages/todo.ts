@@ -4,7 +4,7 @@ export const todo = defineMessages(
   {
     title: 'What to do next',
     paperwork: {
-      askOffice: 'Ask the management office for its rules and hours',
+      askOffice: 'Ask the building for its work rules',
       consent: 'Collect the neighbours’ consent',
       permit: 'Apply for the alteration permit',
       permitIfWall: 'Apply for a permit if a wall comes down',
@@ -19,6 +19,8 @@ export const todo = defineMessages(
     beforeWork: 'Before the work begins',
     urgency: { late: 'Late', now: 'Now', today: 'Today' },
     overdue: 'To catch up on',
+    tickAll: 'Tick all {{count}} as done',
+    next: 'To do',
     more: '+{{count}}',
     showLater: 'Show {{count}} later',
     showDone: 'Show {{count}} done',
@@ -30,7 +32,7 @@ export const todo = defineMessages(
   {
     title: '할 일',
     paperwork: {
-      askOffice: '관리사무소에 공사 규정과 시간 확인',
+      askOffice: '관리사무소에 공사 규정 확인',
       consent: '입주민 동의서 받기',
       permit: '행위허가 신청',
       permitIfWall: '벽을 철거한다면 행위허가 신청',
@@ -45,6 +47,8 @@ export const todo = defineMessages(
     beforeWork: '공사 전 준비',
     urgency: { late: '기한 지남', now: '지금', today: '오늘' },
     overdue: '먼저 챙길 일',
+    tickAll: '{{count}}개 모두 끝냈어요',
+    next: '할 일',
     more: '외 {{count}}개',
     showLater: '이후 할 일 {{count}}개 보기',
     showDone: '끝낸 일 {{count}}개 보기',

@@ -45,6 +45,9 @@ export class Phone {
   /** What the app opened: `sms:`, `tel:`, and `app-settings:` for the system's settings. */
   readonly openedUrls: string[] = [];
   readonly sharedFiles: string[] = [];
+  readonly sharedTexts: string[] = [];
+  /** The HTML of each print job. */
+  readonly printed: string[] = [];
   clipboard = '';
   /** Tells the running app of changes: `appState`, `url`, `network` and the network's replies. */
   readonly system = new EventEmitter().setMaxListeners(0);

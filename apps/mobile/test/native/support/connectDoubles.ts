@@ -14,6 +14,7 @@ export function connectDoubles(phone: Phone) {
   connectNetwork(phone);
   connectReactNative(phone);
   connectExpoModules(phone);
+  connectSharing(phone);
 
   // Loading Expo installs its own `fetch`, whose native side is missing here.
   require('expo');
@@ -68,6 +69,17 @@ function connectReactNative({ system, openedUrls, dateDialog }: Phone) {
   }
 }
 
+function connectSharing({ sharedTexts }: Phone) {
+  require('react-native').Share.share = async ({ message }: { message: string }) =>
+    sharedTexts.push(message);
+  // Nothing draws here, so an image is just the signature of a PNG.
+  const toDataURL = (_view: number, _size: object, done: (png: string) => void) =>
+    done('iVBORw0KGgo=');
+  jest.doMock('react-native-svg/src/fabric/NativeSvgViewModule', () => ({
+    default: { toDataURL },
+  }));
+}
+
 function connectExpoModules(phone: Phone) {
   const doubles: Record<string, object | null> = {
     ...phone.notifications.nativeModules(),
@@ -81,6 +93,7 @@ function connectExpoModules(phone: Phone) {
       getLocales: () => [{ languageTag: `${phone.language}-KR`, languageCode: phone.language }],
     },
     ExponentConstants: { executionEnvironment: 'bare', manifest: { scheme: APP_SCHEME } },
+    ExpoPrint: { print: async ({ html }: { html: string }) => void phone.printed.push(html) },
     ExpoSecureStore: secureStore(phone.keychain),
     ExpoSharing: { shareAsync: async (uri: string) => void phone.sharedFiles.push(uri) },
     ExpoSQLite: phone.sqlite.nativeModule(),

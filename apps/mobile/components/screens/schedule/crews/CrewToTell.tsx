@@ -48,6 +48,7 @@ export function CrewToTell({ crew, site, isTold, onChange }: Props): ReactNode {
         </View>
         <Touchable
           role="checkbox"
+          rapid={false}
           aria-checked={isTold}
           aria-label={`${t('crews.tick')}: ${name}`}
           onPress={() => onChange(!isTold)}
