@@ -1,9 +1,16 @@
-import { changesQuerySchema, changesSchema, userPatchSchema, userSchema } from '@chagok/contract';
+import {
+  changesQuerySchema,
+  changesSchema,
+  idSchema,
+  userPatchSchema,
+  userSchema,
+} from '@chagok/contract';
+import { z } from 'zod';
 import type { Api } from '../http/Api';
 import { bearerToken } from '../http/authentication';
 import { sendLists } from '../http/sendLists';
 import { readChanges } from '../services/changes';
-import { eraseAccount } from '../services/eraseAccount';
+import { eraseAccount, wasErased } from '../services/eraseAccount';
 import { closeSession } from '../services/sessions';
 import { loadUserRow, toUser, updateUser } from '../services/users';
 import { write } from '../services/write';
@@ -46,6 +53,18 @@ export async function accountRoutes(api: Api): Promise<void> {
       await api.housekeeping.afterDeletion();
       return reply.code(204).send();
     },
+  );
+
+  api.get(
+    '/deleted-accounts',
+    {
+      schema: {
+        summary: 'Ask whether an account that a device still holds was deleted',
+        querystring: z.object({ id: idSchema }),
+        response: { 200: z.object({ isDeleted: z.boolean() }) },
+      },
+    },
+    async ({ query }) => ({ isDeleted: await wasErased(context.db, query.id) }),
   );
 
   api.delete(

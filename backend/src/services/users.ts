@@ -15,7 +15,7 @@ export function toUser({ id, kakaoId, nickname, notificationsOn, createdAt }: Us
 
 export async function loadUserRow(db: Database, id: string): Promise<UserRow> {
   const row = await db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
-  if (!row) throw new Refusal('unauthorized', 'This account no longer exists.');
+  if (!row) throw new Refusal('account_deleted', 'This account no longer exists.');
   return row;
 }
 

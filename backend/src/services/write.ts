@@ -24,7 +24,7 @@ export async function lockAccount(trx: Database, userId: string): Promise<Moment
     .where('id', '=', userId)
     .returning(['version', 'epoch'])
     .executeTakeFirst();
-  if (!account) throw new Refusal('unauthorized', 'This account no longer exists.');
+  if (!account) throw new Refusal('account_deleted', 'This account no longer exists.');
   return account;
 }
 

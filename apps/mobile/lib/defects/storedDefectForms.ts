@@ -46,6 +46,13 @@ export async function unfinishedDefectForms(account: AccountData): Promise<Defec
   return unfinished;
 }
 
+export async function handOverDefectForms(fromId: string, toId: string): Promise<void> {
+  for (const form of await storedDefectForms(fromId)) {
+    await storeDefectForm(toId, form);
+    await AsyncStorage.removeItem(keyPrefix(fromId) + form.planId);
+  }
+}
+
 export async function eraseDefectForms(userId: string): Promise<void> {
   for (const form of await storedDefectForms(userId)) await discardDefectForm(userId, form);
 }

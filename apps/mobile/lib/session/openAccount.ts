@@ -1,6 +1,8 @@
 import type { Session } from '@chagok/contract';
 import pLimit from 'p-limit';
 import { create } from 'zustand';
+import { api } from '@/lib/api/client';
+import { handOverDefectForms } from '@/lib/defects/storedDefectForms';
 import { dismissToast } from '@/lib/feedback/toast';
 import { eraseExportedFiles } from '@/lib/outside/exportedFiles';
 import {
@@ -15,8 +17,11 @@ import { AccountStore } from '@/lib/store/AccountStore';
 import { type DeviceDatabase, NewerDatabaseError } from '@/lib/store/DeviceDatabase';
 import { withoutServerCopy } from '@/lib/store/deviceState';
 import { openDatabase } from '@/lib/store/openDatabase';
+import { reviewCount } from '@/lib/sync/rules/reviews';
+import { withholdQueue } from '@/lib/sync/rules/withheld';
 import { startEngine } from '@/lib/sync/startEngine';
-import { deletionMark } from './deletionMark';
+import { deletionMark, newInstallMark } from './deviceMarks';
+import { claimEarlierAccount, type EarlierAccounts, eraseDeletedAccounts } from './earlierAccounts';
 import { eraseAccount } from './eraseAccount';
 import { endSession, onSessionEnd, type SessionEnd, useSession } from './session';
 
@@ -37,14 +42,22 @@ async function close(end?: SessionEnd): Promise<void> {
   const { store, stops } = opened;
   opened = undefined;
   for (const stop of stops) stop();
-  // What the server has can be fetched again, so it need not stay on a device that may be shared.
-  if (end) {
-    await store
-      .update(({ state }) => (state.queue.length === 0 ? withoutServerCopy(state) : state))
-      .catch(console.warn);
-  }
+  // What the server has need not stay on a device that may be shared. But a session that ends
+  // unasked may mean a restored server, which no longer has it.
+  if (end === 'signedOut')
+    await store.update(({ state }) => withoutServerCopy(state)).catch(console.warn);
   await store.close();
-  await removePhotoCopies().catch(console.warn);
+  const mayBeOnlyCopy = end === 'expired' || reviewCount(store.snapshot.state) > 0;
+  if (!mayBeOnlyCopy) await removePhotoCopies().catch(console.warn);
+}
+
+async function withholdRestoredQueues(database: DeviceDatabase): Promise<void> {
+  if (!(await newInstallMark.isSet())) return;
+  for (const user of await database.users()) {
+    const state = await database.load(user);
+    await database.save(state, withholdQueue(state));
+  }
+  await newInstallMark.clear();
 }
 
 async function open({ token, user }: Session): Promise<void> {
@@ -53,21 +66,25 @@ async function open({ token, user }: Session): Promise<void> {
   useOpening.setState({ token, step: 'opening' });
   const database = await openDatabase(() => useOpening.setState({ step: 'inAnotherTab' }));
 
-  const mark = await deletionMark.read();
-  if (mark?.isConfirmed) await eraseAccount(database, mark.user);
-  if (mark?.isConfirmed && mark.user.id === user.id) return void endSession(token, 'deleted');
+  const halfErased = await deletionMark.read();
+  if (halfErased) await eraseAccount(database, halfErased);
+  if (halfErased?.id === user.id) return void endSession(token, 'deleted');
+
+  const earlier: EarlierAccounts = {
+    database,
+    http: api,
+    erase: (other) => eraseAccount(database, other),
+    handOver: (from, to) => handOverDefectForms(from.id, to.id),
+  };
+  await withholdRestoredQueues(database);
+  await claimEarlierAccount(user, earlier);
 
   const store = await AccountStore.open(database, user);
   if (useSession.getState().session?.token !== token) return;
-  let hasOldMark = mark?.user.id === user.id;
-  // The account has answered, so a deletion begun before this start never happened.
-  const forgetOldMark = (): void => {
-    if (hasOldMark) deletionMark.clear().catch(console.warn);
-    hasOldMark = false;
-  };
-  const stops = [startEngine(store, token, PHOTO_FILES, forgetOldMark), followReminders()];
+  const stops = [startEngine(store, token, PHOTO_FILES), followReminders()];
   opened = { token, database, store, stops };
   useOpening.setState({ step: 'open' });
+  eraseDeletedAccounts(user, earlier).catch(console.warn);
 }
 
 export function openAccount(session: Session): void {
@@ -85,11 +102,9 @@ async function leave({ user }: Session, end: SessionEnd): Promise<void> {
   // A file that will not go must not keep a deleted account's records on the device.
   await Promise.allSettled([eraseExportedFiles, eraseOriginals].map(async (erase) => erase()));
 
-  const wasBeingDeleted = (await deletionMark.read())?.user.id === user.id;
-  const isDeleted = end === 'deleted' || (end === 'expired' && wasBeingDeleted);
-  if (!isDeleted) return;
-  useSession.setState({ end: 'deleted' });
-  if (database) await eraseAccount(database, user);
+  if (end !== 'deleted') return;
+  // Without the database, the mark has the job done when it next opens.
+  await (database ? eraseAccount(database, user) : deletionMark.write(user));
 }
 
 onSessionEnd(leave);

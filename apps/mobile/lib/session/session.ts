@@ -1,11 +1,12 @@
-import { type Session, sessionSchema } from '@chagok/contract';
+import { ACCOUNT_HEADER, type Session, sessionSchema } from '@chagok/contract';
 import { isAxiosError } from 'axios';
 import pLimit from 'p-limit';
 import { create } from 'zustand';
+import { errorCodeOf } from '@/lib/api/apiErrorOf';
 import { api, authHeaders } from '@/lib/api/client';
 import { secrets } from './secrets';
 
-/** `expired` is any 401. */
+/** `expired` is any 401 that does not say that the account was deleted. */
 export type SessionEnd = 'signedOut' | 'expired' | 'deleted';
 
 interface SessionState {
@@ -59,14 +60,15 @@ export function endSession(token: string, end: SessionEnd): Promise<void> {
 
 api.interceptors.request.use((config) => {
   const { session } = useSession.getState();
-  if (session) config.headers.set(authHeaders(session.token), false);
+  if (session)
+    config.headers.set({ ...authHeaders(session.token), [ACCOUNT_HEADER]: session.user.id }, false);
   return config;
 });
 
 api.interceptors.response.use(undefined, (error: unknown) => {
   if (isAxiosError(error) && error.response?.status === 401) {
     const [, token = ''] = String(error.config?.headers.get('Authorization')).split(' ');
-    void endSession(token, 'expired');
+    void endSession(token, errorCodeOf(error) === 'account_deleted' ? 'deleted' : 'expired');
   }
   throw error;
 });

@@ -37,7 +37,8 @@ async function showingProgress(work: () => Promise<void>): Promise<void> {
 }
 
 async function exchangeCode({ code, state, error }: Record<string, unknown>): Promise<void> {
-  if (useSession.getState().session || error === 'access_denied') return;
+  // The router also passes by here with nothing, when a session ends beneath a reloaded page.
+  if (useSession.getState().session || error === 'access_denied' || !(code ?? error)) return;
   const [sentState, codeVerifier] = (await secrets.get('signInAttempt'))?.split(' ') ?? [];
   if (!code || !sentState || state !== sentState) throw new Error('Sign-in was refused.');
   await secrets.remove('signInAttempt');

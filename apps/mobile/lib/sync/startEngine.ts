@@ -19,12 +19,7 @@ export function beginSyncing(): void {
 }
 
 /** Makes this the account that the screens show. Gives the function that stops it. */
-export function startEngine(
-  store: AccountStore,
-  token: string,
-  photos: PhotoFiles,
-  onSynced: () => void,
-): () => void {
+export function startEngine(store: AccountStore, token: string, photos: PhotoFiles): () => void {
   useSyncStatus.setState(ALL_WELL);
   const engine = new SyncEngine(store, {
     transport: createTransport(api, { token, user: store.snapshot.state.user }, photos.part),
@@ -42,7 +37,6 @@ export function startEngine(
       if (lane !== 'edits' || stall) return;
       // The backend has answered, whatever the system last said of the network.
       useSyncStatus.setState({ isConnected: true });
-      onSynced();
     },
   });
 

@@ -104,6 +104,43 @@ test('a sign-out made offline clears the plans, and revokes the token at the nex
   expect((await new Client(phone.backend.url, token).call('GET', '/me')).status).toBe(401);
 });
 
+test('a deletion on another device erases this one’s copy, unsent edits included', async () => {
+  const { phone, account, plan } = await signedInPhone();
+  phone.setConnected(false);
+  const app = phone.launch(`/plan/${plan.id}/budget`);
+  await app.press('Add expense');
+  await app.fill('Amount', '8,000');
+  await app.press('Save');
+  await app.screen.findByRole('button', { name: 'Offline · 1 edit waiting' });
+
+  await account.request('DELETE', '/me');
+  phone.setConnected(true);
+  await app.screen.findByText('Your account and its data were deleted.');
+  await app.waitFor(() => expect(phone.keychain.size).toBe(0));
+  expect(isOnDisk(phone, account.session.user.id)).toBe(false);
+});
+
+test('a queue that comes back with a phone’s backup is shown, and sent only when asked', async () => {
+  const { phone, account, plan } = await signedInPhone();
+  phone.setConnected(false);
+  const before = phone.launch(`/plan/${plan.id}/budget`);
+  await before.press('Add expense');
+  await before.fill('Amount', '8,000');
+  await before.press('Save');
+  await before.screen.findByRole('button', { name: 'Offline · 1 edit waiting' });
+
+  // iOS restores the database, and leaves AsyncStorage out of its backups.
+  for (const key of Object.keys(phone.asyncStorage)) delete phone.asyncStorage[key];
+  const app = phone.launch();
+  phone.setConnected(true);
+  await app.signIn();
+  await app.press('1 edit needs attention');
+  await app.screen.findByText(/Amount: ₩8,000/);
+  expect(await account.expenses(plan.id)).toEqual([]);
+  await app.press('Send again');
+  await app.waitFor(async () => expect(await account.expenses(plan.id)).toHaveLength(1));
+});
+
 test('a deletion whose reply never came is finished at the next start', async () => {
   const { phone, account, app } = await signedInPhone();
   const replies = jest.spyOn(phone.system, 'emit').mockReturnValue(false);
