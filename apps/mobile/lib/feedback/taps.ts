@@ -13,6 +13,12 @@ interface Tap {
 }
 
 let last: Tap | undefined;
+let pressedAt = -Infinity;
+
+/** For background work, which keeps out of the way until a tap has been answered. */
+export function msSinceTap(): number {
+  return performance.now() - pressedAt;
+}
 
 function repeatsLast({ x, y, at }: Tap): boolean {
   if (!last?.isHeld || at - last.at >= DOUBLE_TAP.ms) return false;
@@ -44,6 +50,7 @@ export function tapHandler(
       last = tap;
       if (!rapid) holdLastTap();
     }
+    pressedAt = performance.now();
     action();
   };
 }

@@ -1,14 +1,14 @@
 import { LIMITS } from '@chagok/contract';
-import type { IsoDate, WorkCalendar } from '@chagok/scheduler';
+import type { IsoDate } from '@chagok/scheduler';
 import { currentDate } from '@/lib/dates/useToday';
 import { showToast } from '@/lib/feedback/toast';
 import { i18n } from '@/lib/i18n/i18n';
 import { type PlanData, planDataOf } from '@/lib/store/accountData';
 import { commit } from '@/lib/store/commit';
-import { calendarOf } from './namedCalendar';
+import { calendarOf, type NamedCalendar } from './namedCalendar';
 import type { Outcome, ScheduleRefusal } from './scheduleCommits';
 
-type Build = (data: PlanData, calendar: WorkCalendar, today: IsoDate) => Outcome;
+type Build = (data: PlanData, calendar: NamedCalendar, today: IsoDate) => Outcome;
 
 /** False when nothing was stored, in which case the user has been told why. */
 export async function commitToPlan(planId: string, build: Build): Promise<boolean> {

@@ -1,9 +1,10 @@
 import type { ProcessDetails } from '@chagok/contract';
-import type { DraftStep, IsoDate } from '@chagok/scheduler';
+import type { DraftStep, IsoDate, Offer, Situation } from '@chagok/scheduler';
 import { randomUUID } from 'expo-crypto';
 import { withCalls } from '@/lib/crews/callWrites';
 import { pinHaptic } from '@/lib/feedback/pinHaptic';
 import { commitToPlan } from './commitToPlan';
+import { offerCommit } from './offerCommit';
 import {
   detailsCommit,
   discardCommit,
@@ -22,6 +23,12 @@ export async function pinProcess(planId: string, id: string, date: IsoDate): Pro
   const stored = await stepSchedule(planId, [{ type: 'pin', id, date }]);
   if (stored) pinHaptic();
   return stored;
+}
+
+export function takeOffer(planId: string, offer: Offer, foundFor: Situation): Promise<boolean> {
+  return commitToPlan(planId, (data, calendar, today) =>
+    offerCommit(data, { offer, foundFor }, calendar, randomUUID(), today),
+  );
 }
 
 export function saveSchedule(planId: string): Promise<boolean> {

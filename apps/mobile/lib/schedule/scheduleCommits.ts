@@ -29,7 +29,12 @@ import type { PlanData } from '@/lib/store/accountData';
 import type { Commit, Write } from '@/lib/store/write';
 
 export type ScheduleRefusal =
-  'tooManyProcesses' | 'pastLastDate' | 'alreadyStarted' | 'onlyDrafted' | FactRefusal;
+  | 'tooManyProcesses'
+  | 'pastLastDate'
+  | 'alreadyStarted'
+  | 'onlyDrafted'
+  | 'staleOffer'
+  | FactRefusal;
 
 export type Outcome = Commit | { refusal: ScheduleRefusal };
 

@@ -13,7 +13,8 @@ export interface MoveInOutlook {
   latestStart: IsoDate | null;
 }
 
-function readyDay(processes: readonly Dates[]): Day {
+/** The first day with no crew on site and nothing drying. */
+export function readyDay(processes: readonly Dates[]): Day {
   return Math.max(...processes.flatMap(({ end, waitUntil }) => [toDay(end) + 1, toDay(waitUntil)]));
 }
 

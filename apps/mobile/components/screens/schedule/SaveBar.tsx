@@ -14,6 +14,7 @@ import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import { planDataOf } from '@/lib/store/accountData';
 import { currentAccount } from '@/lib/store/useAccount';
 import { TellCrewsSheet } from './crews/TellCrewsSheet';
+import { FewestCallsLink } from './offers/FewestCallsLink';
 import { WarningSheet } from './risks/WarningSheet';
 import { UndoButtons } from './UndoButtons';
 
@@ -66,6 +67,7 @@ export function SaveBar({ view, today }: { view: ScheduleView; today: IsoDate })
           <Text role="status" variant="detail" ink={summary ? 'note' : 'secondary'}>
             {summary ?? t(neverSaved ? 'schedule.neverSaved' : 'schedule.nothingUnsaved')}
           </Text>
+          <FewestCallsLink view={view} />
           <View style={layout.wrap}>
             <UndoButtons view={view} />
             {summary ? (

@@ -8,6 +8,7 @@ import { defects } from './defects';
 import { estimates } from './estimates';
 import { input } from './input';
 import { options } from './options';
+import { offers } from './offers';
 import { pages } from './pages';
 import { picker } from './picker';
 import { planForm } from './planForm';
@@ -33,6 +34,7 @@ export const areas = {
   estimates,
   input,
   options,
+  offers,
   pages,
   picker,
   planForm,

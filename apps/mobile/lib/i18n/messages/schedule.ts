@@ -88,6 +88,7 @@ export const schedule = defineMessages(
       pastLastDate: 'The schedule cannot run past {{lastDate}}',
       alreadyStarted: 'This work has started. To correct the day, open it and set “Started on”.',
       onlyDrafted: 'This process is not saved yet. Save the schedule, then record what happened.',
+      staleOffer: 'The schedule has just changed. Look at the new choices.',
       afterToday: 'That day is still ahead. A real date can be today at the latest.',
       finishBeforeStart: 'Work cannot finish before it started. Correct “Started on” first.',
       startAfterFinish: 'Work cannot start after it finished. Correct “Finished on” first.',
@@ -184,6 +185,7 @@ export const schedule = defineMessages(
       alreadyStarted:
         '이미 시작한 공정이에요. 날짜가 다르면 공정을 열어 실제 시작일을 고쳐 주세요.',
       onlyDrafted: '아직 저장하지 않은 공정이에요. 일정을 저장한 뒤에 기록해 주세요.',
+      staleOffer: '방금 일정이 바뀌었어요. 새로 찾은 방법을 확인해 주세요.',
       afterToday: '아직 오지 않은 날이에요. 실제 날짜는 오늘까지만 고를 수 있어요.',
       finishBeforeStart: '완료일이 시작일보다 빠를 수 없어요. 실제 시작일을 먼저 고쳐 주세요.',
       startAfterFinish: '시작일이 완료일보다 늦을 수 없어요. 실제 완료일을 먼저 고쳐 주세요.',

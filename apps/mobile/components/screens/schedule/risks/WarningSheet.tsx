@@ -12,6 +12,7 @@ import { useFormat } from '@/lib/i18n/useFormat';
 import { processRoute } from '@/lib/plan/planRoutes';
 import { stepSchedule } from '@/lib/schedule/scheduleActions';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
+import { FewestCallsLink } from '../offers/FewestCallsLink';
 import { RiskCard } from './RiskCard';
 
 interface Props {
@@ -75,6 +76,7 @@ export function WarningSheet({ view, today, onClose, onSave }: Props): ReactNode
       onClose={onClose}
       footer={
         <>
+          <FewestCallsLink view={view} />
           {fixes.length > 0 ? (
             <Button label={t('risks.fixAll')} onPress={() => void applyFixes()} />
           ) : null}

@@ -20,6 +20,7 @@ import { useFormat } from '@/lib/i18n/useFormat';
 import { planRoute } from '@/lib/plan/planRoutes';
 import { usePlanData } from '@/lib/plan/usePlanData';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
+import { FinishSoonerLink } from '../offers/FinishSoonerLink';
 
 interface Props {
   view: ScheduleView;
@@ -105,7 +106,12 @@ export function SummaryCard({ view, today }: Props): ReactNode {
   return (
     <View style={[layout.card, styles.card]}>
       <View style={styles.dates}>
-        <Text variant="heading">{span && format.span(span.start, span.end, today)}</Text>
+        <View style={layout.wrap}>
+          <Text variant="heading" style={[layout.grow, layout.shrink]}>
+            {span && format.span(span.start, span.end, today)}
+          </Text>
+          <FinishSoonerLink view={view} />
+        </View>
         <View style={layout.wrap}>
           <Text variant="caption" ink="secondary">
             {dotted(
