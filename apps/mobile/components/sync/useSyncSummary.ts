@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { dotted } from '@/components/ui/Row';
+import { isEdit } from '@/lib/store/queuedWrite';
 import { sendable } from '@/lib/sync/rules/dependencies';
 import { type SyncStatus, useSyncStatus } from '@/lib/sync/syncStatus';
 import { useDeviceState } from '@/lib/sync/useDeviceState';
@@ -32,7 +33,7 @@ export function useSyncCondition(): SyncCondition | null {
 export function useSyncSummary(condition: SyncCondition | null): string {
   const { t } = useTranslation();
   const { edits, photos } = useDeviceState(({ queue }) => {
-    const waiting = sendable(queue);
+    const waiting = sendable(queue).filter(isEdit);
     const uploads = waiting.filter(({ write }) => write.type === 'uploadPhoto').length;
     return { edits: waiting.length - uploads, photos: uploads };
   });

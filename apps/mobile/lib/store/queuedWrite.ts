@@ -53,6 +53,12 @@ export function refOf(write: Write): RecordRef | undefined {
   return kind && { kind, id: targetOf(write), planId: planIdOf(write) };
 }
 
+/** What a user would count as an edit. What crews knew before is stored along with one. */
+export function isEdit({ write }: QueuedWrite): boolean {
+  if (!('kind' in write) || write.kind !== 'call') return true;
+  return write.type === 'createItem' && write.body.toldOn !== null;
+}
+
 export function isWithheld({ rejection }: QueuedWrite): boolean {
   return rejection?.code === 'server_lost' || rejection?.code === 'old_copy';
 }

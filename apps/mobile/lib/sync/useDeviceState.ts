@@ -2,7 +2,7 @@ import { shallow } from 'zustand/shallow';
 import { useStoreWithEqualityFn } from 'zustand/traditional';
 import { activeAccount, requireAccount } from '@/lib/store/activeAccount';
 import type { DeviceState } from '@/lib/store/deviceState';
-import { isOverPlanLimit, targetOf } from '@/lib/store/queuedWrite';
+import { isEdit, isOverPlanLimit, targetOf } from '@/lib/store/queuedWrite';
 import { useSyncStatus } from './syncStatus';
 
 /** For what lies beneath `useAccount`: the queue and the notices. Lists are compared by item. */
@@ -28,6 +28,7 @@ export function useIsRefusedPlan(planId: string): boolean {
 /** The edits and photos that the server does not have, those set aside or kept included. */
 export function useUnsentCount(): number {
   return useDeviceState(
-    ({ queue, kept }) => kept.size + queue.filter(({ state }) => state !== 'accepted').length,
+    ({ queue, kept }) =>
+      kept.size + queue.filter((it) => it.state !== 'accepted' && isEdit(it)).length,
   );
 }

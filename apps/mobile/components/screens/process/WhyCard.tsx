@@ -25,7 +25,8 @@ function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
 export function WhyCard({ process, view, today }: ProcessProps): ReactNode {
   const format = useFormat();
   const { t } = format;
-  const orderBy = process.status === 'todo' ? orderByDate(process, view.calendar) : null;
+  const orderBy =
+    process.status === 'todo' && !process.orderedOn && orderByDate(process, view.calendar);
   return (
     <View style={layout.card}>
       <View style={layout.wrap}>
