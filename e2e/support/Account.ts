@@ -13,6 +13,7 @@ import type {
   ProcessDetails,
   Session,
 } from '@chagok/contract';
+import { planChoicesSchema } from '@chagok/contract';
 import { editSchedule, publicHolidays, workCalendar, type ScheduleEdit } from '@chagok/scheduler';
 import { samplePhoto } from './samplePhoto';
 
@@ -68,7 +69,7 @@ export class Account {
     details = {},
     ...fields
   }: PlanSeed = {}) {
-    const { id, startDate, areaM2, revision } = await this.request<Plan>('POST', '/plans', {
+    const created = await this.request<Plan>('POST', '/plans', {
       id: randomUUID(),
       name: 'Our flat',
       startDate: '2027-04-26',
@@ -76,6 +77,7 @@ export class Account {
       areaM2: 84,
       ...fields,
     });
+    const { id, revision } = created;
     const ids = Object.fromEntries(codes.map((code) => [code, randomUUID()]));
     if (codes.length > 0) {
       const edits: ScheduleEdit[] = [
@@ -89,7 +91,11 @@ export class Account {
       ];
       const offDays = [...publicHolidays, ...(await this.request<OffDay[]>('GET', '/me/off-days'))];
       const calendar = workCalendar(offDays.map(({ date }) => date));
-      const schedule = editSchedule({ startDate, areaM2, processes: [] }, edits, calendar);
+      const schedule = editSchedule(
+        { ...planChoicesSchema.parse(created), processes: [] },
+        edits,
+        calendar,
+      );
       await this.request('PUT', `/plans/${id}/processes`, {
         ...schedule,
         processes: schedule.processes.map((process) => ({ ...process, ...details[process.code] })),

@@ -1,4 +1,3 @@
-import type { IsoDate } from '@chagok/scheduler';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,78 +6,57 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { layout } from '@/components/ui/layout';
-import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { useToday } from '@/lib/dates/useToday';
-import { planRoute, processRoute } from '@/lib/plan/planRoutes';
-import { pinProcess } from '@/lib/schedule/scheduleActions';
+import { planRoute } from '@/lib/plan/planRoutes';
 import { useScheduleView } from '@/lib/schedule/useScheduleView';
 import { ShareScheduleSheet } from '../handover/ShareScheduleSheet';
 import { PlanScreen } from '../plan/PlanScreen';
-import { BarsTab } from './bars/BarsTab';
-import { CalendarTab } from './calendar/CalendarTab';
 import { SaveBar } from './SaveBar';
-import { TabPanel } from './TabPanel';
-import { TimelineTab } from './timeline/TimelineTab';
+import { ScheduleTabs } from './ScheduleTabs';
+import { StrayPins } from './StrayPins';
 
-const TABS = ['timeline', 'calendar', 'bars'] as const;
-const VIEWS = { timeline: TimelineTab, calendar: CalendarTab, bars: BarsTab };
+function ShareButton(): ReactNode {
+  const { t } = useTranslation();
+  const view = useScheduleView();
+  const [sharing, setSharing] = useState(false);
+  if (view.stored.processes.length === 0) return null;
+  return (
+    <>
+      <IconButton icon="share-outline" label={t('crews.share')} onPress={() => setSharing(true)} />
+      {sharing ? <ShareScheduleSheet view={view} onClose={() => setSharing(false)} /> : null}
+    </>
+  );
+}
 
-export function ScheduleScreen(): ReactNode {
+function Body(): ReactNode {
   const { t } = useTranslation();
   const view = useScheduleView();
   const today = useToday();
-  const [tab, setTab] = useState<(typeof TABS)[number]>('timeline');
-  const [sharing, setSharing] = useState(false);
-  const planId = view.plan.id;
-  const open = (id: string): void => router.push(processRoute(planId, id));
-  const pin = (id: string, date: IsoDate): Promise<boolean> => pinProcess(planId, id, date);
-
   return (
-    <PlanScreen
-      actions={
-        view.stored.processes.length > 0 ? (
-          <IconButton
-            icon="share-outline"
-            label={t('crews.share')}
-            onPress={() => setSharing(true)}
-          />
-        ) : null
-      }
-    >
+    <>
       {view.schedule.processes.length > 0 ? (
-        <>
-          <UnderlineTabs
-            tabs={TABS}
-            labelOf={(name) => t(`schedule.tab.${name}`)}
-            active={tab}
-            onChange={setTab}
-          />
-          <View style={layout.fill}>
-            {TABS.map((name) => (
-              <TabPanel
-                key={name}
-                content={VIEWS[name]}
-                active={name === tab}
-                view={view}
-                today={today}
-                onOpen={open}
-                onPin={pin}
-              />
-            ))}
-          </View>
-        </>
+        <ScheduleTabs view={view} today={today} />
       ) : (
         <View style={[layout.page, layout.fill]}>
           <EmptyState title={t('schedule.empty')} hint={t('schedule.emptyHint')}>
             <Button
               label={t('plans.menu.pick')}
-              onPress={() => router.push(planRoute(planId, 'pick'))}
+              onPress={() => router.push(planRoute(view.plan.id, 'pick'))}
             />
           </EmptyState>
         </View>
       )}
+      <StrayPins view={view} />
       <SaveBar view={view} today={today} />
-      {sharing ? <ShareScheduleSheet view={view} onClose={() => setSharing(false)} /> : null}
+    </>
+  );
+}
+
+/** Its parts read the schedule themselves, so that an edit does not redraw the frame around them. */
+export function ScheduleScreen(): ReactNode {
+  return (
+    <PlanScreen actions={<ShareButton />}>
+      <Body />
     </PlanScreen>
   );
 }

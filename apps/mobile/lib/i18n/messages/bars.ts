@@ -13,6 +13,8 @@ export const bars = defineMessages(
     savedAs: 'Saved as {{range}}',
     drag: {
       unmoved: 'Drag sideways to pin it',
+      away: 'The crew is away',
+      doing: 'Work that has started stays where it is',
       done: 'Finished work stays where it is',
       later: 'The finish is {{count}} days later',
       later_one: 'The finish is 1 day later',
@@ -43,6 +45,8 @@ export const bars = defineMessages(
     savedAs: '저장된 날짜 {{range}}',
     drag: {
       unmoved: '옆으로 끌면 날짜가 고정돼요',
+      away: '작업자가 못 오는 날',
+      doing: '시작한 공정은 옮길 수 없어요',
       done: '끝난 공정은 옮길 수 없어요',
       later: '완료일이 {{count}}일 늦어져요',
       earlier: '완료일이 {{count}}일 빨라져요',

@@ -14,8 +14,8 @@ import { BarLayer } from './BarLayer';
 import { BarsKey } from './BarsKey';
 import { DragReadout } from './DragReadout';
 import { dayAt, xOf } from './geometry';
+import { Holds } from './Holds';
 import { LabelLayer } from './LabelLayer';
-
 import { rowsInView } from './rows';
 import { RowTargets } from './RowTargets';
 import { Signposts } from './Signposts';
@@ -67,7 +67,7 @@ export function BarsTab({ view, today, onOpen, onPin }: TabProps): ReactNode {
   useScrollLock(area, isDragging);
 
   const inView = rowsInView(near.y, geometry.rowHeight, height);
-  const { rows, drawn, preview } = useChartRows(view, held, inView);
+  const { rows, drawn, preview, holds } = useChartRows(view, held, inView);
   useFollowBars({ rows, rest, geometry, viewport, reveal });
 
   // A screen's width after the last day, so that there is always room to drag further.
@@ -75,7 +75,7 @@ export function BarsTab({ view, today, onOpen, onPin }: TabProps): ReactNode {
   const contentWidth = isFitted ? width : xOf(geometry, lastDay) + width;
   const scrolledDays = useVisibleDays(near.x, width, geometry, rows.length > 0);
   const days = isFitted ? range : scrolledDays;
-  const chart = { days, geometry, calendar, today, moveIn: view.plan.moveInDate };
+  const chart = { days, geometry, calendar, today, moveIn: schedule.moveInDate };
   const isHeldLow = preview && preview.row * geometry.rowHeight - near.y > height * 0.6;
 
   return (
@@ -129,6 +129,7 @@ export function BarsTab({ view, today, onOpen, onPin }: TabProps): ReactNode {
                 <Backdrop {...chart} />
                 <RowTargets
                   rows={rows}
+                  holds={holds}
                   today={today}
                   rowHeight={geometry.rowHeight}
                   onOpen={(id) => isDragging() || onOpen(id)}
@@ -141,6 +142,14 @@ export function BarsTab({ view, today, onOpen, onPin }: TabProps): ReactNode {
                   geometry={geometry}
                   calendar={calendar}
                 />
+                {held || schedule.arrangement !== 'flexible' ? null : (
+                  <Holds
+                    rows={rows}
+                    holds={holds}
+                    geometry={geometry}
+                    contentWidth={contentWidth}
+                  />
+                )}
                 {rest && !held ? (
                   <Signposts
                     rows={rows}
@@ -160,7 +169,7 @@ export function BarsTab({ view, today, onOpen, onPin }: TabProps): ReactNode {
       {preview ? (
         <DragReadout
           preview={preview}
-          calendar={calendar}
+          view={view}
           warningPlace={
             isHeldLow ? { top: size.header + axisHeight(textScale) } : { bottom: space.sm }
           }

@@ -7,19 +7,20 @@ import { Text } from '@/components/ui/Text';
 import { colors, size, space } from '@/constants/theme';
 import type { Format } from '@/lib/i18n/format';
 import { useFormat } from '@/lib/i18n/useFormat';
-import type { NamedCalendar } from '@/lib/schedule/namedCalendar';
+import type { ScheduleView } from '@/lib/schedule/scheduleView';
+import { strayOf } from '@/lib/schedule/strayPin';
 import { riskReason } from '@/lib/schedule/wording';
 import type { PinPreview } from './pinPreview';
 
 interface Props {
   preview: PinPreview;
-  calendar: NamedCalendar;
+  view: ScheduleView;
   /** Where a warning goes, clear of the finger. */
   warningPlace: { top: number } | { bottom: number };
 }
 
 function outcome({ process, moved, finishShift }: PinPreview, { t }: Format): string {
-  if (process.status === 'done') return t('bars.drag.done');
+  if (process.status !== 'todo') return t(`bars.drag.${process.status}`);
   if (!moved) return t('bars.drag.unmoved');
   if (finishShift === 0) return t('bars.drag.sameFinish');
   const count = Math.abs(finishShift);
@@ -27,20 +28,27 @@ function outcome({ process, moved, finishShift }: PinPreview, { t }: Format): st
 }
 
 /** What letting go would do. It lies over the toolbar, so nothing shifts under the finger. */
-export function DragReadout({ preview, calendar, warningPlace }: Props): ReactNode {
+export function DragReadout({ preview, view, warningPlace }: Props): ReactNode {
   const format = useFormat();
   const { t } = format;
   const { process, warnings } = preview;
-  const reason = warnings[0] && riskReason(warnings[0], format);
-  const offName =
-    !calendar.isWorkDay(toDay(process.start)) &&
-    (calendar.nameOf(process.start, format) ?? t('schedule.weekend'));
+  const { calendar, schedule } = view;
+  const { start } = process;
+  const name = format.processName(process);
+  const stray = preview.moved && strayOf(process, { ...schedule, processes: preview.processes });
+  const reason = warnings[0]
+    ? riskReason(warnings[0], format)
+    : stray && t(`timeline.stray.${stray}`, { name, date: format.dateWithYear(start) });
+  const offName = process.awayDates.includes(start)
+    ? t('bars.drag.away')
+    : !calendar.isWorkDay(toDay(start)) &&
+      (calendar.nameOf(start, format) ?? t('schedule.weekend'));
 
   return (
     <View role="status" testID="drag-readout" style={styles.layer}>
       <View style={styles.strip}>
         <Text variant="strong" ink="onPrimary" numberOfLines={1}>
-          {dotted(format.date(process.start), format.processName(process))}
+          {dotted(format.date(start), name)}
         </Text>
         <Text variant="caption" ink="onPrimary" numberOfLines={1}>
           {dotted(offName, outcome(preview, format))}

@@ -10,21 +10,29 @@ import type { ChartRow } from './rows';
 
 interface Props {
   rows: readonly ChartRow[];
+  holds: ReadonlyMap<string, string>;
   today: IsoDate;
   rowHeight: number;
   onOpen: (processId: string) => void;
 }
 
-function spokenRow({ process, saved, isRisky }: ChartRow, today: IsoDate, format: Format): string {
+function spokenRow(
+  { process, saved, isRisky }: ChartRow,
+  hold: string | undefined,
+  today: IsoDate,
+  format: Format,
+): string {
   const { t } = format;
   return [
     format.processName(process),
     format.range(process.start, process.end),
+    process.visitTime,
     t('common.workDays', { count: process.workDays }),
     process.status !== 'todo' && t(`common.status.${process.status}`),
     isOverdue(process, today) && t('schedule.overdue'),
     process.pinnedStart && t('schedule.pinned'),
     isRisky && t('calendar.risk'),
+    hold,
     process.waitDays > 0 && waitText(process, format),
     saved && t('bars.savedAs', { range: format.range(saved.start, saved.end) }),
   ]
@@ -54,14 +62,14 @@ function RowTarget({ row, id, label, rowHeight, onOpen }: TargetProps): ReactNod
 }
 
 /** A whole row opens its process, however short its bar is. */
-export function RowTargets({ rows, today, rowHeight, onOpen }: Props): ReactNode {
+export function RowTargets({ rows, holds, today, rowHeight, onOpen }: Props): ReactNode {
   const format = useFormat();
   return rows.map((it) => (
     <RowTarget
       key={it.process.id}
       row={it.row}
       id={it.process.id}
-      label={spokenRow(it, today, format)}
+      label={spokenRow(it, holds.get(it.process.id), today, format)}
       rowHeight={rowHeight}
       onOpen={onOpen}
     />

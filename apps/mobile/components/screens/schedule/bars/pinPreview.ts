@@ -36,7 +36,11 @@ export function previewPin(view: ScheduleView, id: string, date: IsoDate): PinPr
   const schedule = moved
     ? editSchedule(view.schedule, [{ type: 'pin', id, date }], view.calendar, view.today)
     : view.schedule;
-  const { processes } = schedule;
+  // A flexible plan is sorted by date, which would take the bar's row from under the finger.
+  const previewed = new Map(schedule.processes.map((it) => [it.id, it]));
+  const processes = moved
+    ? view.schedule.processes.map((it) => previewed.get(it.id) ?? it)
+    : schedule.processes;
   const row = processes.findIndex((it) => it.id === id);
   const process = processes[row];
   if (!process) return null;

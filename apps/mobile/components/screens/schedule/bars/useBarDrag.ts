@@ -53,11 +53,11 @@ export function useBarDrag(options: Options): BarDrag {
     if (!process) return;
     grip.current = { process, fromX: x, fromScroll: scrollX.get(), x, date: process.start };
     setHeld({ id: process.id, date: process.start });
-    if (process.status !== 'done') pinHaptic();
+    if (process.status === 'todo') pinHaptic();
   };
 
   const carry = (x: number): void => {
-    if (!grip.current || grip.current.process.status === 'done') return;
+    if (!grip.current || grip.current.process.status !== 'todo') return;
     const { process, fromX, fromScroll, date: before } = grip.current;
     const days = daysCarried(x - fromX + scrollX.get() - fromScroll, geometry.dayWidth);
     const date = dateAfter(process.start, days);

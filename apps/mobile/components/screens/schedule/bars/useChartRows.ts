@@ -1,4 +1,6 @@
 import { useDeferredValue, useMemo } from 'react';
+import { useFormat } from '@/lib/i18n/useFormat';
+import { holdOf } from '@/lib/schedule/holdOf';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import { type PinPreview, previewPin } from './pinPreview';
 import { type ChartRow, freshInView, rowsOf } from './rows';
@@ -10,6 +12,8 @@ interface ChartRows {
   /** What to draw now. */
   drawn: ChartRow[];
   preview: PinPreview | null;
+  /** What holds each process of a flexible plan, by its id. It comes with `rows`. */
+  holds: ReadonlyMap<string, string>;
 }
 
 const NO_ROWS: ChartRow[] = [];
@@ -34,5 +38,13 @@ export function useChartRows(
     const fresh = preview ? rowsOf(preview.processes, preview.risks, stored) : current;
     return fresh === rows ? rows : freshInView(fresh, rows, [from, to]);
   }, [current, rows, preview, stored, from, to]);
-  return { rows, drawn, preview };
+  const lagging = useDeferredValue<ScheduleView | null>(view, null);
+  const format = useFormat();
+  const holds = useMemo(() => {
+    const texts = lagging?.schedule.processes.map(
+      (process) => [process.id, holdOf(process, lagging, format)?.text ?? ''] as const,
+    );
+    return new Map(texts);
+  }, [lagging, format]);
+  return { rows, drawn, preview, holds };
 }

@@ -45,7 +45,7 @@ export function CalendarTab({ view, today, onOpen }: TabProps): ReactNode {
       {openDay ? (
         <DaySheet
           agenda={openDay}
-          risks={view.risks}
+          view={view}
           onClose={() => setOpenDate(null)}
           onOpen={(processId) => {
             setOpenDate(null);

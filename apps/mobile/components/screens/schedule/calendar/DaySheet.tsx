@@ -1,4 +1,3 @@
-import type { Risk } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
@@ -6,6 +5,7 @@ import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/lib/i18n/useFormat';
+import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import { waitText } from '@/lib/schedule/wording';
 import type { Agenda, Numbered } from './agenda';
 import { DayWork } from './DayWork';
@@ -13,12 +13,12 @@ import { ProcessRow } from './ProcessRow';
 
 interface Props {
   agenda: Agenda;
-  risks: readonly Risk[];
+  view: ScheduleView;
   onOpen: (processId: string) => void;
   onClose: () => void;
 }
 
-export function DaySheet({ agenda, risks, onOpen, onClose }: Props): ReactNode {
+export function DaySheet({ agenda, view, onOpen, onClose }: Props): ReactNode {
   const format = useFormat();
   const { t } = format;
   const { date, isOff, isMoveIn, work, away, waits, endedWaits, orders } = agenda;
@@ -44,7 +44,7 @@ export function DaySheet({ agenda, risks, onOpen, onClose }: Props): ReactNode {
         />
       ) : null}
       {work.map((entry) => (
-        <DayWork key={entry.process.id} work={entry} risks={risks} onOpen={onOpen} />
+        <DayWork key={entry.process.id} work={entry} date={date} view={view} onOpen={onOpen} />
       ))}
       {work.length === 0 ? <Text ink="secondary">{t('calendar.day.nothing')}</Text> : null}
       {away.map((entry) => row(entry, t('calendar.day.away')))}

@@ -1,4 +1,4 @@
-import type { Risk } from '@chagok/scheduler';
+import type { IsoDate } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
@@ -9,26 +9,35 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
+import { holdOf } from '@/lib/schedule/holdOf';
+import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import { riskReason } from '@/lib/schedule/wording';
 import { BADGE_SIZE, ProcessBadge } from '../ProcessBadge';
-import type { DayOfWork } from './agenda';
+import { type DayOfWork, fallsOn } from './agenda';
 
 interface Props {
   work: DayOfWork;
-  risks: readonly Risk[];
+  date: IsoDate;
+  view: ScheduleView;
   onOpen: (processId: string) => void;
 }
 
-/** One crew's day: its tasks, and on its first day whatever makes that day risky. */
-export function DayWork({ work, risks, onOpen }: Props): ReactNode {
+/** One crew's day: its tasks, what held it until then, and whatever makes the day risky. */
+export function DayWork({ work, date, view, onOpen }: Props): ReactNode {
   const format = useFormat();
   const { t } = format;
   const { process, number, tasks, nth, total } = work;
-  const risk = risks.find((it) => it.process.id === process.id && !it.settled);
+  const risk = view.risks.find((it) => it.process.id === process.id && fallsOn(it, date));
   const detail = dotted(
-    total > 1 ? t('calendar.day.nth', { nth, total }) : t('common.workDays', { count: 1 }),
+    process.visitTime,
+    total > 1
+      ? t('calendar.day.nth', { nth, total })
+      : process.shortVisit
+        ? t('timeline.shortVisit')
+        : t('common.workDays', { count: 1 }),
     process.status !== 'todo' && t(`common.status.${process.status}`),
     process.contactName,
+    nth === 1 && holdOf(process, view, format)?.text,
   );
 
   return (
@@ -54,7 +63,7 @@ export function DayWork({ work, risks, onOpen }: Props): ReactNode {
             <Text style={layout.fill}>{format.text(task)}</Text>
           </View>
         ))}
-      {risk && nth === 1 ? <Banner tone="caution" text={riskReason(risk, format)} /> : null}
+      {risk ? <Banner tone="caution" text={riskReason(risk, format)} /> : null}
     </Touchable>
   );
 }

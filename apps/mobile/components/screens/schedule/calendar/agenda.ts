@@ -1,5 +1,12 @@
 import type { ScheduledProcess } from '@chagok/contract';
-import { type IsoDate, type Localized, orderByDate, tasksByDate, toDay } from '@chagok/scheduler';
+import {
+  type IsoDate,
+  type Localized,
+  orderByDate,
+  type Risk,
+  tasksByDate,
+  toDay,
+} from '@chagok/scheduler';
 import type { Format } from '@/lib/i18n/format';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 
@@ -21,7 +28,6 @@ export interface Agenda {
   isOff: boolean;
   offName: string | null;
   isMoveIn: boolean;
-  /** Whether work with an unaccepted warning starts on it. */
   isRisky: boolean;
   work: DayOfWork[];
   /** Crews that are in the middle of their work, but cannot come on this day. */
@@ -32,15 +38,20 @@ export interface Agenda {
   orders: Numbered[];
 }
 
+/** A warning that has not been accepted belongs to its noisy days, or else to its first day. */
+export function fallsOn({ settled, dates, process }: Risk, date: IsoDate): boolean {
+  return !settled && (dates ?? [process.start]).includes(date);
+}
+
 /** The agenda of each of these dates, which are in order. */
 export function agendasOf(view: ScheduleView, dates: readonly IsoDate[], format: Format): Agenda[] {
-  const { calendar, plan, risks, schedule } = view;
+  const { calendar, risks, schedule } = view;
   const agendas = dates.map((date): Agenda => ({
     date,
     isOff: !calendar.isWorkDay(toDay(date)),
     offName: calendar.nameOf(date, format),
-    isMoveIn: date === plan.moveInDate,
-    isRisky: risks.some(({ process, settled }) => !settled && process.start === date),
+    isMoveIn: date === schedule.moveInDate,
+    isRisky: risks.some((risk) => fallsOn(risk, date)),
     work: [],
     away: [],
     waits: [],

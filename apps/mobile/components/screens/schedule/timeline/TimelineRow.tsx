@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { createContext, memo, type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
@@ -31,13 +31,11 @@ function Gap({ icon, text }: { icon: IconName; text: string }): ReactNode {
   );
 }
 
-type TitleProps = Pick<
-  TimelineItem,
-  'name' | 'status' | 'overdue' | 'pinned' | 'hasAcceptedRisk' | 'estimateKrw'
->;
+// Its parts read the item from here, so that new dates redraw the texts and not the boxes around them.
+const ItemContext = createContext({} as TimelineItem);
 
-function Title(props: TitleProps): ReactNode {
-  const { name, status, overdue, pinned, hasAcceptedRisk, estimateKrw } = props;
+function Title(): ReactNode {
+  const { name, status, overdue, pinned, isStray, hasAcceptedRisk, estimateKrw } = use(ItemContext);
   const { t, krw } = useFormat();
   return (
     <View style={styles.title}>
@@ -48,7 +46,13 @@ function Title(props: TitleProps): ReactNode {
         <Pill tone={status === 'done' ? 'good' : 'note'} label={t(`common.status.${status}`)} />
       )}
       {overdue ? <Pill tone="bad" label={t('schedule.overdue')} /> : null}
-      {pinned ? <Pill tone="note" icon="pin" label={t('schedule.pinned')} /> : null}
+      {pinned ? (
+        <Pill
+          tone={isStray ? 'caution' : 'note'}
+          icon="pin"
+          label={t(isStray ? 'timeline.stray.pill' : 'schedule.pinned')}
+        />
+      ) : null}
       {hasAcceptedRisk ? <Pill label={t('schedule.riskAccepted')} /> : null}
       <Text
         variant={estimateKrw === null ? 'caption' : 'detail'}
@@ -61,42 +65,69 @@ function Title(props: TitleProps): ReactNode {
   );
 }
 
-export const TimelineRow = memo(function TimelineRow(
-  props: TimelineItem & { onOpen: (id: string) => void },
-): ReactNode {
-  const { id, code, number, when, was, caution, notes, tasks, wait, gap, onOpen } = props;
+function Details(): ReactNode {
+  const { when, isMoved, caution, notes, tasks } = use(ItemContext);
   return (
-    <View role="listitem" style={layout.hairline}>
+    <>
+      <Text variant="detail" ink={isMoved ? 'note' : 'text'}>
+        {when}
+      </Text>
+      {caution ? (
+        <View style={styles.caution}>
+          <Icon name="warning" size={GAP_ICON} ink="caution" />
+          <Text variant="caption" ink="caution" style={layout.fill}>
+            {caution}
+          </Text>
+        </View>
+      ) : null}
+      {notes ? <Note text={notes} ink="neutral" /> : null}
+      {tasks ? <Note text={tasks} ink="secondary" /> : null}
+    </>
+  );
+}
+
+function Gaps(): ReactNode {
+  const { wait, gap, isShared } = use(ItemContext);
+  return (
+    <>
+      {wait ? <Gap icon="hourglass-outline" text={wait} /> : null}
+      {gap ? <Gap icon="pause-outline" text={gap} /> : null}
+      {isShared ? <Bracket /> : null}
+    </>
+  );
+}
+
+/** Runs down the edge of the rows that share days, so that they read as one. */
+function Bracket(): ReactNode {
+  const { joinsNext } = use(ItemContext);
+  return <View style={[styles.bracket, !joinsNext && styles.bracketEnd]} />;
+}
+
+type FrameProps = Pick<TimelineItem, 'id' | 'code' | 'number' | 'joinsNext'> & {
+  onOpen: (id: string) => void;
+};
+
+function Frame({ id, code, number, joinsNext, onOpen }: FrameProps): ReactNode {
+  return (
+    <View role="listitem" style={!joinsNext && layout.hairline}>
       <Touchable onPress={() => onOpen(id)} style={styles.row}>
         <ProcessBadge process={{ id, code }} number={number} />
         <View style={styles.body}>
-          <Title
-            name={props.name}
-            status={props.status}
-            overdue={props.overdue}
-            pinned={props.pinned}
-            hasAcceptedRisk={props.hasAcceptedRisk}
-            estimateKrw={props.estimateKrw}
-          />
-          <Text variant="detail">
-            {when}
-            {was ? <Note text={` · ${was}`} ink="note" /> : null}
-          </Text>
-          {caution ? (
-            <View style={styles.caution}>
-              <Icon name="warning" size={GAP_ICON} ink="caution" />
-              <Text variant="caption" ink="caution" style={layout.fill}>
-                {caution}
-              </Text>
-            </View>
-          ) : null}
-          {notes ? <Note text={notes} ink="neutral" /> : null}
-          {tasks ? <Note text={tasks} ink="secondary" /> : null}
+          <Title />
+          <Details />
         </View>
       </Touchable>
-      {wait ? <Gap icon="hourglass-outline" text={wait} /> : null}
-      {gap ? <Gap icon="pause-outline" text={gap} /> : null}
+      <Gaps />
     </View>
+  );
+}
+
+export const TimelineRow = memo(function TimelineRow(props: TimelineItem & FrameProps): ReactNode {
+  const { id, code, number, joinsNext, onOpen } = props;
+  return (
+    <ItemContext value={props}>
+      <Frame id={id} code={code} number={number} joinsNext={joinsNext} onOpen={onOpen} />
+    </ItemContext>
   );
 });
 
@@ -117,6 +148,15 @@ const styles = StyleSheet.create({
     columnGap: 6,
     minHeight: BADGE_SIZE,
   },
+  bracket: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: space.xs,
+    backgroundColor: colors.outline,
+  },
+  bracketEnd: { bottom: space.sm },
   price: { marginLeft: 'auto' },
   caution: { flexDirection: 'row', gap: space.xs },
   gap: {

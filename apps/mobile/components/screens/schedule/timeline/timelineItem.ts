@@ -3,9 +3,11 @@ import { type IsoDate, isOverdue, orderByDate, tasksOf } from '@chagok/scheduler
 import { dotted } from '@/lib/i18n/dotted';
 import type { Format } from '@/lib/i18n/format';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
-import { holidaysBetween, pinNotes } from '@/lib/schedule/whyThisDate';
+import { strayOf } from '@/lib/schedule/strayPin';
+import { pinNotes } from '@/lib/schedule/whyThisDate';
 import { riskReason, waitText } from '@/lib/schedule/wording';
 import { gapLines } from './timelineGap';
+import { companyOf, crewDayNotes, placeNotes } from './timelineNotes';
 
 /** A row in words. It holds only plain values, so an edit redraws just the texts that it changes. */
 export interface TimelineItem {
@@ -13,13 +15,17 @@ export interface TimelineItem {
   code: string;
   number: number;
   name: string;
-  /** Its dates and length. */
+  /** Its dates and length, and the saved dates while a draft moves them. */
   when: string;
-  /** The saved dates, while a draft moves them. */
-  was: string;
+  isMoved: boolean;
   status: ProcessStatus;
   estimateKrw: number | null;
   pinned: boolean;
+  /** Its pin looks like a mistyped date. */
+  isStray: boolean;
+  /** Whether it is among rows that share days, and whether the next is one of those. */
+  isShared: boolean;
+  joinsNext: boolean;
   overdue: boolean;
   /** What the user should look at before saving. */
   caution: string;
@@ -42,15 +48,20 @@ export interface TimelineContext {
 function datesOf(
   process: ScheduledProcess,
   { view, format }: TimelineContext,
-): Pick<TimelineItem, 'when' | 'was'> {
+): Pick<TimelineItem, 'when' | 'isMoved'> {
   const { t, range } = format;
-  const { id, start, end, workDays } = process;
-  const when = dotted(range(start, end), t('common.workDays', { count: workDays }));
+  const { id, start, end, workDays, shortVisit, visitTime } = process;
+  const dates = dotted(range(start, end), visitTime);
+  const length = shortVisit ? t('timeline.shortVisit') : t('common.workDays', { count: workDays });
   const saved = view.stored.processes.find((it) => it.id === id);
-  if (!saved || (saved.start === start && saved.end === end)) return { when, was: '' };
-  return saved.workDays === workDays && saved.start !== start
-    ? { when: range(start, end), was: t('schedule.was', { dates: format.date(saved.start) }) }
-    : { when, was: t('schedule.was', { dates: range(saved.start, saved.end) }) };
+  if (!saved || (saved.start === start && saved.end === end)) {
+    return { when: dotted(dates, length), isMoved: false };
+  }
+  const when =
+    saved.workDays === workDays && saved.start !== start
+      ? dotted(dates, t('schedule.was', { dates: format.date(saved.start) }))
+      : dotted(dates, length, t('schedule.was', { dates: range(saved.start, saved.end) }));
+  return { when, isMoved: true };
 }
 
 function tasksText(process: ScheduledProcess, { view, format }: TimelineContext): string {
@@ -69,12 +80,13 @@ export function timelineItem(
 ): TimelineItem {
   const { view, today, format } = context;
   const order = view.schedule.processes;
-  const { id, code, start, end, status, estimateKrw } = process;
+  const { id, code, status, estimateKrw } = process;
   const number = order.indexOf(process) + 1;
   const next = order[number];
   const risks = view.risks.filter((risk) => risk.process.id === id);
   const risk = risks.find(({ settled }) => !settled);
-  const skipped = holidaysBetween(start, end, view.calendar, format);
+  const company = companyOf(process, view);
+  const joinsNext = !!next && companyOf(next, view).some((it) => order.indexOf(it) < number);
 
   return {
     id,
@@ -85,15 +97,19 @@ export function timelineItem(
     ...datesOf(process, context),
     name: format.processName(process),
     pinned: process.pinnedStart !== null && status === 'todo',
+    isStray: strayOf(process, view.schedule) !== null,
+    isShared: company.length > 0 || joinsNext,
+    joinsNext,
     overdue: isOverdue(process, today),
     caution: risk ? riskReason(risk, format) : '',
     hasAcceptedRisk: !risk && risks.length > 0 && status !== 'done',
     notes: [
       ...pinNotes(process, view, format),
-      ...skipped.map((holiday) => format.t('schedule.skips', { holiday })),
+      ...placeNotes(process, company, view, format),
+      ...crewDayNotes(process, view, format),
     ].join('\n'),
     tasks: isOpen ? tasksText(process, context) : '',
     wait: process.waitDays > 0 ? waitText(process, format) : '',
-    gap: next ? gapLines(order.slice(0, number), next, view, format).join('\n') : '',
+    gap: next ? gapLines(process, next, view, format).join('\n') : '',
   };
 }

@@ -31,11 +31,7 @@ export function ReorderList({
     if (!process || !target || process === target) return;
     const { id } = process;
     const by = processes.indexOf(target) - processes.indexOf(process);
-    const steps = Array.from(
-      { length: Math.abs(by) },
-      () => ({ type: 'move', id, by: by < 0 ? -1 : 1 }) as const,
-    );
-    if (await stepSchedule(view.plan.id, steps)) setMovedId(id);
+    if (await stepSchedule(view.plan.id, [{ type: 'move', id, by }])) setMovedId(id);
   };
   const { scrollRef, scrollProps, onListLayout, handle, lift, shiftOf, heldRow } = useRowDrag(
     rows.length,
