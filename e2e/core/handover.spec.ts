@@ -118,7 +118,7 @@ test('a late order is on the Timeline until it is ticked, and a ticked payment i
   }
   await box(app, /^Collect/).click();
   await expect(box(app, /^Collect/)).not.toBeChecked();
-  await app.sheetButton('Done').click();
+  await app.sheetButton('Close').click();
   await expect(todoLine(app)).toContainText('By Fri 12 Mar · Collect');
 
   await device.goOnline();

@@ -17,7 +17,7 @@ test('the handover guide', async ({ app, page, openPlan }) => {
   await app.sheet.getByRole('checkbox').first().click();
   await expect(app.sheet.getByRole('checkbox').first()).toBeChecked();
   await docShot(page, 'todos');
-  await app.sheetButton('Done').click();
+  await app.sheetButton('Close').click();
 
   await app.button('Share schedule').click();
   await app.sheet.getByRole('checkbox', { name: 'In Korean' }).click();

@@ -14,8 +14,13 @@ export function hasContact({ contactName, contactPhone }: Contact): boolean {
   return contactName + contactPhone !== '';
 }
 
+// Parsing a number is slow, and grouping compares each with every other.
+const numbers = new Map<string, string>();
+
 function numberOf({ contactPhone }: Contact): string {
-  return dialNumber(contactPhone) ?? contactPhone;
+  const number = numbers.get(contactPhone) ?? dialNumber(contactPhone) ?? contactPhone;
+  numbers.set(contactPhone, number);
+  return number;
 }
 
 /** By number however it was typed, else by name. Failing both, a trade's visits are one crew. */

@@ -4,7 +4,8 @@ import { workDates } from '../plan/workDates';
 import type { WorkCalendar } from '../workCalendar';
 
 // A job with no `call` record is known to its crew as it is stored. The first save that changes
-// its days records the old ones, and each tick adds a record, so two devices never edit the same.
+// its days records the old ones, and each tick replaces the record. None is ever edited, so two
+// devices can at worst leave two, and `lastCall` picks between them.
 
 type CallFields = ItemFields['call'];
 

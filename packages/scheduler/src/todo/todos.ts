@@ -62,9 +62,10 @@ export function orderTodos(
   const isDone = process.orderedOn !== null;
   const key = `order:${process.id}`;
   const order: Todo = { key, kind: 'order', process, date, isDone, lapsesAfter: process.start };
-  if (isDone || !catalogueEntry(process.code)?.madeToMeasure) return [order];
+  if (!catalogueEntry(process.code)?.madeToMeasure) return [order];
   const measure: Todo = {
     ...ticked(`measure:${process.id}`, ticks),
+    ...(isDone && { isDone }),
     kind: 'measure',
     process,
     date: toDate(workDaysBefore(toDay(date), WORK_DAYS_TO_MEASURE, calendar)),

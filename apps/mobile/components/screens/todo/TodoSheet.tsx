@@ -18,17 +18,18 @@ import { TodoRow } from './TodoRow';
 /** The list opens on this many, the rest of the last one's day, and all that is due. */
 const FIRST_SHOWN = 8;
 
-/**
- * The list as it opened, ticked as it is now, so that nothing slides under a finger. Paying changes
- * a payment's date, and ordering takes the measuring off the list.
- */
+/** Paying moves a payment to today. It keeps its place instead, so nothing slides under a finger. */
 function keptInPlace(opened: readonly Todo[], live: readonly Todo[]): Todo[] {
-  const kept = opened.map((todo) => {
-    const now = live.find(({ key }) => key === todo.key) ?? { ...todo, isDone: true };
-    return now.kind === 'payment' && now.isDone ? { ...now, date: todo.date } : now;
-  });
-  const added = live.filter((todo) => !opened.some(({ key }) => key === todo.key));
-  return [...kept, ...added].sort((first, second) => first.date.localeCompare(second.date));
+  const before = (todo: Todo): number => opened.findIndex(({ key }) => key === todo.key);
+  return live
+    .map((todo) =>
+      todo.kind === 'payment' && todo.isDone
+        ? { ...todo, date: (opened[before(todo)] ?? todo).date }
+        : todo,
+    )
+    .sort(
+      (first, second) => first.date.localeCompare(second.date) || before(first) - before(second),
+    );
 }
 
 interface Props {
@@ -79,11 +80,7 @@ export function TodoSheet({ view, today, onClose }: Props): ReactNode {
   };
 
   return (
-    <Sheet
-      title={t('todo.title')}
-      onClose={onClose}
-      footer={<Button label={t('common.done')} onPress={onClose} />}
-    >
+    <Sheet title={t('todo.title')} onClose={onClose}>
       {open.length === 0 ? <EmptyState title={t('todo.empty')} hint={t('todo.emptyHint')} /> : null}
       {[...new Set(shown.map(dayOf))].map((day) => (
         <Section key={day} title={titleOf(day)}>
