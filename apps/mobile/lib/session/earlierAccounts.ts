@@ -1,22 +1,17 @@
 import type { User } from '@chagok/contract';
-import type { AxiosInstance } from 'axios';
 import type { DeviceDatabase } from '@/lib/store/DeviceDatabase';
 
 export interface EarlierAccounts {
   database: DeviceDatabase;
-  /** Signed in as the present user. */
-  http: AxiosInstance;
+  wasDeleted(userId: string): Promise<boolean>;
   erase(user: User): Promise<void>;
   /** Moves what is stored outside the database. */
   handOver(from: User, to: User): Promise<void>;
 }
 
 /** With no answer, it counts as still there, which loses nothing. */
-async function eraseIfDeleted(user: User, { http, erase }: EarlierAccounts): Promise<boolean> {
-  const isDeleted = await http
-    .get<{ isDeleted?: unknown }>('/deleted-accounts', { params: { id: user.id } })
-    .then(({ data }) => data.isDeleted === true)
-    .catch(() => false);
+async function eraseIfDeleted(user: User, { wasDeleted, erase }: EarlierAccounts): Promise<boolean> {
+  const isDeleted = await wasDeleted(user.id).catch(() => false);
   if (isDeleted) await erase(user);
   return isDeleted;
 }

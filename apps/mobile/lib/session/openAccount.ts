@@ -51,6 +51,11 @@ async function close(end?: SessionEnd): Promise<void> {
   if (!mayBeOnlyCopy) await removePhotoCopies().catch(console.warn);
 }
 
+async function wasDeleted(id: string): Promise<boolean> {
+  const { data } = await api.get<{ isDeleted?: unknown }>('/deleted-accounts', { params: { id } });
+  return data.isDeleted === true;
+}
+
 async function withholdRestoredQueues(database: DeviceDatabase): Promise<void> {
   if (!(await newInstallMark.isSet())) return;
   for (const user of await database.users()) {
@@ -72,7 +77,7 @@ async function open({ token, user }: Session): Promise<void> {
 
   const earlier: EarlierAccounts = {
     database,
-    http: api,
+    wasDeleted,
     erase: (other) => eraseAccount(database, other),
     handOver: (from, to) => handOverDefectForms(from.id, to.id),
   };

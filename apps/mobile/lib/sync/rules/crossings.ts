@@ -1,11 +1,11 @@
-import { EMPTY_DRAFT, NO_CHANGE, type ScheduleChange } from '@chagok/scheduler';
+import { NO_CHANGE, type ScheduleChange } from '@chagok/scheduler';
 import type { DeviceState } from '@/lib/store/deviceState';
 import type { Excerpt } from '@/lib/store/kept';
 import { isDelete, isWithheld, refOf } from '@/lib/store/queuedWrite';
 import { actionOf } from '@/lib/store/write';
 import { excerptsOf, keyOfRef, mergeExcerpts, replacedBy } from './excerpts';
 import { keep, keepFields, type Keeping, subjectOf } from './keep';
-import { openOrNull, takeBackSaves } from './takeBackSaves';
+import { takeBackSaves, withDraftCutTo } from './takeBackSaves';
 
 // What this device's unsent work would do to another device's, which has just arrived as `news`.
 
@@ -57,14 +57,13 @@ function undoRemoval(
     ({ write }) => write.type === 'saveSchedule' && removes(write.change),
   );
   const drafted = save ? takeBackSaves(state, save.id, 'removalUndone') : state;
-  const { change, ...history } = drafted.drafts.get(planId) ?? EMPTY_DRAFT;
+  const change = drafted.drafts.get(planId)?.change;
   if (!change || !removes(change)) return drafted;
 
   const rest = { ...change, removed: change.removed.filter((other) => other !== id) };
-  const drafts = new Map(drafted.drafts).set(planId, { ...history, change: openOrNull(rest) });
   const process: Excerpt = { kind: 'process', id, planId, values: {} };
   return keep(
-    { ...drafted, drafts },
+    withDraftCutTo(drafted, planId, rest),
     'removalUndone',
     mergeExcerpts([process, ...unseen]),
     keeping,

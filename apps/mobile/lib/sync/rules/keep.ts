@@ -96,9 +96,10 @@ export function keepDeleted(
 }
 
 /** Whether its button can still do anything. */
-export function canRestore({ planId, write, change }: Kept, find: Finder): boolean {
+export function canRestore({ planId, write, change }: Kept, { drafts }: DeviceState, find: Finder): boolean {
   const ref = write && refOf(write);
-  if (ref) return find(ref) !== undefined;
+  const removed = drafts.get(planId ?? '')?.change?.removed ?? [];
+  if (ref) return find(ref) !== undefined && !(ref.kind === 'process' && removed.includes(ref.id));
   if (!change || !find({ kind: 'plan', id: planId ?? '' })) return false;
   const isThere = (id: string): boolean => find({ kind: 'process', id, planId }) !== undefined;
   return change.removed.every(isThere) && !change.added.some(({ id }) => isThere(id));
@@ -110,7 +111,7 @@ export function withoutAnswered(state: DeviceState): DeviceState {
   const find = finderOf(state);
   const isOpen = (kept: Kept): boolean => {
     if (kept.reason === 'deleted') return true;
-    if (kept.reason === 'removalUndone') return canRestore(kept, find);
+    if (kept.reason === 'removalUndone') return canRestore(kept, state, find);
     return kept.excerpts.some((it) => hasValues({ values: lackedBy(find(it), it.values) }));
   };
   return { ...state, kept: filterMap(state.kept, (_, kept) => isOpen(kept)) };

@@ -15,7 +15,7 @@ import {
 } from './excerpts';
 import { finderOf } from './finder';
 import { keepDeleted, keepFields, type Keeping, subjectOf } from './keep';
-import { openOrNull } from './takeBackSaves';
+import { withDraftCutTo } from './takeBackSaves';
 
 // What was entered on this device for a record that another device has deleted.
 
@@ -93,7 +93,7 @@ export function keepOrphanedDrafts(
   const isDeletedHere = (id: string): boolean =>
     before.queue.some(({ write }) => write.type === 'deletePlan' && write.planId === id);
 
-  return [...state.drafts].reduce((all, [planId, { change, ...history }]) => {
+  return [...state.drafts].reduce((all, [planId, { change }]) => {
     if (!change || state.unread.has(planId)) return all;
     if (!find({ kind: 'plan', id: planId })) {
       return isDeletedHere(planId)
@@ -116,10 +116,9 @@ export function keepOrphanedDrafts(
     const changed = filterMap(new Map(Object.entries(change.changed)), isThere);
     if (changed.size === Object.keys(change.changed).length) return next;
     const rest: ScheduleChange = { ...change, changed: Object.fromEntries(changed) };
-    const drafts = new Map(next.drafts).set(planId, { ...history, change: openOrNull(rest) });
     const gone = excerptsOfChange(planId, change).filter(
       (it) => it.kind === 'process' && !isThere(it.id),
     );
-    return keepDeleted({ ...next, drafts }, gone, keeping);
+    return keepDeleted(withDraftCutTo(next, planId, rest), gone, keeping);
   }, state);
 }

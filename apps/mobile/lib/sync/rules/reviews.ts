@@ -32,12 +32,12 @@ export function reviewCount({ kept, queue }: DeviceState): number {
   return kept.size + setAsideGroups(queue).length;
 }
 
-function keptReview(kept: Kept, find: Finder): Review {
+function keptReview(kept: Kept, state: DeviceState, find: Finder): Review {
   const { id, reason, keptAt, planName, excerpts } = kept;
   const [first] = excerpts;
   const record = first && (reason === 'replaced' || reason === 'superseded') && find(first);
   const standing = record ? valuesOf(record, Object.keys(first.values)) : undefined;
-  const canRetry = canRestore(kept, find);
+  const canRetry = canRestore(kept, state, find);
   return { id, cause: reason, at: keptAt, planName, excerpts, standing, canRetry };
 }
 
@@ -91,5 +91,5 @@ export function reviewsOf(state: DeviceState): Review[] {
       canRetry: !['deleted', 'photo_lost', 'not_an_image', 'photo_too_large'].includes(code),
     };
   });
-  return [...setAside, ...[...state.kept.values()].map((kept) => keptReview(kept, find))];
+  return [...setAside, ...[...state.kept.values()].map((kept) => keptReview(kept, state, find))];
 }

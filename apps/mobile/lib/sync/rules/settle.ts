@@ -54,7 +54,7 @@ export function retry(state: DeviceState, id: string): Answer {
     const queue = state.queue.map((queued) => (group.has(queued) ? asWaiting(queued) : queued));
     return { state: { ...state, queue }, commit: {} };
   }
-  if (!canRestore(kept, finderOf(state))) return { state, commit: {} };
+  if (!canRestore(kept, state, finderOf(state))) return { state, commit: {} };
   const { write, change, planId = '' } = kept;
   const draft = state.drafts.get(planId) ?? EMPTY_DRAFT;
   const drafts = change && {

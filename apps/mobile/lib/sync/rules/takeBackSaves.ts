@@ -10,9 +10,18 @@ import type { DeviceState, Notice } from '@/lib/store/deviceState';
 import type { QueuedWrite } from '@/lib/store/queuedWrite';
 import { dependentsOf } from './dependencies';
 
-/** For a draft that something was taken out of. */
-export function openOrNull(change: ScheduleChange): ScheduleChange | null {
-  return isEmptyChange(change) ? null : change;
+/**
+ * Puts back a draft that something was taken out of. In order, starts only follow from the choices,
+ * so a draft with nothing else left is closed.
+ */
+export function withDraftCutTo(state: DeviceState, planId: string, rest: ScheduleChange): DeviceState {
+  const isInOrder = state.confirmed.plan.get(planId)?.arrangement === 'inOrder';
+  const hasChoices = Object.values(rest.changed).some(
+    ({ start, ...choices }) => !isInOrder || Object.keys(choices).length > 0,
+  );
+  const change = hasChoices || !isEmptyChange({ ...rest, changed: {} }) ? rest : null;
+  const draft = { ...(state.drafts.get(planId) ?? EMPTY_DRAFT), change };
+  return { ...state, drafts: new Map(state.drafts).set(planId, draft) };
 }
 
 /**

@@ -1,264 +1,208 @@
-import { photoPathOf } from '@chagok/contract';
-import {
-  addDays,
-  draftedSchedule,
-  type DraftStep,
-  OWN_CODE,
-  pickedProcess,
-} from '@chagok/scheduler';
+import { costFieldsOf, photoPathOf } from '@chagok/contract';
+import { addDays, type DraftStep, OWN_CODE } from '@chagok/scheduler';
 import { calendarOf } from '@/lib/schedule/namedCalendar';
 import {
   detailsCommit,
   discardCommit,
-  reviewCommit,
+  type Outcome,
   saveCommit,
   stepCommit,
-  storedSchedule,
 } from '@/lib/schedule/scheduleCommits';
 import type { PlanData } from '@/lib/store/accountData';
-import type { Commit, Write } from '@/lib/store/write';
+import type { Commit, FormWrite } from '@/lib/store/write';
 import type { Device } from '../support/Device';
 import type { Random } from '../support/Random';
-import type { Edit } from './Ledger';
+import { shownSchedule } from './Ledger';
 
 const START = '2027-04-26';
 /** Few, so that two devices often pick the same one. */
 const TRADES = ['demolition', 'waterproofing', 'tiling', 'wallpaper', 'flooring'];
 
-/** One thing that a user does, with the real functions that the screens call. */
+/** One thing that a user does, as the screens commit it. */
 export interface Action {
   commit: Commit;
-  edits?: Edit[];
-  /** It is meant to take something off the screen. */
-  takesAway?: boolean;
-  newPhotos?: string[];
-  droppedPhoto?: string;
+  entered?: object;
+  /** It is made in a form, which may stay open for a while before Save. */
+  isForm?: boolean;
 }
 
 export const ACTION_WEIGHTS = {
-  createPlan: 5,
-  renamePlan: 6,
+  createPlan: 4,
+  editPlan: 4,
   deletePlan: 1,
   toggleNotifications: 1,
   addOffDay: 1,
   deleteOffDay: 1,
-  pick: 8,
+  pick: 6,
   addOwn: 2,
   pin: 5,
-  reshape: 4,
-  unpick: 2,
+  reshape: 2,
+  unpick: 4,
   undoOrRedo: 3,
   save: 7,
-  review: 1,
   discardDraft: 1,
   details: 7,
-  addExpense: 3,
+  fact: 3,
+  addItem: 5,
+  editItem: 4,
+  deleteItem: 2,
+  addExpense: 2,
   editExpense: 4,
-  deleteExpense: 1,
+  deleteExpense: 2,
   addDefect: 2,
   editDefect: 2,
-  changePhotos: 2,
-  deleteDefect: 1,
+  changePhotos: 4,
+  deleteDefect: 2,
   revokeShare: 1,
 };
 
-function editsOf(owner: Pick<Edit, 'id' | 'planId' | 'code'>, fields: object): Edit[] {
-  return Object.entries(fields).map(([field, value]) => ({ ...owner, field, value }));
+export type ActionName = keyof typeof ACTION_WEIGHTS;
+type Actions = Partial<Record<ActionName, () => Action | false | undefined>>;
+
+function writing(write: FormWrite): Action {
+  return { commit: { writes: [write] }, entered: 'body' in write ? write.body : undefined };
+}
+
+function inForm(write: FormWrite, seen?: object): Action {
+  return { ...writing({ ...write, seen }), isForm: true };
+}
+
+function scheduling(outcome: Outcome, entered?: object) {
+  return !('refusal' in outcome) && { commit: outcome, entered };
 }
 
 /** Each action gives nothing when the screen would not offer it. `serial` is new at each call. */
 export function actionsOn(
-  { data }: Device,
+  device: Device,
   random: Random,
   serial: number,
-  planData: PlanData | undefined = random.favourite(data.plans),
-) {
-  const id = random.id();
-  const text = `text ${serial}`;
-  const writing = (write: Write, edits: Edit[] = []): Action => ({
-    commit: { writes: [write] },
-    edits,
-    takesAway: edits.length === 0,
-  });
-
-  const onAccount = {
-    createPlan() {
-      const body = {
-        id,
-        name: text,
-        startDate: START,
-        budgetKrw: serial,
-        areaM2: 84,
-        moveInDate: null,
-      };
-      return (
-        data.plans.length < 2 &&
-        writing({ type: 'createPlan', body }, editsOf({ id }, { name: text }))
-      );
-    },
-    toggleNotifications() {
-      const body = { notificationsOn: !data.user.notificationsOn };
-      return writing({ type: 'updateUser', body }, editsOf({ id: data.user.id }, body));
-    },
-    addOffDay() {
-      const body = { id, date: addDays(START, random.below(10)), label: text };
-      return writing({ type: 'createOffDay', body }, editsOf({ id }, body));
-    },
-    deleteOffDay: () =>
-      data.offDays[0] && writing({ type: 'deleteOffDay', id: data.offDays[0].id }),
+  planData: PlanData | undefined = random.favourite(device.data.plans),
+): Actions {
+  const { data } = device;
+  const [id, text, krw] = [random.id(), `text ${serial}`, 7_000_000 + serial];
+  const onAccount: Actions = {
+    createPlan: () =>
+      data.plans.length < 2 &&
+      writing({
+        type: 'createPlan',
+        body: { id, name: text, startDate: START, budgetKrw: krw, areaM2: 84 },
+      }),
+    toggleNotifications: () =>
+      writing({ type: 'updateUser', body: { notificationsOn: !data.user.notificationsOn } }),
+    addOffDay: () =>
+      writing({ type: 'createOffDay', body: { id, date: addDays(START, -serial), label: text } }),
+    deleteOffDay: () => data.offDays[0] && writing({ type: 'deleteOffDay', id: data.offDays[0].id }),
   };
   if (!planData) return onAccount;
 
   const planId = planData.plan.id;
   const calendar = calendarOf(data.offDays);
-  const { processes } = draftedSchedule(
-    storedSchedule(planData, calendar),
-    planData.draft,
-    calendar,
-  );
+  const { processes } = shownSchedule(device, planData);
   const process = random.favourite(processes);
-  const ofProcess = process && { id: process.id, planId, code: process.code };
   const expense = random.favourite(planData.expenses);
   const defect = random.favourite(planData.defects);
-  const stepping = (step: DraftStep, edits: Edit[] = []): Action => ({
-    commit: stepCommit(planData, step, calendar, random.id()) as Commit,
-    edits,
-    takesAway: edits.length === 0,
+  const kind = random.oneOf(['payment', 'payment', 'quote', 'call', 'tick'] as const)!;
+  const item = random.favourite<{ id: string }>(planData[`${kind}s`]);
+  const stepping = (step: DraftStep, entered?: object) =>
+    scheduling(stepCommit(planData, step, calendar, random.id()), entered);
+  const withPhoto = (action: Action, photoId: string): Action => ({
+    ...action,
+    commit: { writes: [...action.commit.writes!, { type: 'uploadPhoto', planId, id: photoId }] },
   });
-  const withPhotos = ({ commit, edits }: Action, newPhotos: string[]): Action => {
-    const uploads = newPhotos.map((photoId): Write => ({
-      type: 'uploadPhoto',
-      planId,
-      id: photoId,
-    }));
-    return { commit: { writes: [...commit.writes!, ...uploads] }, edits, newPhotos };
-  };
 
   return {
     ...onAccount,
-    renamePlan() {
-      const body = random.oneOf([{ name: text }, { budgetKrw: serial }])!;
-      return writing({ type: 'updatePlan', planId, body }, editsOf({ id: planId }, body));
+    editPlan() {
+      const body = random.oneOf([{ name: text }, { budgetKrw: krw }])!;
+      return inForm({ type: 'updatePlan', planId, body }, planData.plan);
     },
     deletePlan: () => writing({ type: 'deletePlan', planId }),
 
     pick() {
-      const code = random.oneOf(
-        TRADES.filter((trade) => processes.every((it) => it.code !== trade)),
-      );
-      if (!code) return undefined;
-      // Ticking a trade again brings back the stored process.
-      const picked = { id: pickedProcess(planData.processes, code)?.id ?? id, planId, code };
-      return stepping([{ type: 'pick', id, code }], editsOf(picked, { code }));
+      const code = random.oneOf(TRADES.filter((it) => processes.every(({ code }) => code !== it)));
+      return code !== undefined && stepping([{ type: 'pick', id, code }]);
     },
     addOwn() {
-      const edit = {
-        type: 'add',
-        id,
-        code: OWN_CODE,
-        name: text,
-        workDays: 2,
-        afterId: process?.id ?? null,
-      } as const;
-      return stepping([edit], editsOf({ id, planId }, { name: text }));
+      const own = { id, code: OWN_CODE, name: text, workDays: 2, afterId: process?.id ?? null };
+      return stepping([{ type: 'add', ...own }], own);
     },
     pin() {
       const date = addDays(START, serial);
-      // Started work takes no pin.
-      if (process?.status !== 'todo') return undefined;
-      return (
-        process &&
-        stepping(
-          [{ type: 'pin', id: process.id, date }],
-          editsOf(ofProcess!, { pinnedStart: date }),
-        )
-      );
+      return process && stepping([{ type: 'pin', id: process.id, date }], { pinnedStart: date });
     },
-    reshape() {
-      if (!process || random.below(4) === 0) {
-        const areaM2 = 100 + serial;
-        return stepping([{ type: 'plan', areaM2 }], editsOf({ id: planId }, { areaM2 }));
-      }
-      return stepping([
+    reshape: () =>
+      process &&
+      stepping([
         random.oneOf([
+          { type: 'plan', areaM2: 100 + serial },
           { type: 'workDays', id: process.id, workDays: 1 + random.below(5) },
           { type: 'move', id: process.id, by: 1 },
           { type: 'pin', id: process.id, date: null },
         ] as const)!,
-      ]);
-    },
+      ]),
     unpick: () => process && stepping([{ type: 'remove', id: process.id }]),
     undoOrRedo: () => stepping(random.below(3) > 0 ? 'undo' : 'redo'),
-    save: (): Action => ({ commit: saveCommit(planData, calendar, random.id()) as Commit }),
-    review: (): Action | false =>
-      planData.plan.status === 'saved' && { commit: reviewCommit(planData, calendar, START) },
-    discardDraft: (): Action => ({ commit: discardCommit(planData), takesAway: true }),
-    details(): Action | undefined {
-      const status = random.oneOf(['doing', 'done'] as const);
-      const body = random.oneOf([
-        { notes: text },
-        { notes: text },
-        { estimateKrw: serial },
-        { status },
-      ])!;
-      const edits = 'status' in body ? [] : editsOf({ ...ofProcess!, code: undefined }, body);
-      return process && { commit: detailsCommit(planData, process.id, body), edits };
+    save: () => scheduling(saveCommit(planData, calendar, random.id())),
+    discardDraft: () => ({ commit: discardCommit(planData) }),
+    details() {
+      const entered = random.oneOf([{ notes: text }, { notes: text }, { estimateKrw: krw }])!;
+      return process && { commit: detailsCommit(planData, process.id, entered), entered };
     },
+    fact() {
+      if (!planData.processes.some((it) => it.id === process?.id)) return undefined;
+      const actualStart = addDays('2026-01-01', serial);
+      const actualEnd = random.below(2) ? actualStart : null;
+      const body = { status: actualEnd ? 'done' : 'doing', actualStart, actualEnd } as const;
+      return writing({ type: 'updateProcess', planId, id: process!.id, body });
+    },
+
+    addItem() {
+      if (!process) return undefined;
+      // An own process's name is traced on the process alone.
+      const { processId, job } = costFieldsOf({ ...process, name: '' });
+      const body = {
+        payment: { processId, job, label: text, amountKrw: krw, date: START, isPaid: true },
+        quote: { processId, job, crewName: text, phone: '', amountKrw: krw, note: '' },
+        call: { processId, ...job, contactName: text, contactPhone: '', toldDates: [], toldOn: START },
+        tick: { key: text, doneOn: START },
+      }[kind];
+      return inForm({ type: 'createItem', kind, planId, body: { id, ...body } } as FormWrite);
+    },
+    editItem() {
+      if (!item || kind === 'tick') return undefined;
+      const body = kind === 'call' ? { contactName: text } : { amountKrw: krw };
+      return inForm({ type: 'updateItem', kind, planId, id: item.id, body } as FormWrite, item);
+    },
+    deleteItem: () => item && inForm({ type: 'deleteItem', kind, planId, id: item.id }, item),
 
     addExpense() {
-      const body = { id, category: 'food', amountKrw: serial, date: START, memo: text } as const;
-      return writing({ type: 'createExpense', planId, body }, editsOf({ id, planId }, body));
+      const body = { id, category: 'food', amountKrw: krw, date: START, memo: text } as const;
+      return inForm({ type: 'createExpense', planId, body });
     },
     editExpense() {
-      const body = random.oneOf([{ memo: text }, { amountKrw: serial }])!;
-      return (
-        expense &&
-        writing(
-          { type: 'updateExpense', planId, id: expense.id, body },
-          editsOf({ id: expense.id, planId }, body),
-        )
-      );
+      const body = random.oneOf([{ memo: text }, { amountKrw: krw }])!;
+      return expense && inForm({ type: 'updateExpense', planId, id: expense.id, body }, expense);
     },
-    deleteExpense: () => expense && writing({ type: 'deleteExpense', planId, id: expense.id }),
+    deleteExpense: () => expense && inForm({ type: 'deleteExpense', planId, id: expense.id }, expense),
 
     addDefect() {
-      const photos = Array.from({ length: 1 + random.below(2) }, random.id);
-      const body = {
-        id,
-        type: 'crack',
-        location: text,
-        notes: '',
-        status: 'open',
-        photoPaths: photos.map(photoPathOf),
-      } as const;
-      return withPhotos(
-        writing({ type: 'createDefect', planId, body }, editsOf({ id, planId }, body)),
-        photos,
-      );
+      const photoId = random.id();
+      const fields = { type: 'crack', location: text, notes: '', status: 'open' } as const;
+      const body = { id, ...fields, photoPaths: [photoPathOf(photoId)] };
+      return withPhoto(inForm({ type: 'createDefect', planId, body }), photoId);
     },
     editDefect() {
       const body = random.oneOf([{ notes: text }, { location: text }])!;
-      return (
-        defect &&
-        writing(
-          { type: 'updateDefect', planId, id: defect.id, body },
-          editsOf({ id: defect.id, planId }, body),
-        )
-      );
+      return defect && inForm({ type: 'updateDefect', planId, id: defect.id, body }, defect);
     },
-    changePhotos(): Action | undefined {
+    changePhotos() {
       if (!defect) return undefined;
-      const [droppedPhoto, ...kept] = defect.photoPaths;
-      const body = { photoPaths: [...kept, photoPathOf(id)] };
-      const action = writing(
-        { type: 'updateDefect', planId, id: defect.id, body },
-        editsOf({ id: defect.id, planId }, body),
-      );
-      return { ...withPhotos(action, [id]), droppedPhoto };
+      const photoPaths = [...defect.photoPaths.slice(random.below(2)), photoPathOf(id)];
+      const action = inForm({ type: 'updateDefect', planId, id: defect.id, body: { photoPaths } }, defect);
+      return photoPaths.length < 6 && withPhoto({ ...action, entered: [photoPathOf(id)] }, id);
     },
-    deleteDefect: () => defect && writing({ type: 'deleteDefect', planId, id: defect.id }),
+    deleteDefect: () => defect && inForm({ type: 'deleteDefect', planId, id: defect.id }, defect),
     revokeShare: () =>
-      planData.shares[0] &&
-      writing({ type: 'revokeShare', planId, token: planData.shares[0].token }),
+      planData.shares[0] && writing({ type: 'revokeShare', planId, token: planData.shares[0].token }),
   };
 }

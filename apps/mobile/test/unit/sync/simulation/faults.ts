@@ -1,30 +1,32 @@
-import assert from 'node:assert/strict';
 import { Client } from '@chagok/backend/testing';
-import { photoPathOf } from '@chagok/contract';
 import type { Device } from '../support/Device';
+import { copyAccount, forgetAccount } from '../support/serverCopy';
 import { type Answer, type Request, settle } from '../support/Wire';
-import { ACTION_WEIGHTS } from './actions';
-import { screenOf } from './Ledger';
+import { ACTION_WEIGHTS, type ActionName } from './actions';
 import type { World } from './World';
 
-const BURST = 6;
+const BURST = 5;
 
 /** What can happen at a step, and to a request, by weight. */
 export const EVENTS = {
-  act: 44,
-  network: 12,
-  burst: 14,
-  collide: 3,
-  calm: 3,
-  trigger: 5,
-  late: 5,
+  act: 40,
+  openForm: 6,
+  network: 8,
+  burst: 9,
+  cross: 8,
+  collide: 2,
+  calm: 4,
+  trigger: 3,
+  late: 4,
   toggleOffline: 2,
   restart: 2,
   armCrash: 2,
   toggleFullDisk: 1,
   expire: 1,
-  answerRejection: 3,
+  answer: 5,
   share: 1,
+  backUp: 3,
+  restore: 3,
 };
 const FATES = {
   works: 20,
@@ -37,40 +39,53 @@ const FATES = {
   proxyRefuses: 1,
 };
 
+/** What two people do to one record, neither seeing the other. */
+const CROSSINGS: readonly (readonly ActionName[])[] = [
+  ['details', 'details'],
+  ['fact', 'fact'],
+  ['editExpense', 'editExpense'],
+  ['changePhotos', 'changePhotos'],
+  ['editExpense', 'deleteExpense'],
+  ['changePhotos', 'deleteDefect'],
+  ['editItem', 'deleteItem'],
+  ['details', 'unpick', 'save'],
+  ['addItem', 'unpick', 'save'],
+  ['fact', 'unpick', 'save'],
+  ['pin', 'unpick', 'save'],
+  ['addDefect', 'deletePlan'],
+];
+
 export async function step(world: World, device: Device, event: keyof typeof EVENTS) {
+  const { random, wire, backend } = world;
+  const rival = world.devices.find((other) => other !== device)!;
+  const client = new Client(backend.api, device.session.token);
   if (event !== 'act' && event !== 'network') world.note(device, event);
   switch (event) {
     case 'act':
-      return world.act(device, world.random.weighted(ACTION_WEIGHTS));
+    case 'openForm':
+      return world.act(device, random.weighted(ACTION_WEIGHTS), undefined, event === 'openForm');
     case 'network':
-      return (
-        world.wire.waiting.length > 0 &&
-        carry(world, world.wire.take(world.random.below(world.wire.waiting.length)))
-      );
+      return wire.waiting.length > 0 && carry(world, wire.take(random.below(wire.waiting.length)));
     case 'burst':
       void device.engine.refresh();
       for (let count = 0; count < BURST; count++)
         await settle().then(() => step(world, device, 'network'));
       return;
+    case 'cross': {
+      const [first, ...answers] = random.oneOf(CROSSINGS)!;
+      await world.act(device, first, undefined, random.below(3) === 0);
+      for (const action of answers) await world.act(rival, action);
+      return;
+    }
     case 'collide':
-      return collide(
-        world,
-        device,
-        world.random.oneOf([
-          'renamePlan',
-          'editExpense',
-          'editDefect',
-          'details',
-          'save',
-        ] as const)!,
-      );
+      return collide(world, device, rival, random.oneOf(['editPlan', 'editExpense', 'details', 'save'] as const)!);
     case 'calm':
       void device.engine.refresh();
-      return world.wire.drain((request) =>
+      return wire.drain((request) =>
         world.offline.has(world.senderOf(request)!) ? undefined : world.deliver(request),
       );
     case 'trigger':
-      return world.random.below(2) ? device.fireTimers() : void device.engine.refresh();
+      return random.below(2) ? device.fireTimers() : void device.engine.refresh();
     case 'late':
       return world.delayed.shift()?.();
     case 'toggleOffline':
@@ -78,30 +93,52 @@ export async function step(world: World, device: Device, event: keyof typeof EVE
     case 'restart':
       return world.restart(device);
     case 'armCrash':
-      return (device.disk.crashAfter = 1 + world.random.below(6));
+      return (device.disk.crashAfter = 1 + random.below(6));
     case 'toggleFullDisk':
       return (device.disk.isFull = !device.disk.isFull);
     case 'expire':
-      return new Client(world.backend.api, device.session.token).call('DELETE', '/auth/session');
-    case 'answerRejection':
-      return answerRejection(world, device, world.random.below(2) ? 'retry' : 'discard');
-    case 'share': {
-      const defectIds = device.data.plans
-        .flatMap(({ defects }) => defects.map(({ id }) => id))
-        .slice(0, 1);
-      return world.server.call('POST', '/shares', { defectIds }).then(() => world.readServer());
+      return client.call('DELETE', '/auth/session');
+    case 'answer': {
+      const review = !device.openForm && random.oneOf(device.reviews);
+      return review && world.answer(device, review, random.below(2) > 0);
     }
+    case 'share': {
+      const defects = device.data.plans.flatMap((it) => it.defects);
+      return client.call('POST', '/shares', { defectIds: defects.slice(0, 1).map(({ id }) => id) });
+    }
+    case 'backUp':
+      return backUp(world, device);
+    case 'restore':
+      return restore(world);
   }
 }
 
+/** Some backups are older than the account. */
+async function backUp(world: World, { session }: Device) {
+  if (world.ledger.mayGoBack || world.rollBack) return;
+  const { api } = world.backend;
+  const { id } = session.user;
+  world.rollBack = world.random.below(5) > 0 ? await copyAccount(api, id) : () => forgetAccount(api, id);
+}
+
+async function restore(world: World) {
+  if (!world.rollBack) return;
+  world.note(undefined, 'the server goes back');
+  world.backend.clock.advance(1000);
+  await world.rollBack();
+  world.rollBack = undefined;
+  world.ledger.mayGoBack = true;
+}
+
 /** Chance alone seldom puts another device's edit between a lost reply and its retry. */
-async function collide(world: World, device: Device, action: keyof typeof ACTION_WEIGHTS) {
-  const rival = world.devices.find((other) => other !== device)!;
+async function collide(world: World, device: Device, rival: Device, action: ActionName) {
   await world.act(device, action);
   await world.wire.drain((request) => world.deliver(request).then(() => undefined));
   await world.recover(rival);
-  await world.act(rival, action);
   void rival.engine.refresh();
+  await world.wire.drain((request) => world.deliver(request));
+  await world.recover(rival);
+  await world.act(rival, action);
   await world.wire.drain((request) => world.deliver(request));
 }
 
@@ -122,19 +159,3 @@ async function carry(world: World, request: Request) {
   return request.answer(heard[fate]);
 }
 
-async function answerRejection(world: World, device: Device, answer: 'retry' | 'discard') {
-  const queued = world.random.oneOf(device.rejected);
-  if (!queued) return;
-  world.note(device, `${answer} ${queued.write.type} (${queued.rejection?.code})`);
-  assert.notEqual(
-    queued.rejection?.code,
-    'not_found',
-    'A write names something that never existed.',
-  );
-  if (answer === 'retry')
-    return void device.engine.retry(queued.id).catch(() => assert.ok(device.disk.isFull));
-  const before = screenOf(device);
-  if (!(await world.isStored(device, device.engine.discard(queued.id)))) return;
-  world.ledger.tookAway(device, before);
-  if (queued.write.type === 'uploadPhoto') world.ledger.removed.add(photoPathOf(queued.write.id));
-}

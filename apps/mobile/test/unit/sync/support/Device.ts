@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { signIn } from '@chagok/backend/testing';
+import { Client, signIn } from '@chagok/backend/testing';
 import type { Session } from '@chagok/contract';
 import { createTransport } from '@/lib/sync/transport';
+import { claimEarlierAccount } from '@/lib/session/earlierAccounts';
 import { type AccountData, planDataOf } from '@/lib/store/accountData';
 import { AccountStore } from '@/lib/store/AccountStore';
 import { DeviceDatabase } from '@/lib/store/DeviceDatabase';
@@ -51,7 +52,16 @@ export class Device {
   }
 
   async signIn(name: string) {
+    this.engine?.stop();
     this.session = await signIn(this.wire.api, name);
+    const database = await DeviceDatabase.open(this.disk.connect());
+    const client = new Client(this.wire.api, this.session.token);
+    await claimEarlierAccount(this.session.user, {
+      database,
+      wasDeleted: async (id) => (await client.ok('GET', `/deleted-accounts?id=${id}`)).isDeleted,
+      erase: ({ id }) => database.erase(id),
+      handOver: async () => {},
+    });
     return this.restart();
   }
 

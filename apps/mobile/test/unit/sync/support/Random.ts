@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 /** The same seed gives the same numbers and ids. */
 export class Random {
@@ -7,7 +7,7 @@ export class Random {
   constructor(private readonly seed: number) {}
 
   private hex() {
-    return createHash('md5').update(`${this.seed}:${this.count++}`).digest('hex');
+    return hash('md5', `${this.seed}:${this.count++}`);
   }
 
   below(limit: number) {

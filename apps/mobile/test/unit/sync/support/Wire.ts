@@ -1,6 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Api } from '@chagok/backend';
-import { WRITE_ID_HEADER } from '@chagok/contract';
 import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
 export type Answer = Pick<AxiosResponse, 'status'> &
@@ -22,8 +21,8 @@ export class Wire {
   readonly waiting: Request[] = [];
   /** Every request that was made, in order. */
   readonly log: string[] = [];
-  keepsWriteIds = true;
-  afterWrite = async () => {};
+  /** Taken off every write, to show what it is for. */
+  droppedHeader?: string;
 
   readonly http = axios.create({
     adapter: (config) =>
@@ -50,10 +49,10 @@ export class Wire {
   }
 
   /** Hands a request to the backend. The device has not heard the answer yet. */
-  async deliver({ line, config }: Request): Promise<Answer> {
+  async deliver({ config }: Request): Promise<Answer> {
     const encoded = config.data instanceof FormData ? new Response(config.data) : undefined;
     const headers = config.headers.concat(encoded && Object.fromEntries(encoded.headers));
-    if (!this.keepsWriteIds) headers.delete(WRITE_ID_HEADER);
+    if (this.droppedHeader && config.method !== 'get') headers.delete(this.droppedHeader);
     // XMLHttpRequest does the same.
     if (config.data === undefined) headers.delete('content-type');
     const reply = await this.api.inject({
@@ -62,7 +61,6 @@ export class Wire {
       headers: headers.toJSON(true) as Record<string, string>,
       payload: encoded ? Buffer.from(await encoded.arrayBuffer()) : config.data,
     });
-    if (!/^GET|photos$/.test(line) && reply.statusCode < 300) await this.afterWrite();
     return {
       status: reply.statusCode,
       data: reply.body,
