@@ -13,7 +13,7 @@ export function viewOf({
   moveInDate = null as string | null,
 } = {}): ScheduleView {
   const calendar = calendarOf(offDays);
-  const empty = { startDate: '2027-04-26', areaM2: 84, processes: [] };
+  const empty = { startDate: '2027-04-26', areaM2: 84, moveInDate, processes: [] };
   const picks = codes.map((code) => ({ type: 'pick', id: code, code }) as const);
   const schedule = editSchedule(empty, [...picks, ...edits], calendar);
   const plan = { startDate: empty.startDate, moveInDate } as Plan;
