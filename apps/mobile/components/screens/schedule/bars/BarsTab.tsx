@@ -147,7 +147,7 @@ export function BarsTab({ view, today, onOpen, onPin }: TabProps): ReactNode {
                     rows={rows}
                     holds={holds}
                     geometry={geometry}
-                    contentWidth={contentWidth}
+                    edge={isFitted ? width : undefined}
                   />
                 )}
                 {rest && !held ? (

@@ -9,22 +9,23 @@ interface Props {
   rows: readonly ChartRow[];
   holds: ReadonlyMap<string, string>;
   geometry: Geometry;
-  contentWidth: number;
+  /** Where the chart ends, if it does not scroll. */
+  edge: number | undefined;
 }
 
 const ROOM = 190;
 
 /** What holds each bar, written after it, or before it where the chart ends too soon. */
-export function Holds({ rows, holds, geometry, contentWidth }: Props): ReactNode {
+export function Holds({ rows, holds, geometry, edge }: Props): ReactNode {
   const { rowHeight, barTop, textScale } = geometry;
   return rows.map(({ row, process }) => {
     const text = holds.get(process.id);
     if (!text) return null;
     const { left, right } = extentOf(geometry, process);
-    const isAfter = contentWidth - right >= Math.min(ROOM * textScale, left);
-    const side = isAfter
-      ? { left: right + space.sm, maxWidth: contentWidth - right - space.sm }
-      : { right: contentWidth - left + space.sm, maxWidth: left - space.xxl };
+    const side =
+      edge === undefined || edge - right >= Math.min(ROOM * textScale, left)
+        ? { left: right + space.sm, maxWidth: edge && edge - right - space.sm }
+        : { right: edge - left + space.sm, maxWidth: left - space.xxl };
     return (
       <Text
         key={process.id}
