@@ -69,6 +69,15 @@ describe('payments', () => {
     expect(back.paidKrw).toBe(300_000);
   });
 
+  test('pass to their trade when it is picked again', async () => {
+    const { owner, path, save, first, processes, readFirst } = await savedPlan({ paidKrw: 50_000 });
+    const again = { ...first, id: randomUUID(), paidKrw: 0 };
+    const repicked = newSave(save.revision, [again, ...processes.slice(1)]);
+    expect((await owner.ok('PUT', `${path}/processes`, repicked))[0].paidKrw).toBe(50_000);
+    await owner.ok('PATCH', `${path}/payments/${first.id}`, { amountKrw: 70_000 });
+    expect((await readFirst()).paidKrw).toBe(70_000);
+  });
+
   test('are neither another kind nor another user’s', async () => {
     const { owner, path, first, user } = await savedPlan();
     const { id } = await owner.ok('POST', `${path}/payments`, newPayment(first.id, 1));

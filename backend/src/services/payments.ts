@@ -1,45 +1,49 @@
 import { randomUUID } from 'node:crypto';
-import { firstPayment, LIMITS, paidSum } from '@chagok/contract';
-import { createItem, deleteItem, listItems, updateItem } from './planItems';
+import {
+  firstPayment,
+  paidSum,
+  type Payment,
+  type PlanProcess,
+  processOfItem,
+} from '@chagok/contract';
+import { createItem, deleteItem, updateItem } from './planItems';
 import { isUnused } from './records';
 import type { Write } from './write';
 
 // A process's `paidKrw` is the sum of its paid payments. A caller may read it, or set it.
 
-export async function paidSumOf({ db }: Write, planId: string, processId: string): Promise<number> {
-  return Math.min(paidSum(await listItems(db, 'payment', { planId, processId })), LIMITS.maxKrw);
-}
-
-/** The ids of the plan's processes, present or removed, that have payments. */
-export async function processesWithPayments(
-  { db }: Write,
-  planId: string,
-): Promise<Set<string | null>> {
+/** Its own, and those that its trade left behind when it was removed before. Oldest first. */
+export async function paymentsOf({ db }: Write, process: PlanProcess): Promise<Payment[]> {
+  const { id, planId } = process;
+  const present = db.selectFrom('processes').select('id').where('planId', '=', planId);
   const rows = await db
     .selectFrom('planItems')
-    .select('processId')
-    .distinct()
+    .select('json')
     .where((eb) => eb.and({ planId, kind: 'payment' }))
+    .where((eb) => eb('processId', '=', id).or('processId', 'not in', present))
+    .orderBy('createdAt')
+    .orderBy('id')
     .execute();
-  return new Set(rows.map(({ processId }) => processId));
+  return rows
+    .map(({ json }): Payment => JSON.parse(json))
+    .filter((payment) => processOfItem(payment, [process]));
 }
 
 /** More goes to the payment without a date; less comes off it first, and then off the newest. */
 export async function setPaidSum(
   write: Write,
-  planId: string,
-  processId: string,
+  process: PlanProcess,
   paidKrw: number,
 ): Promise<void> {
-  const place = { kind: 'payment', planId } as const;
-  const paid = (await listItems(write.db, 'payment', { planId, processId }))
+  const place = { kind: 'payment', planId: process.planId } as const;
+  const paid = (await paymentsOf(write, process))
     .filter(({ isPaid }) => isPaid)
     .reverse()
     .sort((first, second) => Number(first.date !== null) - Number(second.date !== null));
   let missing = paidKrw - paidSum(paid);
 
   if (missing > 0 && paid[0]?.date !== null) {
-    const payment = firstPayment(processId, missing);
+    const payment = firstPayment(process, missing);
     const id = (await isUnused(write, { ...place, id: payment.id })) ? payment.id : randomUUID();
     return createItem(write, place, { ...payment, id });
   }

@@ -1,7 +1,10 @@
 import {
   LIMITS,
+  paidSum,
   patchedProcess,
+  processOfItem,
   savedProcess,
+  type Payment,
   type PlanProcess,
   type ProcessPatch,
   type ScheduleSave,
@@ -9,10 +12,10 @@ import {
 import { compiledOnce } from '../database/compiledOnce';
 import type { Database } from '../database/openDatabase';
 import { Refusal } from '../Refusal';
-import { paidSumOf, processesWithPayments, setPaidSum } from './payments';
+import { paymentsOf, setPaidSum } from './payments';
 import { listItems } from './planItems';
 import { loadPlan, storePlan } from './plans';
-import { bury, matching, requireOwn, type Owner, type Selection } from './records';
+import { bury, countOf, matching, requireOwn, type Owner, type Selection } from './records';
 import type { Write } from './write';
 
 export async function listProcesses(db: Database, selection: Selection): Promise<PlanProcess[]> {
@@ -69,11 +72,13 @@ async function storeProcesses({ db, stamp }: Write, processes: PlanProcess[]): P
   return stored.map(({ id }) => id);
 }
 
-async function refreshPaidSum(write: Write, planId: string, id: string): Promise<void> {
-  const [process] = await listProcesses(write.db, { planId, id });
-  const paidKrw = await paidSumOf(write, planId, id);
-  if (process && process.paidKrw !== paidKrw)
-    await storeProcesses(write, [{ ...process, paidKrw }]);
+async function storePaidSum(
+  write: Write,
+  process: PlanProcess,
+  payments: Payment[],
+): Promise<void> {
+  const paidKrw = Math.min(paidSum(payments), LIMITS.maxKrw);
+  if (process.paidKrw !== paidKrw) await storeProcesses(write, [{ ...process, paidKrw }]);
 }
 
 /** Changes one payment, and keeps `paidKrw` right on the process that it had and the one it has. */
@@ -85,17 +90,19 @@ export async function changePayment(
   const before = await listItems(write.db, 'payment', payment);
   await change();
   const after = await listItems(write.db, 'payment', payment);
-  for (const id of new Set([...before, ...after].map(({ processId }) => processId))) {
-    await refreshPaidSum(write, payment.planId, id);
+  const processes = await listProcesses(write.db, { planId: payment.planId });
+  for (const process of new Set([...before, ...after].map((it) => processOfItem(it, processes)))) {
+    if (process) await storePaidSum(write, process, await paymentsOf(write, process));
   }
 }
 
 /** A new process may have payments already, or bring a figure that becomes its first. */
 async function settlePayments(write: Write, planId: string, added: PlanProcess[]): Promise<void> {
-  const paidFor = await processesWithPayments(write, planId);
-  for (const { id, paidKrw } of added) {
-    if (paidFor.has(id)) await refreshPaidSum(write, planId, id);
-    else if (paidKrw > 0) await setPaidSum(write, planId, id, paidKrw);
+  const hasAny = (await countOf(write.db, 'payment', { planId })) > 0;
+  for (const process of added) {
+    const payments = hasAny ? await paymentsOf(write, process) : [];
+    if (payments.length > 0) await storePaidSum(write, process, payments);
+    else if (process.paidKrw > 0) await setPaidSum(write, process, process.paidKrw);
   }
 }
 
@@ -165,5 +172,6 @@ export async function updateProcess(
     throw new Refusal('invalid', 'actualEnd: must not be before actualStart', 'actualEnd');
   }
   await storeProcesses(write, patched);
-  if (patch.paidKrw !== undefined) await setPaidSum(write, planId, id, patch.paidKrw);
+  const [process] = patched;
+  if (process && patch.paidKrw !== undefined) await setPaidSum(write, process, patch.paidKrw);
 }

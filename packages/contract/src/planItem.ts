@@ -101,8 +101,12 @@ export function processOfItem<Process extends Job & { id: string }>(
 }
 
 /** A figure that came as `paidKrw`. It takes its process's id, so every device makes the same one. */
-export function firstPayment(processId: string, amountKrw: number): ItemCreate<'payment'> {
-  return { id: processId, processId, label: '', amountKrw, date: null, isPaid: true };
+export function firstPayment(
+  process: Job & { id: string },
+  amountKrw: number,
+): ItemCreate<'payment'> {
+  const { id } = process;
+  return { ...costFieldsOf(process), id, label: '', amountKrw, date: null, isPaid: true };
 }
 
 export function paidSum(payments: readonly Pick<Payment, 'amountKrw' | 'isPaid'>[]): number {

@@ -1,6 +1,7 @@
 import { FACT_FIELDS, pickFields, PROCESS_DEFAULTS, type ScheduledProcess } from '@chagok/contract';
 import type { IsoDate } from './days';
-import { rearrange, type Schedule } from './plan/schedule';
+import { editSchedule } from './plan/editSchedule';
+import type { Schedule } from './plan/schedule';
 import type { WorkCalendar } from './workCalendar';
 
 // Two plans as options for one renovation.
@@ -25,10 +26,8 @@ export function copySchedule(
     sharesDayWith: process.sharesDayWith.flatMap((id) => newIds.get(id) ?? []),
     acceptedWarnings: process.acceptedWarnings.map((key) => key.split(' ').map(renamed).join(' ')),
   }));
-  return rearrange(
-    { ...schedule, startDate, moveInDate: ahead(schedule.moveInDate), processes },
-    calendar,
-  );
+  const restart = { type: 'plan', startDate, moveInDate: ahead(schedule.moveInDate) } as const;
+  return editSchedule({ ...schedule, processes }, [restart], calendar);
 }
 
 const COMPARED = ['workDays', 'estimateKrw', 'contactName', 'pinnedStart'] as const;

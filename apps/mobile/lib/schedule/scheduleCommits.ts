@@ -67,7 +67,8 @@ function saveWrite(
       revision,
       status,
       ...pickFields(schedule, PLAN_CHOICE_FIELDS),
-      processes: [...schedule.processes],
+      // The backend would make a payment of a figure that a returning process still carries.
+      processes: schedule.processes.map(({ paidKrw, ...process }) => process),
     },
     change: changeBetween(stored, schedule),
   };

@@ -75,7 +75,11 @@ async function upgradeProcesses(db: Database): Promise<void> {
         .where('id', '=', id)
         .execute();
       if (process.paidKrw === 0) continue;
-      const payment = { ...firstPayment(id, process.paidKrw), planId, createdAt: plan.createdAt };
+      const payment = {
+        ...firstPayment(process, process.paidKrw),
+        planId,
+        createdAt: plan.createdAt,
+      };
       const row = { id, userId, version, planId, kind: 'payment', processId: id };
       await db
         .insertInto('planItems')

@@ -2,14 +2,11 @@ import {
   DETAIL_FIELDS,
   FACT_FIELDS,
   PROCESS_DEFAULTS,
-  type ProcessPatch,
   type ScheduledProcess,
 } from '@chagok/contract';
 import { daysBetween } from '../days';
 import { spanOf } from './progress';
 import type { Schedule } from './schedule';
-
-export type EnteredField = Exclude<keyof ProcessPatch, 'name'>;
 
 export interface Move {
   before: ScheduledProcess;
@@ -42,15 +39,12 @@ export function compareSchedules(from: Schedule, to: Schedule): ScheduleComparis
   return { moved, added, removed: [...unmatched.values()], finishShift };
 }
 
-/** What the user has typed or recorded on a process, apart from what it is called. */
-export function enteredFields(process: ScheduledProcess): EnteredField[] {
-  return [...DETAIL_FIELDS, ...FACT_FIELDS].filter(
-    (field): field is EnteredField =>
-      field !== 'name' && process[field] !== PROCESS_DEFAULTS[field],
-  );
-}
+/** Its name says which work it is, and what was paid stays behind as payments. */
+const ENTERED_FIELDS = [...DETAIL_FIELDS, ...FACT_FIELDS].filter(
+  (field) => field !== 'name' && field !== 'paidKrw',
+);
 
 /** Whether anything that the user entered would go with this process. */
 export function hasDetails(process: ScheduledProcess): boolean {
-  return enteredFields(process).length > 0;
+  return ENTERED_FIELDS.some((field) => process[field] !== PROCESS_DEFAULTS[field]);
 }

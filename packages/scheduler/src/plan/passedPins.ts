@@ -1,8 +1,11 @@
 import type { ScheduledProcess } from '@chagok/contract';
-import { type IsoDate, toDate, toDay } from '../days';
+import { type IsoDate, toDate } from '../days';
+import { shifted } from '../rules/pushLater';
 import type { WorkCalendar } from '../workCalendar';
 import { editSchedule } from './editSchedule';
+import { findRisks } from './risks';
 import type { Schedule } from './schedule';
+import type { EditOf, ScheduleEdit } from './scheduleEdit';
 
 export interface PinMove {
   process: ScheduledProcess;
@@ -10,42 +13,52 @@ export interface PinMove {
   to: IsoDate;
 }
 
-function workDaysFrom(from: IsoDate, to: IsoDate, calendar: WorkCalendar): number {
-  let count = 0;
-  for (let day = toDay(from); day < toDay(to); day += 1) count += Number(calendar.isWorkDay(day));
-  return count;
+export interface PinsAlong {
+  moves: PinMove[];
+  /** The plan's edit together with those moves. */
+  edits: ScheduleEdit[];
+}
+
+function clashes(schedule: Schedule, id: string, calendar: WorkCalendar): boolean {
+  return findRisks(schedule, calendar).some((it) => it.kind !== 'noise' && it.process.id === id);
 }
 
 /**
  * How the pins would follow a later start. One that the start passes moves by as many work days.
  * Any other is a booking that stays, unless the work before it now runs into it.
  */
-export function pinsAfterStart(
+export function withPinsAlong(
   before: Schedule,
-  startDate: IsoDate,
+  edit: EditOf<'plan'>,
   calendar: WorkCalendar,
-): PinMove[] {
-  if (startDate <= before.startDate) return [];
-  const shift = workDaysFrom(before.startDate, startDate, calendar);
-  const unpinnedStart = (schedule: Schedule, id: string): IsoDate | undefined =>
-    editSchedule(schedule, [{ type: 'pin', id, date: null }], calendar).processes.find(
-      (process) => process.id === id,
-    )?.start;
+  today: IsoDate,
+): PinsAlong {
+  const { startDate = before.startDate } = edit;
+  if (startDate <= before.startDate) return { moves: [], edits: [edit] };
+  const pinned = before.processes.flatMap((process) =>
+    process.status === 'todo' && process.pinnedStart ? { process, from: process.pinnedStart } : [],
+  );
+  const pin = (id: string, date: IsoDate | null): ScheduleEdit => ({ type: 'pin', id, date });
 
+  // With the pins lifted, the rest keeps its order instead of working round them.
+  const edits = [...pinned.map(({ process }) => pin(process.id, null)), edit];
+  let after = editSchedule(before, edits, calendar, today);
   const moves: PinMove[] = [];
-  let after = editSchedule(before, [{ type: 'plan', startDate }], calendar);
-  for (const process of before.processes) {
-    const { id, status, pinnedStart: from } = process;
-    if (from === null || status !== 'todo') continue;
-    const shifted = toDate(calendar.addWorkDays(toDay(from), shift));
-    const wasEarly = from < (unpinnedStart(before, id) ?? from);
-    // A pin that the user had set early keeps its place among the rest.
-    const earliest = wasEarly ? startDate : (unpinnedStart(after, id) ?? from);
-    const wanted = from < startDate || (wasEarly && moves.length > 0) ? shifted : from;
-    const to = wanted > earliest ? wanted : earliest;
-    if (to === from) continue;
-    moves.push({ process, from, to });
-    after = editSchedule(after, [{ type: 'pin', id, date: to }], calendar);
+  for (const { process, from } of pinned) {
+    const { id } = process;
+    // A clash that the user had accepted moves along as a whole.
+    const hadClash = clashes(before, id, calendar);
+    const follows = from < startDate || (hadClash && moves.length > 0);
+    const wanted = follows ? toDate(shifted(from, before.startDate, startDate, calendar)) : from;
+    const place = after.processes.findIndex((it) => it.id === id);
+    const unpinned = after.processes[place]?.start ?? wanted;
+    const tried = editSchedule(after, [pin(id, wanted)], calendar, today);
+    const fits = tried.processes[place]?.id === id && !clashes(tried, id, calendar);
+    const to = fits || hadClash || wanted > unpinned ? wanted : unpinned;
+
+    if (to !== from) moves.push({ process, from, to });
+    edits.push(pin(id, to));
+    after = to === wanted ? tried : editSchedule(after, [pin(id, to)], calendar, today);
   }
-  return moves;
+  return { moves, edits };
 }

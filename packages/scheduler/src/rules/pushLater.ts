@@ -34,7 +34,7 @@ function intendedOrder(
 }
 
 /** As many work days after the plan's new start as it was after the old one. */
-function shifted(start: IsoDate, from: IsoDate, to: IsoDate, calendar: WorkCalendar): Day {
+export function shifted(start: IsoDate, from: IsoDate, to: IsoDate, calendar: WorkCalendar): Day {
   const offset = datesFrom(from, start)
     .slice(0, -1)
     .filter((date) => calendar.isWorkDay(toDay(date))).length;

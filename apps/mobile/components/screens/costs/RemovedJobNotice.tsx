@@ -1,23 +1,26 @@
+import { processOfItem } from '@chagok/contract';
 import { type ReactNode, useState } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { movePaidToExpenses } from '@/lib/costs/costActions';
 import { jobName } from '@/lib/costs/useJobAccounts';
-import { useToday } from '@/lib/dates/useToday';
 import { useFormat } from '@/lib/i18n/useFormat';
+import { useScheduleView } from '@/lib/schedule/useScheduleView';
 import type { CostProps } from './costProps';
 
 export function RemovedJobNotice({ planId, account }: CostProps): ReactNode {
   const format = useFormat();
   const { t } = format;
-  const today = useToday();
+  const { stored, today } = useScheduleView();
+  // Until its removal is saved, its estimate still counts, and Discard would bring it back.
+  const isStillSaved = processOfItem(account, stored.processes) !== undefined;
   const [confirming, setConfirming] = useState(false);
   const name = jobName(account, format);
   const amount = format.krw(account.paidKrw);
   return (
     <Banner text={t('costs.gone.note', { name })}>
-      {account.paidKrw > 0 ? (
+      {account.paidKrw > 0 && !isStillSaved ? (
         <Button
           kind="outlined"
           label={t('costs.gone.toExpense', { amount })}

@@ -1,5 +1,5 @@
-import { isNeverSaved } from '@chagok/contract';
-import { type IsoDate, pinsAfterStart, type PinMove } from '@chagok/scheduler';
+import { isNeverSaved, type PlanChoices } from '@chagok/contract';
+import { type PinsAlong, withPinsAlong } from '@chagok/scheduler';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { Banner } from '@/components/ui/Banner';
@@ -18,7 +18,7 @@ import type { PlanFields } from './planFormSchema';
 export function EditPlanScreen(): ReactNode {
   const format = useFormat();
   const { t } = format;
-  const { plan, schedule, calendar } = useScheduleView();
+  const { plan, schedule, calendar, today } = useScheduleView();
   const { then } = useLocalSearchParams<{ then?: 'back' }>();
   const [movesPins, setMovesPins] = useState(true);
   // Only what differs from the opened form is sent, so another device's edit to the rest survives.
@@ -30,8 +30,8 @@ export function EditPlanScreen(): ReactNode {
       moveInDate: schedule.moveInDate,
     },
   });
-  const pinMoves = (startDate: IsoDate): PinMove[] =>
-    startDate === opened.choices.startDate ? [] : pinsAfterStart(schedule, startDate, calendar);
+  const pinsAlong = (choices: Partial<PlanChoices>): PinsAlong =>
+    withPinsAlong(schedule, { type: 'plan', ...choices }, calendar, today);
 
   function detailWrites({ name, budgetKrw }: Pick<PlanFields, 'name' | 'budgetKrw'>): FormWrite[] {
     const body = changedFields(opened.details, { name, budgetKrw });
@@ -41,11 +41,10 @@ export function EditPlanScreen(): ReactNode {
   async function save(fields: PlanFields): Promise<'pick' | 'back' | null> {
     const { startDate, areaM2, moveInDate } = fields;
     const choices = changedFields(opened.choices, { startDate, areaM2, moveInDate });
-    const pins = (movesPins ? pinMoves(startDate) : []).map(
-      ({ process, to }) => ({ type: 'pin', id: process.id, date: to }) as const,
-    );
+    const edits =
+      choices && (movesPins ? pinsAlong(choices).edits : [{ type: 'plan', ...choices } as const]);
     const isStored =
-      (!choices || (await stepSchedule(plan.id, [{ type: 'plan', ...choices }, ...pins]))) &&
+      (!edits || (await stepSchedule(plan.id, edits))) &&
       (await commit({ writes: detailWrites(fields) }));
     if (!isStored) return null;
     // New dates are a draft, which has to be seen to be saved.
@@ -64,8 +63,12 @@ export function EditPlanScreen(): ReactNode {
         areaM2: String(opened.choices.areaM2),
       }}
       notice={isNeverSaved(plan) ? null : <Banner text={t('planForm.movesDates')} />}
-      belowStart={(startDate) => (
-        <PassedPins moves={pinMoves(startDate)} isMoving={movesPins} onChange={setMovesPins} />
+      belowStart={(typed) => (
+        <PassedPins
+          moves={pinsAlong(changedFields<Partial<PlanChoices>>(opened.choices, typed) ?? {}).moves}
+          isMoving={movesPins}
+          onChange={setMovesPins}
+        />
       )}
       unsavedWrites={detailWrites}
       onSave={save}

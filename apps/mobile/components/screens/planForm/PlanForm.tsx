@@ -1,4 +1,4 @@
-import { dateSchema, parseKrw } from '@chagok/contract';
+import { dateSchema, parseArea, parseKrw } from '@chagok/contract';
 import type { IsoDate } from '@chagok/scheduler';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Href, router } from 'expo-router';
@@ -28,7 +28,8 @@ interface Props {
   earliestStart?: IsoDate;
   notice?: ReactNode;
   disabled?: boolean;
-  belowStart?: (startDate: IsoDate) => ReactNode;
+  /** Gets the start and the area as typed so far, once both can be read. */
+  belowStart?: (typed: Pick<PlanFields, 'startDate' | 'areaM2'>) => ReactNode;
   /** What is shown to the user if another device deletes the plan under the open form. */
   unsavedWrites?: (fields: Pick<PlanFields, 'name' | 'budgetKrw'>) => FormWrite[];
   /** Gives where to go next, or null if nothing was stored. */
@@ -47,6 +48,8 @@ export function PlanForm(props: Props): ReactNode {
   const { guardSheet, allowLeaving } = useLeaveGuard(isDirty);
   const start = useDateField(control, 'startDate');
   const moveIn = useDateField(control, 'moveInDate');
+  const areaField = useField(control, 'areaM2');
+  const area = parseArea(areaField.value);
   useOpenForm(() => {
     const { name, budgetKrw } = getValues();
     const budget = parseKrw(budgetKrw);
@@ -83,14 +86,16 @@ export function PlanForm(props: Props): ReactNode {
         hint={t('planForm.nameHint')}
       />
       <DateField {...start} label={t('planForm.startDate')} min={earliestStart} />
-      {dateSchema.safeParse(start.value).success ? props.belowStart?.(start.value) : null}
+      {'value' in area && dateSchema.safeParse(start.value).success
+        ? props.belowStart?.({ startDate: start.value, areaM2: area.value })
+        : null}
       <AmountField
         {...useField(control, 'budgetKrw')}
         large
         label={t('planForm.budget')}
         hint={t('input.krwHint')}
       />
-      <AreaField {...useField(control, 'areaM2')} />
+      <AreaField {...areaField} />
       <View>
         <DateField
           {...moveIn}

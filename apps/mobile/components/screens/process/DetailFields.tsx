@@ -47,7 +47,7 @@ export function DetailFields({ plan, process }: Props): ReactNode {
   return (
     <>
       {process.code === OWN_CODE ? <DetailText {...ids} name="name" stored={process.name} /> : null}
-      <View>
+      <View style={layout.stack}>
         <EstimateField
           {...ids}
           estimateKrw={estimateKrw}

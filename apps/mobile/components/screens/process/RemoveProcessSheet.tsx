@@ -8,8 +8,7 @@ import { useFormat } from '@/lib/i18n/useFormat';
 /** Whether removing it takes more than a tick would put back. */
 export function isWorthAsking(process: ScheduledProcess, accounts: readonly JobAccount[]): boolean {
   const { quotes = [], payments = [] } = accounts.find((it) => it.processId === process.id) ?? {};
-  const isUnderWay = process.status !== 'todo' || process.pinnedStart !== null;
-  return isUnderWay || hasDetails(process) || quotes.length + payments.length > 0;
+  return process.pinnedStart !== null || hasDetails(process) || quotes.length + payments.length > 0;
 }
 
 interface Props {
@@ -28,6 +27,8 @@ export function RemoveProcessSheet({ process, onConfirm, onClose }: Props): Reac
     estimateKrw !== null && t('picker.remove.estimate', { amount: krw(estimateKrw) }),
     contactName + contactPhone !== '' && t('picker.remove.contact'),
     notes !== '' && t('picker.remove.notes'),
+    process.orderedOn !== null && t('picker.remove.ordered'),
+    process.visitTime !== null && t('picker.remove.visitTime'),
   );
   const records = listed(
     quotes.length > 0 && t('costs.quote.count', { count: quotes.length }),

@@ -65,12 +65,13 @@ function draftedFacts(process: PlanProcess, { start, end }: OldFields = {}): Wri
 }
 
 /** What shows a figure that was still queued or drafted. The server ends with the same payment. */
-function unsentPayment({ id, planId, paidKrw }: PlanProcess, confirmedKrw: number): Write[] {
+function unsentPayment(process: PlanProcess, confirmedKrw: number): Write[] {
+  const { id, planId, paidKrw } = process;
   const place = { kind: 'payment', planId } as const;
   if (paidKrw === confirmedKrw) return [];
   if (paidKrw === 0) return [{ ...place, type: 'deleteItem', id }];
   return confirmedKrw === 0
-    ? [{ ...place, type: 'createItem', body: firstPayment(id, paidKrw) }]
+    ? [{ ...place, type: 'createItem', body: firstPayment(process, paidKrw) }]
     : [{ ...place, type: 'updateItem', id, body: { amountKrw: paidKrw } }];
 }
 
@@ -115,8 +116,9 @@ export function forSiteWork(entries: readonly Entry[]): Entry[] {
   ];
   const payments = [...confirmed.values()]
     .filter(({ paidKrw }) => paidKrw > 0)
-    .map(({ id, planId, paidKrw }) => {
-      return { ...firstPayment(id, paidKrw), planId, createdAt: plans.get(planId)?.createdAt };
+    .map((process) => {
+      const { planId, paidKrw } = process;
+      return { ...firstPayment(process, paidKrw), planId, createdAt: plans.get(planId)?.createdAt };
     });
 
   return [

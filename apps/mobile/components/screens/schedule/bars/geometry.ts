@@ -60,10 +60,10 @@ export function extentOf(
 }
 
 /** The days that hold the plan: its draft, its saved dates and its move-in. */
-export function planRange({ plan, schedule, stored }: ScheduleView): DayRange {
+export function planRange({ schedule, stored }: ScheduleView): DayRange {
   const span = spanOf([...schedule.processes, ...stored.processes]);
-  const dates = span ? [span.start, span.waitUntil] : [plan.startDate];
-  const days = [...dates, ...(plan.moveInDate ? [plan.moveInDate] : [])].map(toDay);
+  const dates = span ? [span.start, span.waitUntil] : [schedule.startDate];
+  const days = [...dates, ...(schedule.moveInDate ? [schedule.moveInDate] : [])].map(toDay);
   return { first: Math.min(...days), last: Math.max(...days) };
 }
 
