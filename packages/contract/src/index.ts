@@ -15,3 +15,4 @@ export * from './sync';
 export * from './typed/krw';
 export * from './typed/measures';
 export type { Parsed } from './typed/text';
+export * from './typed/time';

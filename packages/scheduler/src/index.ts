@@ -34,6 +34,7 @@ export * from './plan/replanInput';
 export * from './plan/risks';
 export * from './plan/schedule';
 export type * from './plan/scheduleEdit';
+export * from './plan/siteEdits';
 export * from './plan/tasks';
 export * from './plan/workDates';
 export * from './replan/replan';

@@ -1,4 +1,12 @@
-import { MAN, type Parsed, parseArea, parseDays, parseKrw, readKrw } from '@chagok/contract';
+import {
+  MAN,
+  type Parsed,
+  parseArea,
+  parseDays,
+  parseKrw,
+  parseTime,
+  readKrw,
+} from '@chagok/contract';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 import type { Format } from '@/lib/i18n/format';
@@ -6,10 +14,10 @@ import type { Format } from '@/lib/i18n/format';
 /** The contract's rules as a form needs them: from typed text, with errors in the user's words. */
 export type Typed<Value> = z.ZodType<Value, string>;
 
-function fromParser<Cause extends string>(
-  parse: (text: string) => Parsed<Cause>,
+function fromParser<Cause extends string, Value>(
+  parse: (text: string) => Parsed<Cause, Value>,
   messageOf: (cause: Cause) => string,
-): Typed<number> {
+): Typed<Value> {
   return z.string().transform((text, context) => {
     const parsed = parse(text);
     if ('value' in parsed) return parsed.value;
@@ -33,11 +41,19 @@ export function typedPrice(t: TFunction): Typed<number> {
     .pipe(typedKrw(t));
 }
 
-export function typedPriceOrNull(t: TFunction): Typed<number | null> {
+function orNull<Value>(typed: Typed<Value>): Typed<Value | null> {
   return z
     .string()
     .transform((text) => text.trim() || null)
-    .pipe(typedPrice(t).nullable());
+    .pipe(typed.nullable());
+}
+
+export function typedPriceOrNull(t: TFunction): Typed<number | null> {
+  return orNull(typedPrice(t));
+}
+
+export function typedTimeOrNull(t: TFunction): Typed<string | null> {
+  return orNull(fromParser(parseTime, () => t('site.sharing.notTime')));
 }
 
 /** A stored price as its field shows it. A tiny one names its unit, as it has been confirmed. */

@@ -1,4 +1,5 @@
 import { compareSchedules } from '@chagok/scheduler';
+import { dotted } from '@/lib/i18n/dotted';
 import type { Format } from '@/lib/i18n/format';
 import type { ScheduleView } from './scheduleView';
 
@@ -9,10 +10,16 @@ export function draftSummary(
 ): string | null {
   if (!draft.change) return null;
   const { moved, added, removed, finishShift } = compareSchedules(stored, schedule);
-  if (moved.length + added.length + removed.length === 0) return t('schedule.draft.noMoves');
+  const switched =
+    schedule.arrangement !== stored.arrangement &&
+    t(`site.arrangement.now.${schedule.arrangement}`);
+  if (moved.length + added.length + removed.length === 0) {
+    return dotted(switched, t('schedule.draft.noMoves'));
+  }
 
   const direction = finishShift > 0 ? 'later' : 'earlier';
   return [
+    switched,
     added.length > 0 && t('schedule.draft.added', { count: added.length }),
     removed.length > 0 && t('schedule.draft.removed', { count: removed.length }),
     moved.length > 0 && t('schedule.draft.moved', { count: moved.length }),

@@ -1,4 +1,4 @@
-export type Parsed<Cause extends string> = { value: number } | { error: Cause };
+export type Parsed<Cause extends string, Value = number> = { value: Value } | { error: Cause };
 
 /** Longer text is refused before any pattern is tried on it. */
 export const LONGEST_INPUT = 120;

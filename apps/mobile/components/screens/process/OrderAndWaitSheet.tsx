@@ -12,6 +12,7 @@ import { useJobAccounts } from '@/lib/costs/useJobAccounts';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { stepSchedule } from '@/lib/schedule/scheduleActions';
 import { waitLength, waitText } from '@/lib/schedule/wording';
+import { FloorFirstSwitch } from '../schedule/arrangement/FloorFirstSwitch';
 import { DaysField } from './DaysField';
 import type { ProcessProps } from './processProps';
 import { isWorthAsking, RemoveProcessSheet } from './RemoveProcessSheet';
@@ -83,6 +84,7 @@ function OrderControls({ process, view }: ProcessProps): ReactNode {
       </Text>
       {moveButton(-1)}
       {moveButton(1)}
+      <FloorFirstSwitch view={view} processId={process.id} />
     </Section>
   );
 }

@@ -12,6 +12,7 @@ import { useFormat } from '@/lib/i18n/useFormat';
 import { planRoute } from '@/lib/plan/planRoutes';
 import { draftSummary } from '@/lib/schedule/draftSummary';
 import { useScheduleView } from '@/lib/schedule/useScheduleView';
+import { CrewDaysRow } from './crew/CrewDaysRow';
 import { DateControls } from './DateControls';
 import { DetailFields } from './DetailFields';
 import { OrderAndWaitSheet } from './OrderAndWaitSheet';
@@ -64,6 +65,7 @@ export function ProcessScreen(): ReactNode {
       >
         <WhyCard {...props} />
         <DateControls {...props} />
+        <CrewDaysRow {...props} />
         <StatusControl {...props} />
         <DetailFields plan={view.plan} process={process} />
         <ProcessTasks {...props} />

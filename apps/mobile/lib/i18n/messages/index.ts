@@ -19,6 +19,7 @@ import { risks } from './risks';
 import { schedule } from './schedule';
 import { settings } from './settings';
 import { signIn } from './signIn';
+import { site } from './site';
 import { sync } from './sync';
 import { todo } from './todo';
 import { timeline } from './timeline';
@@ -45,6 +46,7 @@ export const areas = {
   schedule,
   settings,
   signIn,
+  site,
   sync,
   todo,
   timeline,

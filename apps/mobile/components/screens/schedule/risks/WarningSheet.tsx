@@ -12,6 +12,7 @@ import { useFormat } from '@/lib/i18n/useFormat';
 import { processRoute } from '@/lib/plan/planRoutes';
 import { stepSchedule } from '@/lib/schedule/scheduleActions';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
+import { FlexibleOffer } from '../arrangement/FlexibleOffer';
 import { FewestCallsLink } from '../offers/FewestCallsLink';
 import { RiskCard } from './RiskCard';
 
@@ -88,6 +89,7 @@ export function WarningSheet({ view, today, onClose, onSave }: Props): ReactNode
         </>
       }
     >
+      <FlexibleOffer view={view} risks={view.risks} />
       {hasNew ? cards(false) : <Banner tone="good" text={t('risks.noneNew')} />}
       {fixed.length > 0 ? <FixList fixes={fixed} /> : null}
       {groups.some(({ settled }) => settled) ? (

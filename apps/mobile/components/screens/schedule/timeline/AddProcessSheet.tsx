@@ -15,7 +15,7 @@ import { useFormat } from '@/lib/i18n/useFormat';
 import { stepSchedule } from '@/lib/schedule/scheduleActions';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 
-const KINDS = ['own', 'visit'] as const;
+const KINDS = ['own', 'short', 'visit'] as const;
 const FIRST = 'first';
 
 interface Added<Days> {
@@ -35,7 +35,7 @@ function addedSchema(t: TFunction): z.ZodType<Added<number>, Added<string>> {
   return z.discriminatedUnion('kind', [
     z.object({
       ...shared,
-      kind: z.literal('own'),
+      kind: z.literal(['own', 'short']),
       name: typedText(t, processDetailsSchema.shape.name.min(1)),
     }),
     z.object({ ...shared, kind: z.literal('visit'), name: z.string().transform(() => '') }),
@@ -68,7 +68,7 @@ export function AddProcessSheet({
   const trade = useField(control, 'trade');
 
   const submit = handleSubmit(async (added) => {
-    const code = added.kind === 'own' ? OWN_CODE : added.trade;
+    const code = added.kind === 'visit' ? added.trade : OWN_CODE;
     const afterId = added.afterId === FIRST ? null : added.afterId;
     const edit = {
       type: 'add',
@@ -77,6 +77,7 @@ export function AddProcessSheet({
       name: added.name,
       workDays: added.workDays,
       afterId,
+      shortVisit: added.kind === 'short',
     } as const;
     if (await stepSchedule(view.plan.id, [edit])) onClose();
   });
@@ -95,15 +96,13 @@ export function AddProcessSheet({
       onSave={() => void submit()}
       onClose={onClose}
     >
-      {trades.length > 0 ? (
-        <ChoiceField
-          {...kind}
-          label={t('schedule.add.kind')}
-          options={KINDS}
-          labelOf={(it) => t(`schedule.add.${it}`)}
-        />
-      ) : null}
-      {kind.value === 'own' ? (
+      <ChoiceField
+        {...kind}
+        label={t('schedule.add.kind')}
+        options={KINDS.filter((it) => it !== 'visit' || trades.length > 0)}
+        labelOf={(it) => t(it === 'short' ? 'site.sharing.short' : `schedule.add.${it}`)}
+      />
+      {kind.value !== 'visit' ? (
         <TextField {...name} label={t('process.name')} />
       ) : (
         <ChoiceField

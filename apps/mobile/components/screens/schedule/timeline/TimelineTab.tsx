@@ -9,6 +9,7 @@ import { space } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { planRoute } from '@/lib/plan/planRoutes';
 import { NextUp } from '../../todo/NextUp';
+import { ArrangementRow } from '../arrangement/ArrangementRow';
 import type { TabProps } from '../tabProps';
 import { AddProcessSheet } from './AddProcessSheet';
 import { CurrentWorkCard } from './CurrentWorkCard';
@@ -32,7 +33,7 @@ export function TimelineTab({ view, today, onOpen }: TabProps): ReactNode {
   const [reordering, setReordering] = useState(false);
   const [rowsAbove, setRowsAbove] = useState(rowsAboveAt(0));
   const canReorder =
-    view.plan.arrangement === 'inOrder' &&
+    view.schedule.arrangement === 'inOrder' &&
     view.schedule.processes.filter(({ status }) => status === 'todo').length > 1;
 
   if (reordering && canReorder) {
@@ -67,6 +68,7 @@ export function TimelineTab({ view, today, onOpen }: TabProps): ReactNode {
         onReorder={canReorder ? () => setReordering(true) : undefined}
       />
       <View style={[layout.page, layout.stack]}>
+        <ArrangementRow view={view} />
         <Button
           kind="outlined"
           label={t('plans.menu.pick')}

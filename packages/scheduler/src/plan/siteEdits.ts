@@ -1,0 +1,56 @@
+import type { ScheduledProcess } from '@chagok/contract';
+import type { IsoDate } from '../days';
+import { isStarted } from '../rules/dated';
+import { meet } from '../rules/siteRules';
+import { tradeOf } from '../rules/trades';
+import type { WorkCalendar } from '../workCalendar';
+import { editSchedule } from './editSchedule';
+import type { Schedule } from './schedule';
+import type { ScheduleEdit } from './scheduleEdit';
+
+// Choices that are one tap for the user and several edits for the schedule.
+
+/** "Same day as": lets the two share a day, and pins the process there unless they meet already. */
+export function sameDayEdits(
+  schedule: Schedule,
+  process: ScheduledProcess,
+  other: ScheduledProcess,
+  calendar: WorkCalendar,
+  today: IsoDate,
+): ScheduleEdit[] {
+  const { id } = process;
+  const pair: ScheduleEdit = { type: 'pair', id, otherId: other.id, paired: true };
+  if (meet(process, other)) return [pair];
+  const edits: ScheduleEdit[] = [
+    pair,
+    { type: 'pin', id, date: other.start > today ? other.start : today },
+  ];
+  // In order, a later process would follow the new pin, and so leave the day that it was to share.
+  const { processes } = editSchedule(schedule, edits, calendar, today);
+  const stays = processes.some((it) => it.id === other.id && it.start === other.start);
+  return stays ? edits : [{ type: 'pin', id: other.id, date: other.start }, ...edits];
+}
+
+export interface FloorOrder {
+  /** Of the floor and the wallpaper. */
+  ids: string[];
+  isFloorFirst: boolean;
+  /** Turns the order round. */
+  edits: ScheduleEdit[];
+}
+
+/** Null unless both floor and wallpaper are still to come. Floor first makes the plan flexible. */
+export function floorOrder({ processes }: Schedule): FloorOrder | null {
+  const [floor, wallpaper] = ['flooring', 'wallpaper'].map((code) =>
+    processes.find((it) => tradeOf(it).code === code && !it.secondVisit && !isStarted(it)),
+  );
+  if (!floor || !wallpaper) return null;
+  const isFloorFirst = processes.indexOf(floor) < processes.indexOf(wallpaper);
+  const edits: ScheduleEdit[] = isFloorFirst
+    ? [{ type: 'moveBefore', id: wallpaper.id, otherId: floor.id }]
+    : [
+        { type: 'plan', arrangement: 'flexible' },
+        { type: 'moveBefore', id: floor.id, otherId: wallpaper.id },
+      ];
+  return { ids: [floor.id, wallpaper.id], isFloorFirst, edits };
+}
