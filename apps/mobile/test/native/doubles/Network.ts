@@ -25,6 +25,8 @@ export class Network {
   isConnected = true;
   /** Each request that the app has tried, as `GET /changes`. */
   readonly requests: string[] = [];
+  /** Runs once the backend has answered, before the app hears of it. */
+  onAnswer?: (request: string) => void;
   private readonly inFlight = new Map<number, AbortController>();
 
   constructor(private readonly readFile: (uri: string) => Uint8Array) {}
@@ -67,7 +69,8 @@ export class Network {
           controller.signal,
           ...(timeout ? [node.AbortSignal.timeout(timeout)] : []),
         ];
-        this.requests.push(`${method} ${new node.URL(url).pathname}`);
+        const request = `${method} ${new node.URL(url).pathname}`;
+        this.requests.push(request);
         try {
           await Promise.resolve();
           if (!this.isConnected) throw new Error('The Internet connection appears to be offline.');
@@ -80,6 +83,7 @@ export class Network {
             signal: node.AbortSignal.any(signals),
           });
           const body = Buffer.from(await response.arrayBuffer());
+          this.onAnswer?.(request);
           events.emit('didReceiveNetworkResponse', [
             id,
             response.status,

@@ -15,14 +15,18 @@ export class Photos {
   allowsCamera = true;
   /** How many photos the user chooses next in the library. With 0, either source is cancelled. */
   chosenCount = 1;
+  /** Chosen in place of a photograph. */
+  png?: Uint8Array;
   private isCameraGranted = false;
   private endApp?: () => void;
+  private keepsResult = false;
   private pendingResult: unknown = null;
 
   constructor(private readonly disk: Disk) {}
 
-  /** The next pick is never answered: `kill` runs instead, and Android keeps the result. */
-  interruptNextPick(kill: () => void) {
+  /** The next pick is never answered: `kill` runs instead. Android keeps the result only if its process lives. */
+  interruptNextPick(kill: () => void, ended: 'activity' | 'process') {
+    this.keepsResult = ended === 'activity';
     return new Promise<void>((resolve) => (this.endApp = resolve)).then(kill);
   }
 
@@ -59,8 +63,9 @@ export class Photos {
 
   private async choose(limit: number) {
     const shoot = async (_: unknown, index: number) => {
-      const uri = this.disk.writeToCache(`${randomUUID()}.jpg`, await samplePhoto(index, SHOT));
-      return { uri, type: 'image', mimeType: 'image/jpeg', ...SHOT };
+      const name = `ImagePicker/${randomUUID()}.${this.png ? 'png' : 'jpeg'}`;
+      const uri = this.disk.writeToCache(name, this.png ?? (await samplePhoto(index, SHOT)));
+      return { uri, type: 'image', ...SHOT };
     };
     const assets = await Promise.all(
       Array.from({ length: Math.min(limit, this.chosenCount) }, shoot),
@@ -68,7 +73,7 @@ export class Photos {
     const result =
       assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
     if (!this.endApp) return result;
-    this.pendingResult = result;
+    this.pendingResult = this.keepsResult ? result : null;
     this.endApp();
     this.endApp = undefined;
     return new Promise(() => {});
@@ -83,12 +88,16 @@ export class Photos {
         return context;
       },
       renderAsync: async () => {
-        const { data, info } = await image.jpeg().toBuffer({ resolveWithObject: true });
+        const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
         const size = { width: info.width, height: info.height };
-        const saveAsync = async () => ({
-          ...size,
-          uri: this.disk.writeToCache(`${randomUUID()}.jpg`, data),
-        });
+        // As on Android, a JPEG turns what is transparent black.
+        const saveAsync = async ({ format }: { format: 'jpeg' | 'png' | 'webp' }) => {
+          const bytes = await sharp(data, { raw: info }).toFormat(format).toBuffer();
+          return {
+            ...size,
+            uri: this.disk.writeToCache(`ImageManipulator/${randomUUID()}`, bytes),
+          };
+        };
         return { ...size, saveAsync, release() {} };
       },
     };

@@ -15,7 +15,7 @@ export class RunningApp {
   readonly fireEvent: typeof TestingLibrary.fireEvent;
   readonly waitFor: typeof TestingLibrary.waitFor;
   readonly within: typeof TestingLibrary.within;
-  private readonly stopTimers = trackTimers();
+  private readonly timers = trackTimers();
 
   constructor(
     private readonly phone: Phone,
@@ -48,15 +48,29 @@ export class RunningApp {
     await this.user.press(await this.screen.findByRole(role, { name, disabled: false }));
   }
 
-  /** Replaces the text of the field with this label. */
-  async fill(label: string | RegExp, text: string) {
+  /** Taps a button with a finger that stays on one spot of the screen. `press` has no place. */
+  async touch(name: string, { at }: { at: number }) {
+    const button = await this.screen.findByRole('button', { name });
+    this.fireEvent.press(button, { nativeEvent: { pageX: 200, pageY: 400, timestamp: at } });
+  }
+
+  field(label: string | RegExp) {
     const isField = (element: { type: unknown }) => element.type === 'TextInput';
-    const field = await this.waitFor(() => {
+    return this.waitFor(() => {
       const fields = this.screen.getAllByLabelText(label).filter(isField);
       expect(fields).toHaveLength(1);
       return fields[0];
     });
-    await this.user.paste(field, text);
+  }
+
+  /** Replaces the text of the field with this label, and leaves it. */
+  async fill(label: string | RegExp, text: string) {
+    await this.user.paste(await this.field(label), text);
+  }
+
+  /** Android runs no timer of an app that is in the background. */
+  pauseTimers() {
+    this.timers.clear();
   }
 
   /** Presses the sign-in button, as `phone.browser.name`, and waits until it has gone. */
@@ -85,6 +99,7 @@ export class RunningApp {
 
   stop() {
     this.screen.unmount();
-    this.stopTimers();
+    this.timers.stopTracking();
+    this.timers.clear();
   }
 }

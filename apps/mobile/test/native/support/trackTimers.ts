@@ -1,4 +1,4 @@
-/** Gives a function that ends every timer set from now on, as killing the app's process would. */
+/** Can end every timer set from now on, as killing the app's process would. */
 export function trackTimers() {
   const real = { setTimeout, setInterval };
   const timers: NodeJS.Timeout[] = [];
@@ -11,8 +11,8 @@ export function trackTimers() {
       },
     }) as never;
   }
-  return () => {
-    Object.assign(globalThis, real);
-    timers.forEach(clearTimeout);
+  return {
+    clear: () => timers.forEach(clearTimeout),
+    stopTracking: () => Object.assign(globalThis, real),
   };
 }
