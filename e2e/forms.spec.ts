@@ -1,0 +1,40 @@
+import { expect, test } from './core/fixtures';
+
+test('an open form follows another device, except where the user has typed', async ({
+  app,
+  account,
+  device,
+}) => {
+  const plan = await account.seedPlan();
+  const { id } = await account.seedExpense(plan.id, { memo: 'Tiles' });
+  await device.signIn({ path: `/plan/${plan.id}/budget` });
+  await app.button(/Tiles/).click();
+  await app.field('Memo').fill('Tiles and grout');
+  await account.request('PATCH', `/plans/${plan.id}/expenses/${id}`, { amountKrw: 72_000 });
+  await device.foreground();
+  await expect(app.field('Amount')).toHaveValue('72,000');
+  await expect(app.field('Memo')).toHaveValue('Tiles and grout');
+
+  const patch = app.page.waitForRequest((request) => request.method() === 'PATCH');
+  await app.sheetButton('Save').click();
+  expect((await patch).postDataJSON()).not.toHaveProperty('amountKrw');
+  await expect
+    .poll(() => account.expenses(plan.id))
+    .toMatchObject([{ amountKrw: 72_000, memo: 'Tiles and grout' }]);
+});
+
+test.describe('above a keyboard', () => {
+  test.use({ viewport: { width: 390, height: 380 } });
+
+  test('a refused form scrolls to its first error, each time', async ({ app, device, page }) => {
+    await device.signIn();
+    await app.button('Create').click();
+    await app.fillPlan({ area: 'wide' });
+    for (const _ of [1, 2]) {
+      await app.field('Name').click();
+      await expect(app.field('Area')).not.toBeInViewport();
+      await app.button('Save').click();
+      await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+    }
+  });
+});
