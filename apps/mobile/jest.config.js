@@ -26,6 +26,8 @@ function project(platform) {
 
 module.exports = {
   projects: [project('ios'), project('android')],
+  globalSetup: '<rootDir>/test/native/support/globalSetup.mjs',
+  globalTeardown: '<rootDir>/test/native/support/globalTeardown.mjs',
   // The first launch compiles the whole app.
   testTimeout: 240_000,
 };

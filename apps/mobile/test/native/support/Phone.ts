@@ -5,6 +5,7 @@ import path from 'node:path';
 import { Backend, fromSources } from '../../../../../e2e/support/Backend';
 import { DEFAULT_NOW, offsetTo, shiftDate } from '../../../../../e2e/support/shiftDate';
 import { AndroidDateDialog } from '../doubles/AndroidDateDialog';
+import { Calendar } from '../doubles/Calendar';
 import { Disk } from '../doubles/Disk';
 import { Network } from '../doubles/Network';
 import { Notifications } from '../doubles/Notifications';
@@ -13,14 +14,13 @@ import { SignInBrowser } from '../doubles/SignInBrowser';
 import { Sqlite } from '../doubles/Sqlite';
 import { RunningApp } from './RunningApp';
 
-const ROOT = path.resolve(__dirname, '../../../../..');
 const phones: Phone[] = [];
 
 /** A new phone with the app freshly installed, and a stand-in backend of its own. */
 export async function newPhone({ language = 'en', now = DEFAULT_NOW } = {}) {
   const offset = offsetTo(now);
   shiftDate(offset);
-  const phone = new Phone(await Backend.launch(fromSources(ROOT, offset, ['stand-in'])), language);
+  const phone = new Phone(await Backend.launch(fromSources(offset, ['stand-in'])), language);
   phones.push(phone);
   return phone;
 }
@@ -40,6 +40,7 @@ export class Phone {
   readonly browser = new SignInBrowser();
   readonly notifications = new Notifications(this.isIos);
   readonly photos = new Photos(this.disk);
+  readonly calendar = new Calendar(this.disk.readContent);
   readonly dateDialog = new AndroidDateDialog();
   readonly haptics: string[] = [];
   /** What the app opened: `sms:`, `tel:`, and `app-settings:` for the system's settings. */

@@ -82,6 +82,7 @@ function connectSharing({ sharedTexts }: Phone) {
 
 function connectExpoModules(phone: Phone) {
   const doubles: Record<string, object | null> = {
+    ...phone.calendar.nativeModules(),
     ...phone.notifications.nativeModules(),
     ...phone.photos.nativeModules(),
     ExpoClipboard: { setStringAsync: async (text: string) => Boolean((phone.clipboard = text)) },
