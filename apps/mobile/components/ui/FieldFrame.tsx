@@ -1,7 +1,7 @@
-import { type ReactNode, type Ref, use, useImperativeHandle, useRef } from 'react';
+import { type ReactNode, type Ref, use, useImperativeHandle, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
-import { RevealContext } from './FormScroll';
+import { FormScrollContext } from './FormScroll';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -9,19 +9,27 @@ export interface FieldProps {
   hint?: string;
   /** Shown in place of the hint. */
   error?: string;
-  /** A refused form calls `focus` on its first bad field, which scrolls into view. */
+  /** A refused form calls `focus` on a bad field, and the first error scrolls into view. */
   frameRef?: Ref<{ focus: () => void }>;
 }
 
 export function FieldFrame(props: FieldProps & { children: ReactNode }): ReactNode {
   const { label, hint, error, frameRef, children } = props;
   const frame = useRef<View>(null);
-  const reveal = use(RevealContext);
-  useImperativeHandle(frameRef, () => ({ focus: () => frame.current && reveal(frame.current) }), [
-    reveal,
-  ]);
+  const form = use(FormScrollContext);
+  useImperativeHandle(
+    frameRef,
+    () => ({ focus: () => frame.current && form?.reveal(frame.current) }),
+    [form],
+  );
+  useLayoutEffect(() => {
+    const field = frame.current;
+    if (!error || !field) return;
+    form?.badFields.add(field);
+    return () => void form?.badFields.delete(field);
+  }, [error, form]);
   return (
-    <View ref={frame} style={styles.frame}>
+    <View ref={frame} collapsable={false} style={styles.frame}>
       <Text variant="label" ink="secondary">
         {label}
       </Text>

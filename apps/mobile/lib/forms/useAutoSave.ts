@@ -87,8 +87,10 @@ export function useAutoSave<Value>(options: Options<Value>): AutoSaved<Value> {
 
   return {
     setValue: (value) => {
-      setTyping(null);
-      void save(value);
+      // Shown at once, so that the next tap counts from it.
+      const shown = { text: toText(value), before: value, own: value, state: 'typing' } as const;
+      setTyping(shown);
+      void save(value).then(() => setTyping((latest) => (latest === shown ? null : latest)));
     },
     field: {
       value: typing?.text ?? toText(stored),
