@@ -68,6 +68,29 @@ test('the schedule guide', async ({ app, page, openPlan }) => {
   await docShot(page, 'warnings');
 });
 
+test('reordering', async ({ app, page, openPlan }) => {
+  await openPlan(seed);
+  await app.button('Reorder').click();
+  await docShot(page, 'reorder');
+});
+
+test('the views of a flexible plan', async ({ page, openPlan }) => {
+  await openPlan({
+    ...seed,
+    details: {},
+    startDate: '2027-05-10',
+    arrangement: 'flexible',
+    sharesDays: true,
+  });
+  await page
+    .getByRole('listitem')
+    .nth(2)
+    .evaluate((row) => row.scrollIntoView());
+  await docShot(page, 'timeline-shared-days');
+  await new BarsChart(page).open();
+  await docShot(page, 'bars-holds');
+});
+
 test.describe(() => {
   test.use({ language: 'ko' });
 

@@ -4,7 +4,7 @@ import type { Format } from '@/lib/i18n/format';
 
 /** `2 days` or `10 work days` */
 export function waitLength({ waitDays, waitIsCalendar }: Wait, { t }: Format): string {
-  return t(waitIsCalendar ? 'common.days' : 'common.workDays', { count: waitDays });
+  return t(waitIsCalendar ? 'common.days' : 'timeline.waitWorkDays', { count: waitDays });
 }
 
 /** `Wallpaper paste dries` */

@@ -10,8 +10,14 @@ import type { Policy } from './policy';
 import { pushLater } from './pushLater';
 import { breachOf, needs, waitKeepsOut } from './siteRules';
 
-function siteOf({ processes, sharesDays }: Schedule): Site {
-  return { order: keptOrder(processes), sharesDays };
+// Every row of a view asks about the same schedule.
+const sites = new WeakMap<Schedule, Site>();
+
+function siteOf(schedule: Schedule): Site {
+  const { processes, sharesDays } = schedule;
+  const site = sites.get(schedule) ?? { order: keptOrder(processes), sharesDays };
+  sites.set(schedule, site);
+  return site;
 }
 
 /** At most one of each kind: the one that lasts longest. */

@@ -9,7 +9,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/theme';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
-import { coveredStyle } from './coveredStyle';
+import { coveredStyle } from './paintHints';
 import type { TabProps } from './tabProps';
 
 const CATCH_UP_MS = 400;

@@ -1,13 +1,14 @@
 import type { ScheduledProcess } from '@chagok/contract';
 import { currentWork, daysBetween, isOverdue, type Report } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
 import { dotted } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { space } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { reportProgress } from '@/lib/schedule/reportProgress';
 import { CatchUpButton } from '../CatchUpButton';
@@ -35,7 +36,7 @@ function CurrentProcess({
   const plannedStatus = end < today ? 'done' : 'doing';
 
   return (
-    <View style={layout.stack}>
+    <View style={layout.tight}>
       <Touchable onPress={() => onOpen(id)} style={layout.tight}>
         <Text variant="label" ink={overdue ? 'bad' : due ? 'link' : 'secondary'}>
           {due
@@ -72,11 +73,14 @@ export function CurrentWorkCard(props: Props): ReactNode {
   const { t } = useFormat();
   const current = currentWork(props.view.schedule.processes, props.today);
   if (current.length === 0) return <Banner tone="good" text={t('schedule.now.allDone')} />;
+  const isAhead = current.every(({ status, start }) => status === 'todo' && start > props.today);
   return (
-    <View style={layout.card}>
-      {current.slice(0, MOST_SHOWN).map((process) => (
+    <View style={[layout.card, styles.card]}>
+      {current.slice(0, isAhead ? 1 : MOST_SHOWN).map((process) => (
         <CurrentProcess key={process.id} process={process} {...props} />
       ))}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingVertical: space.sm } });

@@ -7,6 +7,7 @@ import { type Ink, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, space } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
+import { selfContainedStyle } from '../paintHints';
 import { BADGE_SIZE, ProcessBadge } from '../ProcessBadge';
 import type { TimelineItem } from './timelineItem';
 
@@ -109,7 +110,7 @@ type FrameProps = Pick<TimelineItem, 'id' | 'code' | 'number' | 'joinsNext'> & {
 
 function Frame({ id, code, number, joinsNext, onOpen }: FrameProps): ReactNode {
   return (
-    <View role="listitem" style={!joinsNext && layout.hairline}>
+    <View role="listitem" style={[styles.item, !joinsNext && layout.hairline]}>
       <Touchable onPress={() => onOpen(id)} style={styles.row}>
         <ProcessBadge process={{ id, code }} number={number} />
         <View style={styles.body}>
@@ -132,7 +133,9 @@ export const TimelineRow = memo(function TimelineRow(props: TimelineItem & Frame
 });
 
 const styles = StyleSheet.create({
+  item: selfContainedStyle,
   row: {
+    outlineOffset: -2,
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: space.md,

@@ -1,3 +1,0 @@
-import type { ViewStyle } from 'react-native';
-
-export const coveredStyle: ViewStyle = { opacity: 0, pointerEvents: 'none' };
