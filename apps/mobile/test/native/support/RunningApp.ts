@@ -58,7 +58,7 @@ export class RunningApp {
     const isField = (element: { type: unknown }) => element.type === 'TextInput';
     return this.waitFor(() => {
       const fields = this.screen.getAllByLabelText(label).filter(isField);
-      expect(fields).toHaveLength(1);
+      expect(fields.length).toBe(1);
       return fields[0];
     });
   }
@@ -77,7 +77,10 @@ export class RunningApp {
   async signIn() {
     const name = /Kakao|카카오/;
     await this.press(name);
-    await this.waitFor(() => expect(this.screen.queryByRole('button', { name })).toBeNull());
+    // Not `toBeNull`, which at each try would print every object that the element refers to.
+    await this.waitFor(() =>
+      expect(this.screen.queryByRole('button', { name })).not.toBeOnTheScreen(),
+    );
   }
 
   /** Chooses a day in the system's date picker, which must be open. */
