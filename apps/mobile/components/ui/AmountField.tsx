@@ -1,5 +1,5 @@
 import { readKrw, type TypedKrw } from '@chagok/contract';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import type { Format } from '@/lib/i18n/format';
 import { useFormat } from '@/lib/i18n/useFormat';
@@ -36,6 +36,16 @@ export function AmountField({ hint, large, taxable, trailing, ...field }: Props)
     setTyped(text);
     field.onChange(text);
   };
+  // A tap on a chip is a whole edit, as typing and then leaving the field is.
+  const [taps, setTaps] = useState(0);
+  const choose = (text: string): void => {
+    onChange(text);
+    setTaps(taps + 1);
+  };
+  const leave = useEffectEvent(() => field.onBlur?.());
+  useEffect(() => {
+    if (taps > 0) leave();
+  }, [taps]);
   // Once stored, a sum comes back as its result. It stays a sum here, to be checked or corrected.
   const sum = reading(typed);
   const keepsSum = sum && working(sum, format) && field.value === digits(sum.value);
@@ -62,9 +72,7 @@ export function AmountField({ hint, large, taxable, trailing, ...field }: Props)
                 role="checkbox"
                 label={t('input.addVat')}
                 selected={hasVat}
-                onPress={() =>
-                  onChange(hasVat ? text.slice(0, -ADDED_VAT.length) : text + ADDED_VAT)
-                }
+                onPress={() => choose(hasVat ? text.slice(0, -ADDED_VAT.length) : text + ADDED_VAT)}
               />
             ) : null}
             {trailing}
@@ -75,11 +83,11 @@ export function AmountField({ hint, large, taxable, trailing, ...field }: Props)
         <View style={chipRow}>
           <Chip
             label={t('input.yesMan', { amount: krw(inMan) })}
-            onPress={() => onChange(digits(inMan))}
+            onPress={() => choose(digits(inMan))}
           />
           <Chip
             label={t('input.noMan', { amount: krw(read.value) })}
-            onPress={() => onChange(krw(read.value))}
+            onPress={() => choose(krw(read.value))}
           />
         </View>
       ) : null}
