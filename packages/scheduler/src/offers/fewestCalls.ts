@@ -67,8 +67,12 @@ function problemAfter({ keptPins, told }: Slip, { schedule, calendar, today }: S
   const fromTold = amended(problem, ({ id, fixed, sharesDayWith }) => {
     const before = told.get(id);
     const process = shown.get(id);
+    if (!before || !process) return {};
+    // The job that grew is the slip, and its crew still comes when it said.
+    if (process.start === before.start && process.workDays > before.workDays && !warned.has(id))
+      return { fixed: true };
     // Overdue work and a pin on a day off move only where Fix all would move them too.
-    if (!before || !process || (fixed && !(warned.has(id) && !process.worksDaysOff))) return {};
+    if (fixed && (!warned.has(id) || process.worksDaysOff)) return {};
     // Trades that were booked for one day may keep it, although the plan asks for one crew a day.
     const beside = [...told.values()].filter(
       (it) => meet(it, before) && sharesDay(shown.get(it.id) ?? it, process, true),
@@ -113,17 +117,15 @@ export function* fewestCalls(situation: Situation): Sliced<Repairs | null> {
   const problem = problemAfter(slip, situation);
   yield;
   const answer = yield* solve(problem, calendar);
-  if (!('dates' in answer)) return null;
+  if (!answer) return null;
 
   const { addsWarning, ...offer } = tryEdits(
-    [{ type: 'place', starts: startsOf(answer.dates) }],
+    [{ type: 'place', starts: startsOf(answer) }],
     situation,
   );
   const repair = asRepair(offer, stored, slip);
   const gain =
     plainPush.moves.length - repair.moves.length || plainPush.finishShift - repair.finishShift;
-  const leavesClash = openRisks(repair.result, calendar).some(
-    (risk) => risk.kind !== 'noise' && isFixableByPin(risk),
-  );
+  const leavesClash = openRisks(repair.result, calendar).some(isFixableByPin);
   return gain > 0 && !addsWarning && !leavesClash ? { fewestCalls: repair, plainPush } : null;
 }

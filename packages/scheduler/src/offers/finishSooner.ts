@@ -57,13 +57,13 @@ function* offerBy(means: Means, situation: Situation): Sliced<SoonerOffer | null
   const problem = soonestProblem(situation, means);
   yield;
   const answer = yield* solve(problem, calendar);
-  if (!('dates' in answer)) return null;
-  const daysSaved = readyDay(schedule.processes) - readyDay(answer.dates);
+  if (!answer) return null;
+  const daysSaved = readyDay(schedule.processes) - readyDay(answer);
   if (daysSaved <= 0) return null;
   yield;
 
   const onSaturdays = new Set(
-    answer.dates.filter((it) => usesSaturday(it, calendar)).map(({ id }) => id),
+    answer.filter((it) => usesSaturday(it, calendar)).map(({ id }) => id),
   );
   const saturdayCrews = schedule.processes.filter(
     (it) => onSaturdays.has(it.id) && !it.worksSaturdays,
@@ -71,7 +71,7 @@ function* offerBy(means: Means, situation: Situation): Sliced<SoonerOffer | null
   const { sharesDays } = means;
   const saturdays = saturdayCrews.map(({ id }) => id);
   const { addsWarning, ...offer } = tryEdits(
-    [{ type: 'place', starts: startsOf(answer.dates), sharesDays, saturdays }],
+    [{ type: 'place', starts: startsOf(answer), sharesDays, saturdays }],
     situation,
   );
   // Work put into the last wait can make the home ready sooner and yet keep a crew there later.

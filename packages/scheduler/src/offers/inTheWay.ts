@@ -52,7 +52,7 @@ export function* inTheWay(situation: Situation): Sliced<InTheWay> {
       amended(problem, ({ id }) => lifts.get(id) ?? {}),
       calendar,
     );
-    return 'dates' in answer ? readyDay(answer.dates) : Infinity;
+    return answer ? readyDay(answer) : Infinity;
   }
 
   const limits = new Map(problem.input.processes.map((it) => [it.id, it]));

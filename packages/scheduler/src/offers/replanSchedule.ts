@@ -1,4 +1,5 @@
 import type { Arranged } from '../arrange';
+import type { IsoDate } from '../days';
 import { readyDay } from '../plan/moveIn';
 import { replanInput, type ReplanRequest } from '../plan/replanInput';
 import { findRisks } from '../plan/risks';
@@ -30,9 +31,8 @@ export function problemOf(
       .filter((other) => other !== process && breachOf(process, other)?.kind === kind)
       .flatMap((other) => [process.id, other.id]),
   );
-  const processes = schedule.processes.map((it) => ({ ...it, acceptedWarnings: [] }));
   return {
-    input: replanInput({ ...schedule, processes }, request, calendar),
+    input: replanInput(schedule, request, calendar),
     accepted: new Set(accepted),
   };
 }
@@ -45,22 +45,29 @@ export function amended(
   return { ...problem, input: { ...problem.input, processes } };
 }
 
-export type Answer = { dates: Arranged<ReplanProcess>[] } | { impossiblePinId: string };
+type Answer = Arranged<ReplanProcess>[];
 
-function* answerTo({ input }: Problem, calendar: WorkCalendar): Sliced<Answer> {
+function* answerTo({ input }: Problem, calendar: WorkCalendar): Sliced<Answer | null> {
   try {
-    return { dates: yield* replanInSlices(input, calendar) };
+    return yield* replanInSlices(input, calendar);
   } catch (error) {
-    if (error instanceof ImpossiblePinError) return { impossiblePinId: error.pinId };
+    if (error instanceof ImpossiblePinError) return null;
     throw error;
   }
 }
 
+function isBetter(first: Answer, second: Answer, { goal, processes }: ReplanInput): boolean {
+  const movesIn = (answer: Answer): number =>
+    answer.filter(({ start }, index) => start !== processes[index]?.start).length;
+  const movesSaved = goal === 'fewestMoves' ? movesIn(second) - movesIn(first) : 0;
+  return (movesSaved || readyDay(second) - readyDay(first)) > 0;
+}
+
 /**
- * An acceptance lapses when either process moves, and the warning would be back. So those in an
+ * Null if a pin leaves no dates. An acceptance lapses when either process moves, and the warning would be back. So those in an
  * accepted clash either all stay where they are, or move to dates that keep every rule.
  */
-export function* solve(problem: Problem, calendar: WorkCalendar): Sliced<Answer> {
+export function* solve(problem: Problem, calendar: WorkCalendar): Sliced<Answer | null> {
   const { input, accepted } = problem;
   const held = yield* answerTo(
     amended(problem, ({ id, fixed }) => ({ fixed: fixed || accepted.has(id) })),
@@ -68,11 +75,9 @@ export function* solve(problem: Problem, calendar: WorkCalendar): Sliced<Answer>
   );
   if (input.processes.every(({ id, fixed }) => fixed || !accepted.has(id))) return held;
   const mended = yield* answerTo(problem, calendar);
-  if (!('dates' in held)) return mended;
-  if (!('dates' in mended) || input.goal === 'fewestMoves') return held;
-  return readyDay(mended.dates) < readyDay(held.dates) ? mended : held;
+  return mended && (!held || isBetter(mended, held, input)) ? mended : held;
 }
 
-export function startsOf(dates: readonly Arranged<ReplanProcess>[]): Record<string, string> {
-  return Object.fromEntries(dates.map(({ id, start }) => [id, start]));
+export function startsOf(answer: Answer): Record<string, IsoDate> {
+  return Object.fromEntries(answer.map(({ id, start }) => [id, start]));
 }

@@ -2,10 +2,9 @@ import type { ScheduledProcess } from '@chagok/contract';
 import { catalogueEntry } from '../catalogue';
 import { addDays, type IsoDate, toDay } from '../days';
 import type { ReplanInput, ReplanProcess } from '../replan/types';
-import { isAccepted, isOrderAccepted } from '../rules/acceptance';
 import { isStarted } from '../rules/dated';
 import { byDate, keptOrder } from '../rules/keptOrder';
-import { breachOf, needs, sharesDay, waitKeepsOut, worksBeside } from '../rules/siteRules';
+import { needs, sharesDay, waitKeepsOut, worksBeside } from '../rules/siteRules';
 import { isShort } from '../rules/trades';
 import { crewCalendar, type WorkCalendar } from '../workCalendar';
 import type { Schedule } from './schedule';
@@ -15,13 +14,6 @@ export interface ReplanRequest {
   today: IsoDate;
   /** The pins that stay even for `fewestMoves`, such as the one just set. */
   keptPins?: readonly string[];
-}
-
-/** Whether the user has accepted that a process breaks a rule against another. */
-function isExcused(process: ScheduledProcess, other: ScheduledProcess): boolean {
-  const kind = process.acceptedWarnings.length > 0 && breachOf(process, other)?.kind;
-  if (!kind) return false;
-  return (kind === 'reversed_order' ? isOrderAccepted : isAccepted)({ kind, process, other });
 }
 
 /** The later of the crew's first free day and the day by which its item could arrive. */
@@ -47,9 +39,8 @@ export function replanInput(
     const { id, workDays, waitDays, waitIsCalendar, worksSaturdays, start, end, waitUntil } =
       process;
     const others = all.filter((it) => it !== process);
-    const excused = others.filter((it) => isExcused(process, it) || isExcused(it, process));
     const ids = (holds: (other: ScheduledProcess) => boolean): string[] =>
-      others.filter((it) => holds(it) && !excused.includes(it)).map((it) => it.id);
+      others.filter(holds).map((it) => it.id);
 
     const isOnDayOff =
       process.worksDaysOff || !crewCalendar(process, calendar).isWorkDay(toDay(start));
@@ -71,10 +62,7 @@ export function replanInput(
       staysAfter: ids((it) =>
         needs(process, it) ? worksBeside(process, it) : order.staysAfter(process, it),
       ),
-      sharesDayWith: [
-        ...ids((it) => sharesDay(process, it, schedule.sharesDays)),
-        ...excused.map((it) => it.id),
-      ],
+      sharesDayWith: ids((it) => sharesDay(process, it, schedule.sharesDays)),
       waitKeepsOut: ids((it) => waitKeepsOut(process, it)),
     };
   });

@@ -35,23 +35,28 @@ function Outcome({
   moveInDate: IsoDate | null;
 }): ReactNode {
   const { t, date } = useFormat();
-  const { kind, readyOn, moves, result } = offer;
+  const { kind, daysSaved, readyOn, moves, result } = offer;
   const daysLate = moveInDate ? daysBetween(moveInDate, readyOn) : 0;
   return (
     <>
+      <View style={layout.wrap}>
+        <Text variant="label" ink="good">
+          {t('offers.sooner.saved', { count: daysSaved })}
+        </Text>
+        {moveInDate ? (
+          <Text variant="label" ink={daysLate > 0 ? 'bad' : 'good'}>
+            {daysLate > 0
+              ? t('offers.sooner.missesMoveIn', { count: daysLate })
+              : t('offers.sooner.makesMoveIn')}
+          </Text>
+        ) : null}
+      </View>
       <Text variant="detail">
         {dotted(
           t('offers.sooner.readyOn', { date: date(readyOn) }),
           t('offers.sooner.crewsMove', { count: moves.length }),
         )}
       </Text>
-      {moveInDate ? (
-        <Text variant="label" ink={daysLate > 0 ? 'bad' : 'good'}>
-          {daysLate > 0
-            ? t('offers.sooner.missesMoveIn', { count: daysLate })
-            : t('offers.sooner.makesMoveIn')}
-        </Text>
-      ) : null}
       <Text variant="caption" ink="secondary">
         {t(
           kind !== 'shareDays' && result.sharesDays
@@ -94,7 +99,6 @@ export function FinishSoonerSheet({ view, found, onClose }: Props): ReactNode {
               <OfferChoice
                 key={offer.kind}
                 title={t(`offers.sooner.${offer.kind}`)}
-                aside={t('offers.sooner.saved', { count: offer.daysSaved })}
                 selected={offer === chosen}
                 onPress={() => setChosenKind(offer.kind)}
               >
@@ -111,7 +115,7 @@ export function FinishSoonerSheet({ view, found, onClose }: Props): ReactNode {
             saturdayCrews={chosen.saturdayCrews}
           />
         </>
-      ) : (
+      ) : moveInDate ? null : (
         <Text ink="secondary">{t('offers.sooner.none')}</Text>
       )}
     </Sheet>

@@ -8,14 +8,12 @@ import { colors } from '@/constants/theme';
 
 interface Props {
   title: string;
-  /** A figure at the right of the title. */
-  aside?: string;
   selected: boolean;
   onPress: () => void;
   children: ReactNode;
 }
 
-export function OfferChoice({ title, aside, selected, onPress, children }: Props): ReactNode {
+export function OfferChoice({ title, selected, onPress, children }: Props): ReactNode {
   return (
     <Touchable
       role="radio"
@@ -29,16 +27,7 @@ export function OfferChoice({ title, aside, selected, onPress, children }: Props
         ink={selected ? 'text' : 'secondary'}
       />
       <View style={[layout.fill, layout.tight]}>
-        <View style={layout.wrap}>
-          <Text variant="rowTitle" style={[layout.grow, layout.shrink]}>
-            {title}
-          </Text>
-          {aside ? (
-            <Text variant="label" ink="good">
-              {aside}
-            </Text>
-          ) : null}
-        </View>
+        <Text variant="rowTitle">{title}</Text>
         {children}
       </View>
     </Touchable>

@@ -1,21 +1,15 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { space } from '@/constants/theme';
+import { size, space } from '@/constants/theme';
 
-interface Props {
-  text: string;
-  accessibilityLabel?: string;
-  onPress: () => void;
-  style?: StyleProp<ViewStyle>;
-}
-
-export function OfferLink({ text, accessibilityLabel = text, onPress, style }: Props): ReactNode {
+/** One line of text. Its target reaches into the space above and below. */
+export function OfferLink({ text, onPress }: { text: string; onPress: () => void }): ReactNode {
   return (
-    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={[styles.link, style]}>
+    <Touchable aria-label={text} onPress={onPress} style={styles.link}>
       <Text variant="label" ink="link" style={layout.shrink}>
         {text}
       </Text>
@@ -24,6 +18,16 @@ export function OfferLink({ text, accessibilityLabel = text, onPress, style }: P
   );
 }
 
+export function OfferLinkSpace(): ReactNode {
+  return <View style={styles.link} />;
+}
+
 const styles = StyleSheet.create({
-  link: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xxs,
+    minHeight: size.touch,
+    marginVertical: -space.sm,
+  },
 });

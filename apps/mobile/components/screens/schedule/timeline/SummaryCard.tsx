@@ -106,12 +106,7 @@ export function SummaryCard({ view, today }: Props): ReactNode {
   return (
     <View style={[layout.card, styles.card]}>
       <View style={styles.dates}>
-        <View style={layout.wrap}>
-          <Text variant="heading" style={[layout.grow, layout.shrink]}>
-            {span && format.span(span.start, span.end, today)}
-          </Text>
-          <FinishSoonerLink view={view} />
-        </View>
+        <Text variant="heading">{span && format.span(span.start, span.end, today)}</Text>
         <View style={layout.wrap}>
           <Text variant="caption" ink="secondary">
             {dotted(
@@ -125,6 +120,7 @@ export function SummaryCard({ view, today }: Props): ReactNode {
           </Text>
         </View>
         <MoveIn view={view} today={today} />
+        <FinishSoonerLink view={view} />
       </View>
       <Costs view={view} />
     </View>
