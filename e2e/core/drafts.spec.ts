@@ -174,6 +174,6 @@ test('own work and a second visit take their place in the order', async ({
     /Carpentry/,
     /Blinds.*Thu 11 Mar/,
     /Wallpaper/,
-    /Carpentry \(second visit\).*Wed 17 Mar/,
+    /Carpentry \(visit 2\).*Wed 17 Mar/,
   ]);
 });

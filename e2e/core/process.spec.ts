@@ -60,12 +60,7 @@ test('a wait can be edited, counted in work days and reset', async ({ app, openP
   await expect(app.row('Flooring')).toContainText('Thu 11 Mar ·');
 });
 
-test('details are stored at once', async ({
-  app,
-  openPlan,
-  account,
-  page,
-}) => {
+test('details are stored at once', async ({ app, openPlan, account, page }) => {
   const plan = await openPlan({ codes: ['tiling'] });
   await app.inProcess('Tiling', async () => {
     await app.field('Estimated cost').fill('1,500,000');
@@ -136,10 +131,10 @@ test.describe('on Thursday 11 March', () => {
     await expect(app.row('Electrical wiring')).toContainText(
       /In progress.*Thu 11 Mar – Fri 12 Mar ·/,
     );
-    await expect(app.text('3 processes move, the finish stays')).toBeVisible();
+    await expect(app.text('2 processes move, the finish stays')).toBeVisible();
     await expect
       .poll(async () => (await account.processes(plan.id))[1])
-      .toMatchObject({ status: 'doing', start: '2027-03-10' });
+      .toMatchObject({ status: 'doing', start: '2027-03-10', actualStart: '2027-03-11' });
   });
 
   test('work that went to plan is ticked off with no date moved', async ({ app, openPlan }) => {
@@ -174,11 +169,11 @@ test.describe('on Thursday 11 March', () => {
   });
 
   test('marking work done offers today as its real end', async ({ app, openPlan, page }) => {
-    await openPlan({ codes: ['tiling', 'bathroom'], startDate: '2027-03-10' });
+    await openPlan({ codes: ['tiling', 'bathroom'], startDate: '2027-03-08' });
     await app.inProcess('Tiling', async () => {
       await page.getByRole('radio', { name: 'Done' }).click();
       await app.button('Finished today').click();
-      await expect(app.text('It took 2 work days.')).toBeVisible();
+      await expect(app.text('It took 4 work days.')).toBeVisible();
     });
     await expect(app.row('Tiling')).toContainText('work may follow from Sun 14 Mar');
   });

@@ -116,7 +116,7 @@ for (const { language, largeText, ...viewport } of SETUPS) {
       await expect(page.getByRole('listitem')).toHaveCount(1);
       await looker(page)('timeline-1');
       await page.goto(`/plan/${large.id}/schedule`);
-      await expect(page.getByRole('listitem')).toHaveCount(28);
+      await expect(page.getByRole('listitem')).toHaveCount(catalogue.length);
       await looker(page)('timeline-28');
     });
   });

@@ -1,5 +1,6 @@
 import type { ScheduledProcess } from '@chagok/contract';
 import {
+  daysBetween,
   explainLength,
   explainStart,
   type IsoDate,
@@ -64,6 +65,10 @@ export function whyLength(process: ScheduledProcess, areaM2: number, { t }: Form
   });
 }
 
+const DAYS_A_MONTH = 30;
+// Few renovations last this long, so such a pin most likely has the wrong year.
+const SUSPECT_MONTHS = 9;
+
 /** What is unusual about a pin that is kept all the same. */
 export function pinNotes(
   process: ScheduledProcess,
@@ -84,5 +89,7 @@ export function pinNotes(
   if (pinnedStart < schedule.startDate) {
     notes.push(t('schedule.pinnedBeforeStart', { date: format.date(schedule.startDate) }));
   }
+  const lateMonths = Math.floor(daysBetween(schedule.startDate, pinnedStart) / DAYS_A_MONTH);
+  if (lateMonths >= SUSPECT_MONTHS) notes.push(t('process.pinnedFarAhead', { count: lateMonths }));
   return notes;
 }

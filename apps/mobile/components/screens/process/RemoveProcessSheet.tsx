@@ -1,5 +1,5 @@
 import type { ScheduledProcess } from '@chagok/contract';
-import { hasDetails, type JobAccount } from '@chagok/scheduler';
+import { type EnteredField, enteredFields, hasDetails, type JobAccount } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useJobAccounts } from '@/lib/costs/useJobAccounts';
@@ -19,16 +19,25 @@ interface Props {
 
 export function RemoveProcessSheet({ process, onConfirm, onClose }: Props): ReactNode {
   const { t, krw, date, processName } = useFormat();
-  const { id, status, pinnedStart, estimateKrw, contactName, contactPhone, notes } = process;
+  const { id, status, pinnedStart, estimateKrw } = process;
   const account = useJobAccounts().find(({ processId }) => processId === id);
   const { quotes = [], payments = [], paidKrw = 0 } = account ?? {};
   const listed = (...parts: (string | false)[]): string => parts.filter(Boolean).join(', ');
+  // Null where one of the other sentences says it.
+  const wording: Record<EnteredField, string | null> = {
+    estimateKrw: t('picker.remove.estimate', { amount: krw(estimateKrw ?? 0) }),
+    contactName: t('picker.remove.contact'),
+    contactPhone: t('picker.remove.contact'),
+    notes: t('picker.remove.notes'),
+    orderedOn: t('picker.remove.ordered'),
+    visitTime: t('picker.remove.visitTime'),
+    paidKrw: null,
+    status: null,
+    actualStart: null,
+    actualEnd: null,
+  };
   const details = listed(
-    estimateKrw !== null && t('picker.remove.estimate', { amount: krw(estimateKrw) }),
-    contactName + contactPhone !== '' && t('picker.remove.contact'),
-    notes !== '' && t('picker.remove.notes'),
-    process.orderedOn !== null && t('picker.remove.ordered'),
-    process.visitTime !== null && t('picker.remove.visitTime'),
+    ...new Set(enteredFields(process).map((field) => wording[field] ?? false)),
   );
   const records = listed(
     quotes.length > 0 && t('costs.quote.count', { count: quotes.length }),

@@ -32,15 +32,17 @@ export function ScheduleNotices({
   today: IsoDate;
 }): ReactNode {
   const { t } = useTranslation();
-  const { plan, schedule, calendar, risks } = view;
+  const { plan, draft, schedule, calendar, risks } = view;
   const [showingRisks, setShowingRisks] = useState(false);
   const refused = useIsRefusedPlan(plan.id);
+  // In order, a draft has already arranged everything again.
+  const mayBeOutdated = !draft.change || schedule.arrangement === 'flexible';
   const newRisks = risks.filter(({ settled }) => !settled).length;
 
   return (
     <>
       {refused ? <Banner tone="caution" text={t('plans.refused')} /> : null}
-      {needsReview(schedule, calendar, today) ? (
+      {mayBeOutdated && needsReview(schedule, calendar, today) ? (
         <Banner tone="caution" text={t('schedule.review.needed')}>
           <Button
             kind="outlined"
