@@ -2,11 +2,14 @@ import {
   DETAIL_FIELDS,
   FACT_FIELDS,
   PROCESS_DEFAULTS,
+  type ProcessPatch,
   type ScheduledProcess,
 } from '@chagok/contract';
 import { daysBetween } from '../days';
 import { spanOf } from './progress';
 import type { Schedule } from './schedule';
+
+export type EnteredField = Exclude<keyof ProcessPatch, 'name' | 'paidKrw'>;
 
 export interface Move {
   before: ScheduledProcess;
@@ -41,10 +44,14 @@ export function compareSchedules(from: Schedule, to: Schedule): ScheduleComparis
 
 /** Its name says which work it is, and what was paid stays behind as payments. */
 const ENTERED_FIELDS = [...DETAIL_FIELDS, ...FACT_FIELDS].filter(
-  (field) => field !== 'name' && field !== 'paidKrw',
+  (field): field is EnteredField => field !== 'name' && field !== 'paidKrw',
 );
+
+export function enteredFields(process: ScheduledProcess): EnteredField[] {
+  return ENTERED_FIELDS.filter((field) => process[field] !== PROCESS_DEFAULTS[field]);
+}
 
 /** Whether anything that the user entered would go with this process. */
 export function hasDetails(process: ScheduledProcess): boolean {
-  return ENTERED_FIELDS.some((field) => process[field] !== PROCESS_DEFAULTS[field]);
+  return enteredFields(process).length > 0;
 }

@@ -9,6 +9,9 @@ import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useJobAccounts } from '@/lib/costs/useJobAccounts';
+import { showToast } from '@/lib/feedback/toast';
+import { HoldScreenContext } from '@/lib/forms/useAutoSave';
+import { useHolds } from '@/lib/forms/useHolds';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { stepSchedule } from '@/lib/schedule/scheduleActions';
 import { waitLength, waitText } from '@/lib/schedule/wording';
@@ -100,6 +103,11 @@ export function OrderAndWaitSheet({ onClose, onRemoving, ...props }: Props): Rea
   const { process, view } = props;
   const accounts = useJobAccounts();
   const [confirming, setConfirming] = useState(false);
+  const { hold, isHeld } = useHolds();
+  const close = (): void => {
+    if (isHeld) showToast(t('process.wait.notChanged', { max: LIMITS.waitDays }), 'failed');
+    onClose();
+  };
   const remove = (): void => {
     onClose();
     onRemoving();
@@ -108,10 +116,10 @@ export function OrderAndWaitSheet({ onClose, onRemoving, ...props }: Props): Rea
   return (
     <Sheet
       title={t('process.adjust')}
-      onClose={onClose}
+      onClose={close}
       footer={
         <>
-          <Button label={t('common.done')} onPress={onClose} />
+          <Button label={t('common.done')} onPress={close} />
           <Button
             kind="danger"
             label={t('process.remove.open')}
@@ -120,7 +128,9 @@ export function OrderAndWaitSheet({ onClose, onRemoving, ...props }: Props): Rea
         </>
       }
     >
-      <WaitControls {...props} />
+      <HoldScreenContext value={hold}>
+        <WaitControls {...props} />
+      </HoldScreenContext>
       <OrderControls {...props} />
       {confirming ? (
         <RemoveProcessSheet

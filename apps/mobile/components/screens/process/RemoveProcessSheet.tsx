@@ -31,7 +31,6 @@ export function RemoveProcessSheet({ process, onConfirm, onClose }: Props): Reac
     notes: t('picker.remove.notes'),
     orderedOn: t('picker.remove.ordered'),
     visitTime: t('picker.remove.visitTime'),
-    paidKrw: null,
     status: null,
     actualStart: null,
     actualEnd: null,

@@ -15,10 +15,9 @@ export function withSites() {
 
   return async ({ codes = SIX, startDate = '2027-03-08', arrangement = 'inOrder' } = {}) => {
     const [name, id] = [randomUUID(), randomUUID()];
-    const wire = new Wire(backend.api);
     const clock = { today: '2027-02-22' };
-    const phone = new Buttons(await new Device(wire).signIn(name), id, clock);
-    const tablet = new Buttons(await new Device(wire).signIn(name), id, clock);
+    const phone = new Buttons(await new Device(new Wire(backend.api)).signIn(name), id, clock);
+    const tablet = new Buttons(await new Device(new Wire(backend.api)).signIn(name), id, clock);
     const body = { id, name: 'Our flat', startDate, budgetKrw: 0, areaM2: 84, moveInDate: null };
     await phone.device.write({ type: 'createPlan', body });
     const ids = Object.fromEntries(codes.map((code) => [code, randomUUID()]));
