@@ -19,7 +19,8 @@ export function doubleText(page: Page) {
 
 /** Texts and controls that reach past the screen's sides, and controls too small for a thumb. */
 function misfits(page: Page) {
-  const controls = 'input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox]';
+  const controls =
+    'input:not([role=switch]), textarea, [role=switch]:not(input), [role=button], [role=tab], [role=radio], [role=checkbox]';
   return page
     .locator(`[dir], ${controls}`)
     .filter({ visible: true })

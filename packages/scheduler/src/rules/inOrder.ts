@@ -38,7 +38,10 @@ function mayShare(first: ScheduledProcess, second: ScheduledProcess): boolean {
 
 /** The constraints of processes in rank order, as `arrange` and `findWarnings` take them. */
 export function withPrerequisites(processes: readonly ScheduledProcess[]): Arranged[] {
-  const sharers = processes.filter((it) => isVisit(it) || it.sharesDayWith.length > 0);
+  const paired = processes.flatMap(({ id, sharesDayWith }) =>
+    sharesDayWith.length > 0 ? [id, ...sharesDayWith] : [],
+  );
+  const sharers = processes.filter((it) => isVisit(it) || paired.includes(it.id));
   return processes.map((process, index) => {
     const { id, rank, workDays, waitDays, waitIsCalendar, start, end, waitUntil } = process;
     const { pinnedStart, freeFrom, worksSaturdays, awayDates, worksDaysOff } = process;
