@@ -34,7 +34,7 @@ export async function defectRoutes(api: Api): Promise<void> {
       await requireOwn({ db, userId }, { kind: 'plan', id });
       return sendLists(
         reply,
-        await readList<Defect>((page) => listDefects(db, { planId: id }, page)),
+        await readList<Defect>((page) => listDefects(db, { userId, planId: id }, page)),
       );
     },
   );

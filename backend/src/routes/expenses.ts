@@ -34,7 +34,7 @@ export async function expenseRoutes(api: Api): Promise<void> {
       await requireOwn({ db, userId }, { kind: 'plan', id });
       return sendLists(
         reply,
-        await readList<Expense>((page) => listExpenses(db, { planId: id }, page)),
+        await readList<Expense>((page) => listExpenses(db, { userId, planId: id }, page)),
       );
     },
   );

@@ -51,7 +51,9 @@ function routesOf(api: Api, kind: ItemKind): void {
       await requireOwn({ db, userId }, { kind: 'plan', id });
       return sendLists(
         reply,
-        await readList<ItemOf[ItemKind]>((page) => listItems(db, kind, { planId: id }, page)),
+        await readList<ItemOf[ItemKind]>((page) =>
+          listItems(db, kind, { userId, planId: id }, page),
+        ),
       );
     },
   );

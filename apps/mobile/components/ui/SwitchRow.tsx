@@ -12,6 +12,9 @@ interface Props {
   onToggle: () => void;
 }
 
+// `inert` keeps the browser's own input out of the keyboard's way.
+const UNREACHABLE = { 'aria-hidden': true, inert: true };
+
 /** The whole row is the control, as the system's switch is smaller than a thumb. */
 export function SwitchRow({ isOn, onToggle, ...row }: Props): ReactNode {
   return (
@@ -19,7 +22,7 @@ export function SwitchRow({ isOn, onToggle, ...row }: Props): ReactNode {
       <Row
         {...row}
         trailing={
-          <View aria-hidden style={styles.picture}>
+          <View {...UNREACHABLE} style={styles.picture}>
             <Switch value={isOn} />
           </View>
         }

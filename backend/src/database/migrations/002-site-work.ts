@@ -24,6 +24,15 @@ const PLAN_COLUMNS = [
   ['remindersOn', 'integer', 1],
 ] as const;
 
+// Those that end in `id` let a long list be read a page at a time, with no sort for each.
+const INDEXES: [table: string, ...columns: string[]][] = [
+  ['planItems', 'userId', 'version'],
+  ['planItems', 'planId', 'kind', 'processId'],
+  ['planItems', 'userId', 'kind', 'createdAt', 'id'],
+  ['expenses', 'userId', 'createdAt', 'id'],
+  ['defects', 'userId', 'createdAt', 'id'],
+];
+
 async function addPlanItems(db: Database): Promise<void> {
   await db.schema
     .createTable('planItems')
@@ -36,16 +45,6 @@ async function addPlanItems(db: Database): Promise<void> {
     .addColumn('createdAt', 'text', (it) => it.notNull())
     .addColumn('json', 'text', (it) => it.notNull())
     .execute();
-  for (const columns of [
-    ['userId', 'version'],
-    ['planId', 'kind', 'processId'],
-  ]) {
-    await db.schema
-      .createIndex(`planItems_by_${columns[0]}`)
-      .on('planItems')
-      .columns(columns)
-      .execute();
-  }
 }
 
 async function addAccountHistory(db: Database): Promise<void> {
@@ -104,5 +103,9 @@ export async function up(db: Database): Promise<void> {
     .execute();
   await addAccountHistory(db);
   await addPlanItems(db);
+  for (const [table, ...columns] of INDEXES) {
+    const name = `${table}_by_${columns.slice(0, 2).join('_')}`;
+    await db.schema.createIndex(name).on(table).columns(columns).execute();
+  }
   await upgradeProcesses(db);
 }
