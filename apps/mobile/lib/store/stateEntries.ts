@@ -66,6 +66,8 @@ export function entriesBetween(
     for (const [id, value] of map) if (old.get(id) !== value) written.push([kind, id, value]);
     for (const id of old.keys()) if (!map.has(id)) removed.push([kind, id, null]);
   }
+  // Whose rows these are must be known even if the server is never heard from.
+  if (after.cursor === null && written.length > 0) written.push(['account', 'user', after.user]);
   return { written, removed };
 }
 

@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { Client, signIn } from '@chagok/backend/testing';
 import type { Session } from '@chagok/contract';
 import { createTransport } from '@/lib/sync/transport';
+import { formatFor } from '@/lib/i18n/format';
 import { claimEarlierAccount } from '@/lib/session/earlierAccounts';
 import { type AccountData, planDataOf } from '@/lib/store/accountData';
 import { AccountStore } from '@/lib/store/AccountStore';
 import { DeviceDatabase } from '@/lib/store/DeviceDatabase';
 import type { Commit, FormWrite } from '@/lib/store/write';
+import { describeRecord, describeValues } from '@/lib/sync/describeExcerpt';
 import { reviewsOf } from '@/lib/sync/rules/reviews';
 import type { Stall } from '@/lib/sync/rules/verdict';
 import { SyncEngine } from '@/lib/sync/SyncEngine';
@@ -45,6 +47,20 @@ export class Device {
 
   get reviews() {
     return reviewsOf(this.state);
+  }
+
+  /** Each review's names and values, as the sheet words them. */
+  get reviewTexts() {
+    const format = formatFor('en');
+    return this.reviews.map(({ excerpts }) =>
+      excerpts.flatMap((it) => [describeRecord(it, format), ...describeValues(it, format)]),
+    );
+  }
+
+  /** Answers the first review, and syncs. */
+  async answer(answer: 'retry' | 'discard') {
+    await this.engine[answer](this.reviews[0].id);
+    await this.sync();
   }
 
   plan(id: string) {

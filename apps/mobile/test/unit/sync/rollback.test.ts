@@ -1,0 +1,105 @@
+import { setTimeout } from 'node:timers/promises';
+import { Client } from '@chagok/backend/testing';
+import { photoPathOf } from '@chagok/contract';
+import { expect, test } from 'vitest';
+import { newDefect, newExpense, PHOTO, scheduleOn, withHouseholds } from './support/household';
+import { copyAccount, forgetAccount } from './support/serverCopy';
+
+const newHousehold = withHouseholds();
+
+async function backedUp() {
+  const household = await newHousehold();
+  const { wire, phone, planId } = household;
+  const expense = newExpense(planId, { memo: 'Old' });
+  await phone.write(expense);
+  await phone.sync();
+  const putBack = await copyAccount(wire.api, phone.session.user.id);
+  // A real restore takes longer than the clock's smallest step.
+  const rollBack = () => setTimeout(5).then(putBack);
+  return { ...household, expenseId: expense.body.id, rollBack };
+}
+
+test('what a restored server lost stays on the device, and is sent again when asked', async () => {
+  const { phone, tablet, server, planId, rollBack } = await backedUp();
+  const schedule = scheduleOn(phone, planId);
+  const defect = newDefect(phone, planId, [PHOTO]);
+  await phone.write(newExpense(planId), ...defect.writes);
+  await schedule.pick('cleaning');
+  await schedule.describe('cleaning', { contactName: 'Park' });
+  await schedule.save();
+  await phone.sync();
+  await schedule.pin('flooring', '2027-06-01');
+  const { data } = phone;
+
+  await rollBack();
+  await phone.sync();
+  expect(phone.reviews).toMatchObject([{ cause: { code: 'server_lost' } }]);
+  expect(phone.plan(planId)).toMatchObject({ expenses: [{}, {}], defects: [{}] });
+  expect(phone.plan(planId).draft).toEqual(data.plans[0].draft);
+  expect(await server.ok('GET', `/plans/${planId}/defects`)).toEqual([]);
+
+  await phone.answer('retry');
+  await tablet.sync();
+  expect(tablet.plan(planId).expenses).toHaveLength(2);
+  expect(scheduleOn(tablet, planId).shown('cleaning').contactName).toBe('Park');
+  expect((await server.call('GET', photoPathOf(defect.photoIds[0]))).status).toBe(200);
+  expect(schedule.shown('flooring').start).toBe('2027-06-01');
+});
+
+test('a rollback is noticed after another device has written past it, whose edits stand', async () => {
+  const { phone, tablet, planId, expenseId: id, rollBack } = await backedUp();
+  await phone.write(newExpense(planId, { memo: 'Lost' }));
+  await phone.write({ type: 'updateExpense', planId, id, body: { memo: 'Mine' } });
+  await phone.sync();
+  await rollBack();
+  await tablet.sync();
+  await tablet.write({ type: 'updateExpense', planId, id, body: { memo: 'Theirs' } });
+  for (const memo of ['One', 'Two']) await tablet.write(newExpense(planId, { memo }));
+  await tablet.sync();
+
+  await phone.sync();
+  expect(phone.reviews).toMatchObject([
+    { cause: { code: 'server_lost' }, excerpts: [{ values: { memo: 'Lost' } }] },
+    { cause: 'superseded', excerpts: [{ values: { memo: 'Mine' } }] },
+  ]);
+  await phone.answer('retry');
+  await tablet.sync();
+  const memos = tablet.plan(planId).expenses.map(({ memo }) => memo);
+  expect(memos.sort()).toEqual(['Lost', 'One', 'Theirs', 'Two']);
+});
+
+test('one device’s offer ends when the other has sent the same', async () => {
+  const { phone, tablet, planId, rollBack } = await backedUp();
+  await phone.write(newExpense(planId));
+  for (const device of [phone, tablet]) await device.sync();
+  await rollBack();
+  for (const device of [phone, tablet]) await device.sync();
+  await phone.answer('retry');
+  await tablet.sync();
+  expect([tablet.reviews, tablet.plan(planId).expenses.length]).toEqual([[], 2]);
+});
+
+test('a write that was accepted and not yet read back is offered too', async () => {
+  const { wire, phone, planId, rollBack } = await backedUp();
+  await phone.write(newExpense(planId, { memo: 'Lost' }));
+  await wire.drain((request) => (request.line.startsWith('GET') ? undefined : wire.deliver(request)));
+  await rollBack();
+  await (await phone.restart()).sync();
+  expect(phone.reviewTexts.join()).toContain('Memo: Lost');
+});
+
+test('an account made after the backup is taken over by the same person’s new one', async () => {
+  const { name, wire, phone, planId } = await newHousehold();
+  await phone.write(newExpense(planId));
+  await wire.dropAll();
+  await forgetAccount(wire.api, phone.session.user.id);
+  await (await phone.signIn(name)).sync();
+  await phone.answer('retry');
+
+  const server = new Client(wire.api, phone.session.token);
+  expect(await server.ok('GET', '/changes')).toMatchObject({
+    plans: [{ name: 'Our flat', status: 'saved' }],
+    processes: [{ estimateKrw: 6_000_000 }, {}, {}],
+    expenses: [{ memo: 'Snacks' }],
+  });
+});
