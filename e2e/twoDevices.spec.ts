@@ -51,11 +51,7 @@ test('a deleted account is erased from a reloaded page, which says so', async ({
 test.describe('ko', () => {
   test.use({ language: 'ko' });
 
-  test('a replaced note is shown, and can be restored', async ({
-    page,
-    device,
-    account,
-  }) => {
+  test('a replaced note is shown, and can be restored', async ({ page, device, account }) => {
     const { t } = formatFor('ko');
     const { id } = await account.seedPlan({ codes: FIVE });
     const [process] = await account.processes(id);

@@ -23,6 +23,8 @@ export interface QueuedWrite {
   /** An accepted write stays until a refresh has brought its result. */
   state: 'waiting' | 'accepted' | 'rejected';
   rejection?: Rejection;
+  /** It was withheld, so another device may have sent the same record. */
+  isResent?: boolean;
   /** Where the account stood once the server had accepted it. */
   cursor?: string;
 }

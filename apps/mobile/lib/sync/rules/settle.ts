@@ -2,7 +2,7 @@ import { photoPathOf } from '@chagok/contract';
 import { composeChanges, EMPTY_DRAFT, NO_CHANGE } from '@chagok/scheduler';
 import { visibleRecords } from '@/lib/store/applyWrite';
 import { type DeviceState, filterMap } from '@/lib/store/deviceState';
-import type { QueuedWrite, Rejection } from '@/lib/store/queuedWrite';
+import { isWithheld, type QueuedWrite, type Rejection } from '@/lib/store/queuedWrite';
 import type { Commit, Write } from '@/lib/store/write';
 import { dependentsOf, setAsideGroups } from './dependencies';
 import { finderOf } from './finder';
@@ -18,7 +18,12 @@ function replace(
 }
 
 export function asWaiting(queued: QueuedWrite): QueuedWrite {
-  return { ...queued, state: 'waiting', rejection: undefined };
+  return {
+    ...queued,
+    state: 'waiting',
+    rejection: undefined,
+    isResent: queued.isResent || isWithheld(queued),
+  };
 }
 
 /** A refresh brings nothing for a photo, so its write is done with at once. */

@@ -1,6 +1,6 @@
 import type { Changes } from '@chagok/contract';
 import type { DeviceState } from '@/lib/store/deviceState';
-import { isDelete, isWithheld, type QueuedWrite, refOf } from '@/lib/store/queuedWrite';
+import { isCreate, isDelete, isWithheld, type QueuedWrite, refOf } from '@/lib/store/queuedWrite';
 import {
   ENTERED_FIELDS,
   excerptsOf,
@@ -23,10 +23,13 @@ export function withholdQueue(state: DeviceState): DeviceState {
 
 /**
  * A withheld write is older than anything that the server has been sent since. It leaves the queue
- * when its record changes there, and those of its values that the server lacks are kept.
+ * when its record changes there, and those of its values that the server lacks are kept. So does
+ * a create that is being sent again, which the server would take for a repeat and ignore.
  */
 export function yieldWithheld(state: DeviceState, changes: Changes, keeping: Keeping): DeviceState {
-  const withheld = state.queue.filter(isWithheld);
+  const withheld = state.queue.filter(
+    (it) => isWithheld(it) || (it.isResent && isCreate(it.write)),
+  );
   if (withheld.length === 0) return state;
   const changed = new Map(recordsIn(changes).map((it) => [keyOfRef(it), it.record]));
   const deleted = new Set(changes.deleted.map(keyOfRef));

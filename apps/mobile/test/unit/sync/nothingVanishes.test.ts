@@ -56,7 +56,11 @@ describe('photos on one defect', () => {
       () => how === 'offline' && phone.write(...edit),
       () => tablet.write(...photoEdit(tablet, planId, 1)),
     );
-    if (how !== 'offline') await cross(() => phone.write(...edit), () => {});
+    if (how !== 'offline')
+      await cross(
+        () => phone.write(...edit),
+        () => {},
+      );
     const { photoPaths } = tablet.plan(planId).defects[0];
     expect(photoPaths).toHaveLength(6);
     for (const path of photoPaths) expect((await server.call('GET', path)).status).toBe(200);
@@ -92,11 +96,20 @@ describe('photos on one defect', () => {
 describe('a removal made without seeing the other’s entries', () => {
   test('of a process comes back, and can be made after all', async () => {
     const { phone, tablet, cross, here, there, remove, pay } = await crossing();
-    await cross(() => remove(here), () => pay(tablet));
+    await cross(
+      () => remove(here),
+      () => pay(tablet),
+    );
     expect(there.shown('wallpaper').paidKrw).toBe(1_000_000);
     expect(here.shown('wallpaper')).toBeDefined();
     expect(phone.reviewTexts).toEqual([
-      ['Wallpaper', 'Payment · Wallpaper · Deposit', 'Name: Deposit', 'Amount: ₩1,000,000', 'Paid: Yes'],
+      [
+        'Wallpaper',
+        'Payment · Wallpaper · Deposit',
+        'Name: Deposit',
+        'Amount: ₩1,000,000',
+        'Paid: Yes',
+      ],
     ]);
 
     await phone.answer('retry');
@@ -129,7 +142,10 @@ describe('a removal made without seeing the other’s entries', () => {
 
   test('goes through when the other device changed something else', async () => {
     const { phone, cross, here, there, remove } = await crossing();
-    await cross(() => remove(here), () => there.describe('flooring', { notes: 'Oak' }));
+    await cross(
+      () => remove(here),
+      () => there.describe('flooring', { notes: 'Oak' }),
+    );
     expect([there.shown('wallpaper'), phone.reviews]).toEqual([undefined, []]);
   });
 });
@@ -137,7 +153,10 @@ describe('a removal made without seeing the other’s entries', () => {
 describe('on a process that the other device removed', () => {
   test('a pin is told, and can be put back with its process', async () => {
     const { phone, planId, cross, here, there, remove } = await crossing();
-    await cross(() => here.pin('wallpaper', '2027-05-10').then(here.save), () => remove(there));
+    await cross(
+      () => here.pin('wallpaper', '2027-05-10').then(here.save),
+      () => remove(there),
+    );
     expect(phone.reviewTexts).toEqual([['Wallpaper', 'Pinned to: Mon 10 May 2027']]);
     expect(phone.plan(planId).draft.change).toBeNull();
     await phone.answer('retry');
@@ -146,7 +165,10 @@ describe('on a process that the other device removed', () => {
 
   test('a payment is shown, and stored all the same', async () => {
     const { phone, tablet, planId, cross, there, remove, pay } = await crossing();
-    await cross(() => pay(phone), () => remove(there));
+    await cross(
+      () => pay(phone),
+      () => remove(there),
+    );
     expect(phone.reviewTexts.join()).toContain('Payment · Wallpaper · Deposit');
     expect(tablet.plan(planId).payments).toHaveLength(1);
   });
@@ -182,7 +204,10 @@ describe('one field changed on both', () => {
   test('is noticed by a form that was open meanwhile', async () => {
     const { phone, tablet, planId, expenseId: id, cross } = await crossing();
     const [seen] = phone.plan(planId).expenses;
-    await cross(() => {}, () => tablet.write({ type: 'updateExpense', planId, id, body: { memo: 'Lunch' } }));
+    await cross(
+      () => {},
+      () => tablet.write({ type: 'updateExpense', planId, id, body: { memo: 'Lunch' } }),
+    );
     await phone.write({ type: 'updateExpense', planId, id, body: { memo: 'Tea' }, seen });
     expect(phone.reviews).toMatchObject([{ excerpts: [{ values: { memo: 'Lunch' } }] }]);
   });
@@ -226,12 +251,23 @@ describe('a plan deleted elsewhere', () => {
     const bodies = {
       quote: { processId, job, crewName: 'Oak & Co', phone: '', amountKrw: 900_000, note: '' },
       tick: { key: `measure:${processId}`, doneOn: '2027-01-05' },
-      call: { processId, ...job, contactName: '', contactPhone: '', toldDates: ['2027-05-10'], toldOn: null },
+      call: {
+        processId,
+        ...job,
+        contactName: '',
+        contactPhone: '',
+        toldDates: ['2027-05-10'],
+        toldOn: null,
+      },
     };
     const writes = Object.entries(bodies).map(
-      ([kind, body]) => ({ type: 'createItem', kind, planId, body: { id: randomUUID(), ...body } }) as FormWrite,
+      ([kind, body]) =>
+        ({ type: 'createItem', kind, planId, body: { id: randomUUID(), ...body } }) as FormWrite,
     );
-    await cross(() => phone.write(...writes), () => tablet.write({ type: 'deletePlan', planId }));
+    await cross(
+      () => phone.write(...writes),
+      () => tablet.write({ type: 'deletePlan', planId }),
+    );
     expect(phone.reviewTexts).toEqual([
       [
         ...['Quote · Flooring · Oak & Co', 'Crew: Oak & Co', 'Amount: ₩900,000'],

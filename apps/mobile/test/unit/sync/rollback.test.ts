@@ -82,7 +82,9 @@ test('one device’s offer ends when the other has sent the same', async () => {
 test('a write that was accepted and not yet read back is offered too', async () => {
   const { wire, phone, planId, rollBack } = await backedUp();
   await phone.write(newExpense(planId, { memo: 'Lost' }));
-  await wire.drain((request) => (request.line.startsWith('GET') ? undefined : wire.deliver(request)));
+  await wire.drain((request) =>
+    request.line.startsWith('GET') ? undefined : wire.deliver(request),
+  );
   await rollBack();
   await (await phone.restart()).sync();
   expect(phone.reviewTexts.join()).toContain('Memo: Lost');

@@ -26,17 +26,25 @@ async function faultsIn(first: number, last: number, droppedHeader?: string) {
 
 for (let first = FIRST; first <= LAST; first += BATCH) {
   const last = Math.min(first + BATCH - 1, LAST);
-  test(`nothing vanishes unseen, and all agree: seeds ${first} to ${last}`, async () => {
-    expect((await faultsIn(first, last)).join('\n\n')).toBe('');
-  }, TIMEOUT_MS);
+  test(
+    `nothing vanishes unseen, and all agree: seeds ${first} to ${last}`,
+    async () => {
+      expect((await faultsIn(first, last)).join('\n\n')).toBe('');
+    },
+    TIMEOUT_MS,
+  );
 }
 
 test.skipIf(process.env.SYNC_SEEDS).each([
   ['do not say what they saw, as in version 1', CURSOR_HEADER, 'Vanished unseen'],
   ['lose their ids', WRITE_ID_HEADER, 'Applied twice'],
-])('the simulation fails when writes %s', async (_, header, fault) => {
-  let found = '';
-  for (let first = 1; first <= 200 && !found.includes(fault); first += 5)
-    found += await faultsIn(first, first + 4, header);
-  expect(found).toContain(fault);
-}, TIMEOUT_MS);
+])(
+  'the simulation fails when writes %s',
+  async (_, header, fault) => {
+    let found = '';
+    for (let first = 1; first <= 200 && !found.includes(fault); first += 5)
+      found += await faultsIn(first, first + 4, header);
+    expect(found).toContain(fault);
+  },
+  TIMEOUT_MS,
+);

@@ -12,7 +12,8 @@ async function syncWithLaterBackend({ engine, wire }: Device) {
     const answer = await wire.deliver(request);
     if (request.line !== 'GET /changes' || answer.status !== 200) return answer;
     const changes = JSON.parse(answer.data);
-    for (const process of changes.processes) if (process.code === 'wallpaper') process.status = 'paused';
+    for (const process of changes.processes)
+      if (process.code === 'wallpaper') process.status = 'paused';
     changes.rooms = [{ id: 'kitchen' }];
     changes.deleted.push({ kind: 'room', id: 'hall' });
     return { ...answer, data: JSON.stringify(changes) };
