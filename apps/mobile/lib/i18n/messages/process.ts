@@ -18,7 +18,7 @@ export const process = defineMessages(
       planStart: 'It starts with the plan on {{start}}.',
       planStartOff: 'The plan starts on {{from}}; the first work day is {{start}}.',
       previous: '{{other}} ends on {{end}}; the next work day is {{start}}.',
-      wait: '{{subject}} until {{from}}, so it can start that day.',
+      wait: '{{subject}} first, and work may follow from {{from}}.',
       waitOff: '{{subject}} until {{from}}; the next work day is {{start}}.',
     },
     length: {

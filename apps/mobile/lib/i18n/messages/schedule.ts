@@ -12,7 +12,7 @@ export const schedule = defineMessages(
     order: 'Processes in order',
     disclaimer: 'This schedule is a suggestion. You and your crews decide the final dates.',
     wait: '{{subject}} for {{length}}; work may follow from {{date}}',
-    waitAfter: 'The wait after {{name}} lasts',
+    waitAfter: 'The wait after {{name}} runs',
     holiday: '{{name}}, {{date}}',
     skips: 'No work on {{holiday}}',
     weekend: 'Weekend',

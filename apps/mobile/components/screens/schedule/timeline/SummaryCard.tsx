@@ -59,7 +59,7 @@ function MoveIn({ view: { schedule, calendar }, today }: Props): ReactNode {
 
 function Figure({ text, ink }: { text: string; ink: Ink }): ReactNode {
   return (
-    <Text role="group" aria-label={text} variant="detail" ink={ink}>
+    <Text role="group" aria-label={text} variant="caption" ink={ink}>
       {text}
     </Text>
   );

@@ -85,6 +85,7 @@ export function timelineItem(
   const next = order[number];
   const risks = view.risks.filter((risk) => risk.process.id === id);
   const risk = risks.find(({ settled }) => !settled);
+  const isOver = status === 'done' && process.waitUntil < today;
   const company = companyOf(process, view);
   const joinsNext = !!next && companyOf(next, view).some((it) => order.indexOf(it) < number);
 
@@ -109,7 +110,7 @@ export function timelineItem(
       ...crewDayNotes(process, view, format),
     ].join('\n'),
     tasks: isOpen ? tasksText(process, context) : '',
-    wait: process.waitDays > 0 ? waitText(process, format) : '',
-    gap: next ? gapLines(process, next, view, format).join('\n') : '',
+    wait: process.waitDays > 0 && !isOver ? waitText(process, format) : '',
+    gap: next && next.status === 'todo' ? gapLines(process, next, view, format).join('\n') : '',
   };
 }
