@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Photo } from '@/components/photos/Photo';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, radius, space } from '@/constants/theme';
-import { Photo } from '../Photo';
 
 interface Props {
   paths: string[];
