@@ -1,6 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
+import { layers } from './eslint.layers.js';
 
 const TESTS = ['**/test/**', '**/bench/**', 'e2e/**'];
 const COLOUR = String.raw`/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\(|(white|black|red|green|blue|gr[ae]y)$)/i`;
@@ -66,6 +67,7 @@ export default defineConfig([
       ],
     },
   },
+  layers,
   {
     // Only the app has its environment compiled in.
     ignores: ['apps/mobile/**'],

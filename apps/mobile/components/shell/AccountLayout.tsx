@@ -2,7 +2,9 @@ import { router, Stack } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DefectFormResumer } from '@/components/screens/defects/DefectFormResumer';
+import { SyncIndicator } from '@/components/sync/SyncIndicator';
 import { Button } from '@/components/ui/Button';
+import { BelowHeaderContext } from '@/components/ui/Screen';
 import { openAccount, useOpening } from '@/lib/session/openAccount';
 import { useSession } from '@/lib/session/session';
 import { useFirstLoad } from '@/lib/sync/useDeviceState';
@@ -10,6 +12,8 @@ import { FullScreenMessage } from './FullScreenMessage';
 import { restart } from './restart';
 import { stackOptions } from './stackOptions';
 import { Waiting } from './Waiting';
+
+const SYNC_INDICATOR = <SyncIndicator />;
 
 function OpenAccount(): ReactNode {
   const landing = useSession((state) => state.landing);
@@ -21,10 +25,10 @@ function OpenAccount(): ReactNode {
   }, [landing, isLoaded]);
 
   return (
-    <>
+    <BelowHeaderContext value={SYNC_INDICATOR}>
       <Stack screenOptions={stackOptions} />
       <DefectFormResumer />
-    </>
+    </BelowHeaderContext>
   );
 }
 

@@ -1,8 +1,7 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '@/constants/theme';
-import { SyncIndicator } from '../sync/SyncIndicator';
 import { FormScroll } from './FormScroll';
 import { Header, type HeaderProps } from './Header';
 import { layout } from './layout';
@@ -17,17 +16,21 @@ interface Props extends HeaderProps {
   docked?: boolean;
 }
 
+/** What every screen shows beneath its header. */
+export const BelowHeaderContext = createContext<ReactNode>(null);
+
 export function Footer({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.footer}>{children}</View>;
 }
 
 export function Screen({ children, footer, scroll = true, docked, ...header }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const belowHeader = use(BelowHeaderContext);
   return (
     <View style={[styles.screen, { paddingBottom: docked ? 0 : bottom }]}>
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
         <Header {...header} />
-        <SyncIndicator />
+        {belowHeader}
         {scroll ? (
           <FormScroll contentContainerStyle={layout.page}>{children}</FormScroll>
         ) : (

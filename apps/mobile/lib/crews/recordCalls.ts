@@ -2,7 +2,7 @@ import type { ItemFields } from '@chagok/contract';
 import { randomUUID } from 'expo-crypto';
 import { planDataOf } from '@/lib/store/accountData';
 import { commit } from '@/lib/store/commit';
-import { callWrites } from './callWrites';
+import { callWrites } from '@/lib/schedule/callWrites';
 
 /** Ticks a crew off, or takes that back. */
 export function recordCalls(

@@ -1,7 +1,7 @@
 import type { ProcessDetails } from '@chagok/contract';
 import type { DraftStep, IsoDate, Offer, Situation } from '@chagok/scheduler';
 import { randomUUID } from 'expo-crypto';
-import { withCalls } from '@/lib/crews/callWrites';
+import { withCalls } from './callWrites';
 import { pinHaptic } from '@/lib/feedback/pinHaptic';
 import { commitToPlan } from './commitToPlan';
 import { offerCommit } from './offerCommit';

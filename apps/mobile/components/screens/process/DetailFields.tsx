@@ -9,7 +9,7 @@ import { typedText } from '@/lib/forms/typedSchemas';
 import { useAutoSave } from '@/lib/forms/useAutoSave';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { saveDetails } from '@/lib/schedule/scheduleActions';
-import { CrewContact } from '../schedule/crews/CrewContact';
+import { CrewContact } from '../crews/CrewContact';
 import { CostsRow } from '../costs/CostsRow';
 import { EstimateField } from './EstimateField';
 

@@ -13,7 +13,7 @@ import { discardDraft, saveSchedule } from '@/lib/schedule/scheduleActions';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import { planDataOf } from '@/lib/store/accountData';
 import { currentAccount } from '@/lib/store/useAccount';
-import { TellCrewsSheet } from './crews/TellCrewsSheet';
+import { TellCrewsSheet } from '../crews/TellCrewsSheet';
 import { FewestCallsLink } from './offers/FewestCallsLink';
 import { WarningSheet } from './risks/WarningSheet';
 import { UndoButtons } from './UndoButtons';

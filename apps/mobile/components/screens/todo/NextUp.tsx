@@ -22,7 +22,7 @@ import { usePlanData } from '@/lib/plan/usePlanData';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import { plannedOn } from '@/lib/todo/plannedOn';
 import { todoDay, todoTitle } from '@/lib/todo/todoText';
-import { TellCrewsSheet } from '../schedule/crews/TellCrewsSheet';
+import { TellCrewsSheet } from '../crews/TellCrewsSheet';
 import { TodoSheet } from './TodoSheet';
 
 const INKS = { late: 'bad', now: 'link', today: 'link', soon: 'text', later: 'secondary' } as const;

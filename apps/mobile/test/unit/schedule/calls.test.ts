@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { callWrites, withCalls } from '@/lib/crews/callWrites';
+import { callWrites, withCalls } from '@/lib/schedule/callWrites';
 import { changeLine, crewMessage } from '@/lib/crews/crewMessage';
 import { crewsOf } from '@/lib/crews/crewsOf';
 import { leftToTell } from '@/lib/crews/leftToTell';
