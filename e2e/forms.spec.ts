@@ -23,6 +23,18 @@ test('an open form follows another device, except where the user has typed', asy
     .toMatchObject([{ amountKrw: 72_000, memo: 'Tiles and grout' }]);
 });
 
+test('the plan form follows another device too', async ({ app, account, device, openPlan }) => {
+  const plan = await openPlan({}, 'edit?then=back');
+  await app.field('Name').fill('Mapo flat');
+  await account.request('PATCH', `/plans/${plan.id}`, { budgetKrw: 41_000_000 });
+  await device.foreground();
+  await expect(app.field('Total budget')).toHaveValue('41,000,000');
+  await app.button('Save').click();
+  await expect
+    .poll(() => account.plans())
+    .toMatchObject([{ name: 'Mapo flat', budgetKrw: 41_000_000 }]);
+});
+
 test.describe('above a keyboard', () => {
   test.use({ viewport: { width: 390, height: 380 } });
 
@@ -30,7 +42,7 @@ test.describe('above a keyboard', () => {
     await device.signIn();
     await app.button('Create').click();
     await app.fillPlan({ area: 'wide' });
-    for (const _ of [1, 2]) {
+    for (let round = 0; round < 2; round++) {
       await app.field('Name').click();
       await expect(app.field('Area')).not.toBeInViewport();
       await app.button('Save').click();

@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 
 interface Options<Fields, Values> {
@@ -11,27 +11,37 @@ interface Options<Fields, Values> {
   toValues: (record: Fields) => Values;
 }
 
+interface Following<Fields> {
+  seen: Fields;
+  /** The stored record that was last looked at, and the fields that it changed. */
+  latest?: Fields;
+  updates: [string, unknown][];
+}
+
 /**
  * Makes the fields that the user has not changed follow another device's edits. Gives the record as
  * the user last saw it: what a patch is worked out from, and a write's `seen`.
  */
-export function useFollowedRecord<Fields extends FieldValues | undefined, Values extends FieldValues>(
+export function useFollowedRecord<
+  Fields extends FieldValues | undefined,
+  Values extends FieldValues,
+>(
   form: Pick<UseFormReturn<Values>, 'getValues' | 'resetField'>,
   { opened, latest, toValues }: Options<Fields, Values>,
 ): Fields {
-  const [seen, setSeen] = useState(opened);
-  const follow = useEffectEvent((record: NonNullable<Fields>) => {
-    const [typed, before, after] = [form.getValues(), toValues(seen), toValues(record)];
-    const names = (Object.keys(after) as FieldPath<Values>[]).filter(
-      (name) => isEqual(typed[name], before[name]) && !isEqual(after[name], before[name]),
+  const [state, setState] = useState<Following<Fields>>({ seen: opened, updates: [] });
+  if (latest && !isEqual(latest, state.latest)) {
+    const [typed, before, after] = [form.getValues(), toValues(state.seen), toValues(latest)];
+    const updates = Object.entries(after).filter(
+      ([name, value]) => isEqual(typed[name], before[name]) && !isEqual(value, before[name]),
     );
-    for (const name of names) {
-      form.resetField(name, { defaultValue: after[name] });
-      setSeen((old) => ({ ...old, [name]: record[name] }));
-    }
-  });
+    const followed = Object.fromEntries(updates.map(([name]) => [name, latest[name]]));
+    setState({ latest, updates, seen: state.seen && { ...state.seen, ...followed } });
+  }
+  const { resetField } = form;
   useEffect(() => {
-    if (latest) follow(latest);
-  }, [latest]);
-  return seen;
+    for (const [name, defaultValue] of state.updates)
+      resetField(name as FieldPath<Values>, { defaultValue: defaultValue as never });
+  }, [state.updates, resetField]);
+  return state.seen;
 }

@@ -1,3 +1,4 @@
+import type { Payment } from '@chagok/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
@@ -10,31 +11,39 @@ import { FormSheet } from '@/components/ui/FormSheet';
 import { useToday } from '@/lib/dates/useToday';
 import { priceText } from '@/lib/forms/typedSchemas';
 import { useDateField, useField } from '@/lib/forms/useField';
+import { useFollowedRecord } from '@/lib/forms/useFollowedRecord';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { type RecordFormProps, useRecordForm } from './useRecordForm';
 import { paymentFormSchema } from './paymentFormSchema';
 
+type TypedPayment = Pick<Payment, 'label' | 'isPaid' | 'date'> & { amountKrw: string };
+
 const LABELS = ['deposit', 'interim', 'balance'] as const;
 
 export function PaymentSheet(props: RecordFormProps<'payment'>): ReactNode {
-  const { account, record: payment } = props;
+  const { account, record: opened } = props;
   const format = useFormat();
   const { t, krw } = format;
   const today = useToday();
   const { process } = account;
-  const others = account.payments.filter((other) => other.id !== payment?.id);
+  const others = account.payments.filter((other) => other.id !== opened?.id);
   const restKrw = others.reduce((rest, it) => rest - it.amountKrw, process?.estimateKrw ?? 0);
-  const { control, handleSubmit, getValues } = useForm({
+  const toValues = (payment?: Payment): TypedPayment => ({
+    amountKrw: priceText(payment?.amountKrw ?? null, format),
+    label: payment?.label ?? t(`costs.payment.labels.${others[0] ? 'balance' : 'deposit'}`),
+    isPaid: payment?.isPaid ?? true,
+    date: payment ? payment.date : today,
+  });
+  const { control, handleSubmit, getValues, resetField } = useForm({
     resolver: zodResolver(paymentFormSchema(t, today)),
-    defaultValues: {
-      amountKrw: priceText(payment?.amountKrw ?? null, format),
-      label: payment?.label ?? t(`costs.payment.labels.${others[0] ? 'balance' : 'deposit'}`),
-      isPaid: payment?.isPaid ?? true,
-      date: payment ? payment.date : today,
-    },
+    defaultValues: toValues(opened),
   });
   const { isDirty, isSubmitting } = useFormState({ control });
-  const form = useRecordForm('payment', props, () => (isDirty ? getValues() : undefined));
+  const latest = account.payments.find(({ id }) => id === opened?.id);
+  const payment = useFollowedRecord({ getValues, resetField }, { opened, latest, toValues });
+  const form = useRecordForm('payment', { ...props, record: payment }, () =>
+    isDirty ? getValues() : undefined,
+  );
   const amount = useField(control, 'amountKrw');
   const paid = useField(control, 'isPaid');
   const date = useDateField(control, 'date');

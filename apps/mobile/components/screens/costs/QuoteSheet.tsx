@@ -1,4 +1,4 @@
-import { ITEM_FIELDS_SCHEMAS } from '@chagok/contract';
+import { ITEM_FIELDS_SCHEMAS, type Quote } from '@chagok/contract';
 import { chosenQuote, termsOf } from '@chagok/scheduler';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
@@ -10,17 +10,26 @@ import { TextField } from '@/components/ui/TextField';
 import { changedFields } from '@/lib/forms/changedFields';
 import { priceText, typedPrice, typedText } from '@/lib/forms/typedSchemas';
 import { useField } from '@/lib/forms/useField';
+import { useFollowedRecord } from '@/lib/forms/useFollowedRecord';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { saveDetails } from '@/lib/schedule/scheduleActions';
 import { type RecordFormProps, useRecordForm } from './useRecordForm';
 
+type TypedQuote = Record<'amountKrw' | 'crewName' | 'phone' | 'note', string>;
+
 const RULES = ITEM_FIELDS_SCHEMAS.quote.shape;
 
 export function QuoteSheet(props: RecordFormProps<'quote'>): ReactNode {
-  const { planId, account, record: quote } = props;
+  const { planId, account, record: opened } = props;
   const format = useFormat();
   const { t } = format;
-  const { control, handleSubmit, getValues } = useForm({
+  const toValues = (quote?: Quote): TypedQuote => ({
+    amountKrw: priceText(quote?.amountKrw ?? null, format),
+    crewName: quote?.crewName ?? '',
+    phone: quote?.phone ?? '',
+    note: quote?.note ?? '',
+  });
+  const { control, handleSubmit, getValues, resetField } = useForm({
     resolver: zodResolver(
       z.object({
         amountKrw: typedPrice(t),
@@ -29,15 +38,14 @@ export function QuoteSheet(props: RecordFormProps<'quote'>): ReactNode {
         note: typedText(t, RULES.note),
       }),
     ),
-    defaultValues: {
-      amountKrw: priceText(quote?.amountKrw ?? null, format),
-      crewName: quote?.crewName ?? '',
-      phone: quote?.phone ?? '',
-      note: quote?.note ?? '',
-    },
+    defaultValues: toValues(opened),
   });
   const { isDirty, isSubmitting } = useFormState({ control });
-  const form = useRecordForm('quote', props, () => (isDirty ? getValues() : undefined));
+  const latest = account.quotes.find(({ id }) => id === opened?.id);
+  const quote = useFollowedRecord({ getValues, resetField }, { opened, latest, toValues });
+  const form = useRecordForm('quote', { ...props, record: quote }, () =>
+    isDirty ? getValues() : undefined,
+  );
 
   const save = handleSubmit(async (fields) => {
     // A new price or number from the crew that was chosen is the process's too.

@@ -9,6 +9,7 @@ import { TextField } from '@/components/ui/TextField';
 import { changedFields } from '@/lib/forms/changedFields';
 import { typedText } from '@/lib/forms/typedSchemas';
 import { useField } from '@/lib/forms/useField';
+import { useFollowedRecord } from '@/lib/forms/useFollowedRecord';
 import { commit } from '@/lib/store/commit';
 import { useOpenForm } from '@/lib/store/openForms';
 import type { FormWrite } from '@/lib/store/write';
@@ -20,7 +21,7 @@ export function SiteSheet({ plan, onClose }: { plan: Plan; onClose: () => void }
   const { t } = useTranslation();
   const [opened] = useState(() => pickFields(plan, FIELDS));
   const { shape } = planDetailsSchema;
-  const { control, getValues, handleSubmit } = useForm({
+  const { control, getValues, resetField, handleSubmit } = useForm({
     resolver: zodResolver(
       z.object({
         address: typedText(t, shape.address),
@@ -31,9 +32,13 @@ export function SiteSheet({ plan, onClose }: { plan: Plan; onClose: () => void }
     defaultValues: opened,
   });
   const { isDirty, isSubmitting } = useFormState({ control });
+  const seen = useFollowedRecord(
+    { getValues, resetField },
+    { opened, latest: pickFields(plan, FIELDS), toValues: (site) => site },
+  );
   const writesOf = (fields: typeof opened): FormWrite[] => {
-    const body = changedFields(opened, fields);
-    return body ? [{ type: 'updatePlan', planId: plan.id, body, seen: opened }] : [];
+    const body = changedFields(seen, fields);
+    return body ? [{ type: 'updatePlan', planId: plan.id, body, seen }] : [];
   };
   useOpenForm(() => writesOf(getValues()));
 

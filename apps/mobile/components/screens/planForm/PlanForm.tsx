@@ -14,6 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { TextField } from '@/components/ui/TextField';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
 import { useDateField, useField } from '@/lib/forms/useField';
+import { useFollowedRecord } from '@/lib/forms/useFollowedRecord';
 import { planRoute } from '@/lib/plan/planRoutes';
 import { useOpenForm } from '@/lib/store/openForms';
 import type { FormWrite } from '@/lib/store/write';
@@ -24,6 +25,7 @@ interface Props {
   planId: string;
   title: string;
   back: Href;
+  /** A new plan's first values, or the plan as it is stored now. */
   initial: TypedPlan;
   earliestStart?: IsoDate;
   notice?: ReactNode;
@@ -31,20 +33,24 @@ interface Props {
   /** Gets the start and the area as typed so far, once both can be read. */
   belowStart?: (typed: Pick<PlanFields, 'startDate' | 'areaM2'>) => ReactNode;
   /** What is shown to the user if another device deletes the plan under the open form. */
-  unsavedWrites?: (fields: Pick<PlanFields, 'name' | 'budgetKrw'>) => FormWrite[];
+  unsavedWrites?: (fields: Pick<PlanFields, 'name' | 'budgetKrw'>, seen: TypedPlan) => FormWrite[];
   /** Gives where to go next, or null if nothing was stored. */
-  onSave: (fields: PlanFields) => Promise<'pick' | 'back' | null>;
+  onSave: (fields: PlanFields, seen: TypedPlan) => Promise<'pick' | 'back' | null>;
 }
 
 export function PlanForm(props: Props): ReactNode {
   const { planId, title, back, earliestStart, notice, disabled, onSave } = props;
   const { t } = useTranslation();
   const [initial] = useState(props.initial);
-  const { control, handleSubmit, getValues } = useForm({
+  const { control, handleSubmit, getValues, resetField } = useForm({
     defaultValues: initial,
     resolver: zodResolver(planFormSchema(t, earliestStart)),
   });
   const { isDirty, isSubmitting } = useFormState({ control });
+  const seen = useFollowedRecord(
+    { getValues, resetField },
+    { opened: initial, latest: props.initial, toValues: (typed) => typed },
+  );
   const { guardSheet, allowLeaving } = useLeaveGuard(isDirty);
   const start = useDateField(control, 'startDate');
   const moveIn = useDateField(control, 'moveInDate');
@@ -54,12 +60,12 @@ export function PlanForm(props: Props): ReactNode {
     const { name, budgetKrw } = getValues();
     const budget = parseKrw(budgetKrw);
     return isDirty && 'value' in budget
-      ? props.unsavedWrites?.({ name, budgetKrw: budget.value })
+      ? props.unsavedWrites?.({ name, budgetKrw: budget.value }, seen)
       : undefined;
   });
 
   const submit = handleSubmit(async (fields) => {
-    const next = await onSave(fields);
+    const next = await onSave(fields, seen);
     if (!next) return;
     allowLeaving();
     if (next === 'back') goBack(back);

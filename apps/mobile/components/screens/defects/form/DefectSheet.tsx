@@ -112,7 +112,7 @@ export function DefectSheet({ opened, latest, onClose }: Props): ReactNode {
         frameRef={photos.frameRef}
         isPreparing={isPreparing}
         interruptedSince={opened.pickingSince}
-        onPicking={setPickingSince}
+        onPicking={(isPicking) => setPickingSince(isPicking ? Date.now() : undefined)}
         onPreparing={setPreparing}
         onChange={changePhotos}
       />

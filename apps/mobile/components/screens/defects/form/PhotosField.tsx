@@ -28,8 +28,8 @@ interface Props extends Pick<FieldProps, 'error' | 'frameRef'> {
   isPreparing: boolean;
   /** When the pick began that was open as the app was ended, if one was. */
   interruptedSince?: number;
-  /** The camera or the library covers the app from this time on, or no longer. */
-  onPicking: (since: number | undefined) => void;
+  /** The camera or the library covers the app now, or no longer. */
+  onPicking: (isPicking: boolean) => void;
   onPreparing: (isPreparing: boolean) => void;
   onChange: (change: (paths: string[]) => string[]) => void;
 }
@@ -48,12 +48,12 @@ export function PhotosField(props: Props): ReactNode {
     if (kept.ids.length > 0) onChange((shown) => [...shown, ...kept.ids.map(photoPathOf)]);
     setProblems(kept.problems);
     onPreparing(false);
-    onPicking(undefined);
+    onPicking(false);
   };
   const pick = (source: PhotoSource): void => {
     // New photos may take the place to which the removed one would return.
     setUndoToast(undefined);
-    onPicking(Date.now());
+    onPicking(true);
     void pickPhotos(source, room).then(add);
   };
   const addLatest = useEffectEvent(add);
