@@ -5,6 +5,8 @@ export const colors = {
   panel: '#FFFFFF',
   recessed: '#F1F5F9',
   line: '#E2E8F0',
+  /** A calendar's lines on paper, where `line` is too faint. */
+  grid: '#CBD5E1',
   /** Edges of things to tap or type in. */
   outline: '#94A3B8',
   text: '#0F172A',

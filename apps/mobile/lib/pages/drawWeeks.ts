@@ -13,7 +13,6 @@ const GAP = 3;
 const TALLEST_LANE = 110;
 const TALLEST_STRIP = 50;
 const IDLE_WEEKEND_SHARE = 0.7;
-const GRID = '#CBD5E1';
 
 /** The height that each lane gets if the calendar may take `room`. */
 export function laneHeightIn(room: number, weeks: readonly Week[]): number {
@@ -61,7 +60,7 @@ function drawDay(date: IsoDate, box: Box, isFree: boolean, source: PageSource): 
       ? fitted(text, box.x + 5, box.y + DATE_HEIGHT + beneath.height / 2, beneath, type)
       : fitted(text, box.x + taken, middle, beside, type);
   return [
-    rect(box, name ? tones.bad.fill : ground, { stroke: GRID }),
+    rect(box, name ? tones.bad.fill : ground, { stroke: colors.grid }),
     ...lines([number], box.x + 5, middle, {
       fontSize: 13,
       fill,
@@ -107,7 +106,7 @@ function drawPause({ sunday, count }: Week, y: number, { format }: PageSource): 
   const dates = format.range(sunday, addDays(sunday, 7 * count - 1));
   const box = { x: PAGE.margin, y, width: CONTENT_WIDTH, height: DATE_HEIGHT };
   return [
-    rect(box, colors.page, { stroke: GRID }),
+    rect(box, colors.page, { stroke: colors.grid }),
     ...lines([format.t('pages.pause', { dates })], PAGE.width / 2, y + DATE_HEIGHT / 2, {
       fontSize: 12,
       fill: colors.secondary,

@@ -3,12 +3,12 @@ import { IMAGE_SIZE } from '@/lib/pages/Page';
 import { pageSvg } from '@/lib/pages/pageMarkup';
 import type { PageCanvasProps } from './pageCanvasProps';
 
-async function pngOf(src: string): Promise<string> {
+async function pngOf(src: string): Promise<Uint8Array<ArrayBuffer>> {
   const image = Object.assign(new Image(), { src });
   await image.decode();
-  const canvas = Object.assign(document.createElement('canvas'), IMAGE_SIZE);
+  const canvas = new OffscreenCanvas(IMAGE_SIZE.width, IMAGE_SIZE.height);
   canvas.getContext('2d')?.drawImage(image, 0, 0, canvas.width, canvas.height);
-  return canvas.toDataURL().replace(/^.*,/, '');
+  return new Uint8Array(await (await canvas.convertToBlob()).arrayBuffer());
 }
 
 /** Fills its parent with the page. */
