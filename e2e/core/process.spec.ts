@@ -152,9 +152,8 @@ test.describe('on Thursday 11 March', () => {
   test('overdue work moves to today', async ({ app, openPlan }) => {
     await openPlan({ details: demolished });
     await app.button('Move to today').click();
-    await expect(app.row('Electrical wiring')).toContainText(
-      /wiringPinned.*Thu 11 Mar – Fri 12 Mar ·/,
-    );
+    await expect(app.row('Electrical wiring')).toContainText('Thu 11 Mar – Fri 12 Mar');
+    await expect(app.row('Electrical wiring')).toContainText('Pinned');
     await expect(app.text('Overdue')).toBeHidden();
   });
 

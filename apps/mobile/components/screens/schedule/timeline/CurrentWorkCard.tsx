@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { reportProgress } from '@/lib/schedule/reportProgress';
+import { riskReason } from '@/lib/schedule/wording';
 import { CatchUpButton } from '../CatchUpButton';
 import type { TabProps } from '../tabProps';
 
@@ -32,6 +33,11 @@ function CurrentProcess({
   const due = status === 'doing' || start <= today;
   const report = (what: Report): void => void reportProgress(view.plan.id, process, what, format);
 
+  // This card is where a crew is waved in, so it has to say if the floor is still wet.
+  const risk = view.risks.find(
+    (it) => it.process === process && it.kind === 'short_wait' && it.other.waitDays > 0,
+  );
+
   // Most overdue work went to plan, and was only never ticked off.
   const plannedStatus = end < today ? 'done' : 'doing';
 
@@ -44,6 +50,11 @@ function CurrentProcess({
             : t('schedule.now.next', { count: daysBetween(today, start) })}
         </Text>
         <Text variant="rowTitle">{dotted(processName(process), range(start, end))}</Text>
+        {risk ? (
+          <Text variant="detail" ink="caution">
+            {riskReason(risk, format)}
+          </Text>
+        ) : null}
       </Touchable>
       {due ? (
         <View style={layout.wrap}>
