@@ -106,3 +106,22 @@ test('a longer job can cost one call instead of eleven, also from the warnings',
   await app.sheetButton('Save').click();
   await expect(app.text('These dates are saved.')).toBeVisible();
 });
+
+test.describe('two days after tiling should have ended', () => {
+  test.use({ now: '2027-03-31T18:00:00+09:00' });
+
+  test('finishing it late offers the fewest calls, and undoing those keeps the fact', async ({
+    app,
+    openPlan,
+  }) => {
+    const done = WHOLE_HOME.codes.slice(0, WHOLE_HOME.codes.indexOf('tiling'));
+    const details = Object.fromEntries(done.map((code) => [code, { status: 'done' }]));
+    await openPlan({ ...WHOLE_HOME, details: { ...details, tiling: { status: 'doing' } } });
+    await app.button(/Finished today/).click();
+    await app.button('Call 1 crew instead of 11').click();
+    await app.sheetButton('Try these dates').click();
+    await expect(app.text('1 process moves, the finish stays')).toBeVisible();
+    await app.button('Undo').click();
+    await expect(app.text('11 processes move, the finish is 5 days later')).toBeVisible();
+  });
+});

@@ -43,10 +43,10 @@ export function soonestProblem(
 }
 
 function usesSaturday(
-  { worksSaturdays, start, end }: Arranged<ReplanProcess>,
+  { worksSaturdays, unavailable, start, end }: Arranged<ReplanProcess>,
   calendar: WorkCalendar,
 ): boolean {
-  const crew = crewCalendar({ worksSaturdays }, calendar);
+  const crew = crewCalendar({ worksSaturdays, awayDates: [...unavailable] }, calendar);
   return datesFrom(start, end)
     .map(toDay)
     .some((day) => crew.isWorkDay(day) && !calendar.isWorkDay(day));

@@ -47,10 +47,9 @@ export function tryEdits(
   { schedule, calendar, today }: Situation,
 ): Offer & { addsWarning: boolean } {
   const result = editSchedule(schedule, edits, calendar, today);
-  const known = openRisks(schedule, calendar);
-  const added = openRisks(result, calendar).filter(
-    (risk) => !known.some((it) => isSameTrouble(it, risk)),
-  );
+  const risks = openRisks(result, calendar);
+  const known = risks.length > 0 ? openRisks(schedule, calendar) : [];
+  const added = risks.filter((risk) => !known.some((it) => isSameTrouble(it, risk)));
   const onSaturdays = added.filter(
     ({ kind, process }) => kind === 'noise' && process.worksSaturdays,
   );

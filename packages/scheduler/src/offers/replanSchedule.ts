@@ -18,22 +18,26 @@ export interface Problem {
   accepted: ReadonlySet<string>;
 }
 
+function acceptedIn(schedule: Schedule, calendar: WorkCalendar): string[] {
+  const { processes } = schedule;
+  if (processes.every(({ acceptedWarnings }) => acceptedWarnings.length === 0)) return [];
+  return findRisks({ ...schedule, arrangement: 'flexible' }, calendar)
+    .filter(({ settled }) => settled)
+    .flatMap(({ kind, process }) =>
+      processes
+        .filter((other) => other !== process && breachOf(process, other)?.kind === kind)
+        .flatMap((other) => [process.id, other.id]),
+    );
+}
+
 export function problemOf(
   schedule: Schedule,
   request: ReplanRequest,
   calendar: WorkCalendar,
 ): Problem {
-  const settled = findRisks({ ...schedule, arrangement: 'flexible' }, calendar).filter(
-    (it) => it.settled,
-  );
-  const accepted = settled.flatMap(({ kind, process }) =>
-    schedule.processes
-      .filter((other) => other !== process && breachOf(process, other)?.kind === kind)
-      .flatMap((other) => [process.id, other.id]),
-  );
   return {
     input: replanInput(schedule, request, calendar),
-    accepted: new Set(accepted),
+    accepted: new Set(acceptedIn(schedule, calendar)),
   };
 }
 

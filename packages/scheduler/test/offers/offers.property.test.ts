@@ -23,6 +23,7 @@ const anyCrew = fc.tuple(
     fc.record({ worksSaturdays: fc.constant(true) }),
     fc.record({ awayDates: fc.uniqueArray(anyDate, { maxLength: 5 }) }),
     fc.record({ freeFrom: anyDate }),
+    fc.record({ worksDaysOff: fc.constant(true) }),
     fc.record({ worksAlone: fc.constant(true) }),
     fc.record({ shortVisit: fc.constant(true) }),
   ),
@@ -36,16 +37,22 @@ const anyPlan = fc
     arrangement: fc.constantFrom('inOrder', 'flexible'),
     sharesDays: fc.boolean(),
     crews: fc.array(anyCrew, { maxLength: 3 }),
+    pairs: fc.array(fc.tuple(fc.nat(), fc.nat()), { maxLength: 2 }),
     isAccepted: fc.boolean(),
     daysIn: fc.integer({ min: -20, max: 10 }),
   })
-  .map(({ schedule, arrangement, sharesDays, crews, isAccepted, daysIn }) => {
+  .map(({ schedule, arrangement, sharesDays, crews, pairs, isAccepted, daysIn }) => {
     const edits = crews.map(([index, choices]) => ({
       type: 'crew',
       id: nth(schedule, index).id,
       choices,
     }));
-    const edited = edit(schedule, { type: 'plan', arrangement, sharesDays }, ...edits);
+    const paired = pairs
+      .map((pair) => pair.map((index) => nth(schedule, index).id))
+      .flatMap(([id, otherId]) =>
+        id === otherId ? [] : { type: 'pair', id, otherId, paired: true },
+      );
+    const edited = edit(schedule, { type: 'plan', arrangement, sharesDays }, ...edits, ...paired);
     const stored = isAccepted ? acceptRisks(edited, calendar) : edited;
     return { stored, schedule: stored, calendar, today: addDays(stored.startDate, daysIn) };
   });

@@ -64,7 +64,7 @@ export const offers = defineMessages(
     keep: '지금 일정 그대로 두기',
     pinChanges: '고정 날짜 변경',
     switches:
-      '유연 배치로 바뀌어요. 정한 날짜는 그대로 있고, 대기 기간에 다른 공정이 들어갈 수 있어요. 되돌릴 수 있어요.',
+      '유연한 일정으로 바뀌어요. 정한 날짜는 그대로 있고, 대기 기간에 다른 공정이 들어갈 수 있어요. 되돌릴 수 있어요.',
     noisySaturday: '토요일에 소음 공사가 있어요: {{names}}. 관리사무소에 먼저 확인하세요.',
     sooner: {
       link: '최대 {{count}}일 더 빨리 끝내기',
