@@ -38,13 +38,17 @@ type Refused = { error: KrwError };
 
 export const MAN = 10_000;
 
-const CLOSING_WORDS = /\s*(?:정도|쯤|가량|선)?\s*(?:입니다|이에요|예요|이요|요)?[\s.!^]*$/;
-const OPENING_WORDS =
-  /^(?:(?:약|대략|총액?|합계|견적가?|금액|공사비|[자재][재료]비?|부자재|인건비|시공비|철거비|운반비|폐기물|식대|부가세|vat|about|approx\.?|total|materials?|labou?r)[은는]?\s*:?\s*)+/;
+const CLOSING_WORDS =
+  /\s*(?:정도|쯤|가량|선)?\s*(?:입니다|나왔습니다|나왔어요|이에요|예요|이요|요)?[\s.!^]*$/;
+// A label says what the money is for. Numerals are none, nor are words that change the amount.
+const LABELS =
+  /^(?:(?![일이삼사오육칠팔구십백천만억원]+(?![가-힣])|\S*(?:할인|네고|차감|빼|마이너스|별도|포함|당(?![가-힣])|단가))(?:[가-힣]+(?:\s*:\s*|\s+(?=[^x×*원]))|약|총|(?:vat|about|approx\.?|total|materials?|labou?r):?\s*))+/;
+const REMARK = /\s*\((?![^)]*(?:\d|부가|vat|세금|당))[가-힣a-z ,]+\)$/;
+const RATE_UNIT = /([\d만천원])\s*\/\s*[평일품개인롤자](?=\s*[x×*])/;
 const RATE_WORD = /^(?:[평일품개인롤자]당|단가)\s*:?\s*/;
 const COUNTER = String.raw`(?:품|명|인|일|평|개|자|롤|박스|장|회|대|칸|통|m2?|ea|days?|people)`;
 const COUNT = new RegExp(String.raw`^(\d+(?:\.\d+)?)\s*${COUNTER}$`);
-const UNSIGNED_COUNT = new RegExp(String.raw`([만원])\s+(?=\d+(?:\.\d+)?\s*${COUNTER}(?:\s|$))`);
+const UNSIGNED_COUNT = new RegExp(String.raw`([만원])\s*(?=\d+(?:\.\d+)?\s*${COUNTER}(?:\s|$))`);
 const TIMES = /[x×*✕✖]\uFE0F?/;
 // Korean Windows keyboards send a backslash for ₩, and quotes are written "금 …원정" or "…원-".
 const CURRENCY = /^(?:₩|\\|krw|일?금)\s*|\s*(?:원\s*정?|won|krw|₩)-?$/g;
@@ -63,7 +67,7 @@ function readFactor(text: string): Factor | Refused {
   if (count) return { value: Number(count), kind: 'count' };
   const figure = text.replace(CURRENCY, '');
   if (/^[-−–]\s*₩?\s*\d|^\(.*\d.*\)$/.test(figure)) return { error: 'negative' };
-  if (/[\d십백천만억원]\s*[~〜–-]\s*₩?\d/.test(figure)) return { error: 'range' };
+  if (/[\d십백천만억원]\s*(?:[~〜–-]\s*₩?\d|[~〜]$)/.test(figure)) return { error: 'range' };
   const parsed = parseFigure(figure);
   if ('error' in parsed) return MENTIONS_VAT.test(text) ? { error: 'vat_unclear' } : parsed;
   const isMoney = figure !== text || KOREAN_UNIT.test(figure) || parsed.value >= LEAST_BARE_KRW;
@@ -71,7 +75,7 @@ function readFactor(text: string): Factor | Refused {
 }
 
 function readTerm(text: string): KrwTerm | Refused {
-  const product = text.trim().replace(OPENING_WORDS, '');
+  const product = text.trim().replace(LABELS, '').replace(REMARK, '').replace(RATE_UNIT, '$1');
   const factors: Factor[] = [];
   for (const part of product.replace(RATE_WORD, '').replace(UNSIGNED_COUNT, '$1x').split(TIMES)) {
     const factor = readFactor(part.trim());

@@ -24,7 +24,7 @@ export const process = defineMessages(
     length: {
       typical: '{{days}} is typical. Confirm it with the crew.',
       scaled: '{{typical}}, scaled to {{count}} for {{area}}.',
-      edited: 'You set {{days}}; {{typical}} is typical.',
+      edited: 'Set to {{days}}; {{typical}} is typical for a whole home.',
       own: 'You set {{days}}.',
       actual: 'It took {{days}}.',
     },
@@ -106,7 +106,7 @@ export const process = defineMessages(
     length: {
       typical: '보통 {{count}}일 걸려요. 작업자와 확인해 주세요.',
       scaled: '기본 {{typical}}인데 {{area}}에 맞춰 {{count}}일로 늘렸어요.',
-      edited: '{{count}}일로 직접 정했어요. 보통은 {{typical}} 걸려요.',
+      edited: '{{count}}일로 잡았어요. 집 전체 공사라면 보통 {{typical}} 걸려요.',
       own: '{{count}}일로 직접 정했어요.',
       actual: '{{count}}일 동안 작업했어요.',
     },
