@@ -30,7 +30,7 @@ export const ENTERED_FIELDS: Record<RecordRef['kind'], readonly string[]> = {
 };
 
 /** The other choices follow from these, or mean nothing without the rest of the schedule. */
-const TYPED_CHOICES = CHOICE_FIELDS.filter(
+export const TYPED_CHOICES = CHOICE_FIELDS.filter(
   (field) => !/^(rank|acceptedWarnings|waitIsCalendar|sharesDayWith)$|Edited$/.test(field),
 );
 

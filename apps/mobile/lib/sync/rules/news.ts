@@ -1,9 +1,23 @@
-import { type Changes, RECORD_KINDS, RECORD_LISTS } from '@chagok/contract';
-import { type DeviceState } from '@/lib/store/deviceState';
+import { type Changes, PROCESS_DEFAULTS, RECORD_KINDS, RECORD_LISTS } from '@chagok/contract';
+import type { DeviceState } from '@/lib/store/deviceState';
 import type { Excerpt, RecordRef, Values } from '@/lib/store/kept';
 import { isCreate, isDelete, isWithheld } from '@/lib/store/queuedWrite';
-import { ENTERED_FIELDS, excerptsOf, hasValues, keyOfRef, lackedBy, valuesOf } from './excerpts';
+import {
+  ENTERED_FIELDS,
+  excerptsOf,
+  hasValues,
+  keyOfRef,
+  lackedBy,
+  TYPED_CHOICES,
+  valuesOf,
+} from './excerpts';
 import { finderOf } from './finder';
+
+/** Pins and crews' days are entered too, though a save carries them. Lengths also follow the area. */
+const PROCESS_NEWS = [
+  ...ENTERED_FIELDS.process,
+  ...TYPED_CHOICES.filter((field) => field !== 'workDays' && field !== 'waitDays'),
+];
 
 export interface Listed extends RecordRef {
   record: Values;
@@ -47,7 +61,10 @@ export function newsIn(changes: Changes, before: DeviceState): Excerpt[] {
       const { kind, id } = ref;
       const confirmed = kind === 'user' ? undefined : before.confirmed[kind].get(id);
       const known = findSent(ref) ?? findNew(ref) ?? confirmed;
-      const fresh = lackedBy(known, valuesOf(record, ENTERED_FIELDS[kind]));
+      const fresh =
+        kind === 'process'
+          ? lackedBy(known ?? PROCESS_DEFAULTS, valuesOf(record, PROCESS_NEWS))
+          : lackedBy(known, valuesOf(record, ENTERED_FIELDS[kind]));
       const own = unanswered.get(keyOfRef(ref)) ?? [];
       return { ...ref, values: own.reduce((left, values) => lackedBy(values, left), fresh) };
     })

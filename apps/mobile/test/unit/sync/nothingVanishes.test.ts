@@ -140,6 +140,15 @@ describe('a removal made without seeing the other’s entries', () => {
     expect(phone.plan(planId)).toMatchObject({ expenses: [{}], defects: [{}] });
   });
 
+  test('of a plan comes back over a pin that the other saved', async () => {
+    const { phone, planId, cross, there } = await crossing();
+    await cross(
+      () => phone.write({ type: 'deletePlan', planId }),
+      () => there.pin('flooring', '2027-06-01').then(there.save),
+    );
+    expect(phone.reviewTexts).toEqual([['Flooring', 'Pinned to: Tue 1 Jun 2027']]);
+  });
+
   test('goes through when the other device changed something else', async () => {
     const { phone, cross, here, there, remove } = await crossing();
     await cross(

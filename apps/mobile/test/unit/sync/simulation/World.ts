@@ -32,6 +32,7 @@ export class World {
   readonly name: string;
   /** Puts the server back to its last backup. */
   rollBack?: () => Promise<void>;
+  private readonly lastEntered = new Map<string, unknown>();
   private serial = 0;
 
   constructor(
@@ -63,7 +64,8 @@ export class World {
   async deliver(request: Request) {
     this.backend.clock.advance(1);
     const answer = await this.wire.deliver(request);
-    const code = answer.status >= 400 && (EXPECTED.exec(answer.data)?.[1] ?? assert.fail(answer.data));
+    const code =
+      answer.status >= 400 && (EXPECTED.exec(answer.data)?.[1] ?? assert.fail(answer.data));
     this.note(this.senderOf(request), `  ${request.line} → ${code || answer.status}`);
     return answer;
   }
@@ -72,8 +74,10 @@ export class World {
     const { state } = device;
     const wasCutShort = device.disk.hasCrashed;
     await device.restart();
-    const stored = ({ queue, kept }: typeof state) => JSON.parse(JSON.stringify([queue, Object.fromEntries(kept)]));
-    if (!wasCutShort) assert.deepEqual(stored(device.state), stored(state), 'A restart changed it.');
+    const stored = ({ queue, kept }: typeof state) =>
+      JSON.parse(JSON.stringify([queue, Object.fromEntries(kept)]));
+    if (!wasCutShort)
+      assert.deepEqual(stored(device.state), stored(state), 'A restart changed it.');
   }
 
   /** After a 401, someone else often uses the device before its owner signs in again. */
@@ -81,7 +85,11 @@ export class World {
     if (device.disk.hasCrashed) await this.restart(device);
     // A plan's forms close with it.
     const planId = device.openForm && planIdOf(device.openForm[0]);
-    if (planId && !device.plan(planId)) device.openForm = undefined;
+    if (planId && !device.plan(planId)) {
+      const [typed] = device.openForm!;
+      if ('body' in typed) this.ledger.letGo(givenUpBy(typed));
+      device.openForm = undefined;
+    }
     if (device.stall?.cause !== 'signedOut') return;
     this.note(device, 'signs in again');
     const { openForm } = device;
@@ -100,7 +108,10 @@ export class World {
     const action = actionsOn(device, this.random, ++this.serial, planData)[name]?.();
     if (!action) return;
     const { writes = [] } = action.commit;
-    this.note(device, `${name}${action.isForm && staysOpen ? ' (stays open)' : ''} ${JSON.stringify(action.entered ?? '')}`);
+    this.note(
+      device,
+      `${name}${action.isForm && staysOpen ? ' (stays open)' : ''} ${JSON.stringify(action.entered ?? '')}`,
+    );
     for (const write of writes) {
       if (write.type === 'uploadPhoto') device.photoFiles.set(write.id, this.photo);
     }
@@ -114,7 +125,13 @@ export class World {
     if (!(await this.commit(device, action.commit))) return;
     const gone = goneFromScreen();
     this.ledger.letGo(gone);
-    if (writes[0]?.type === 'updateProcess') this.ledger.overwrote(gone);
+    if (writes[0]?.type === 'updateProcess') {
+      this.ledger.overwrote(gone);
+      // Of what one user enters in one field, the final value is owed.
+      const place = `${this.devices.indexOf(device)} ${writes[0].id} ${Object.keys(writes[0].body)}`;
+      this.ledger.letGo(tracesIn(this.lastEntered.get(place)));
+      this.lastEntered.set(place, action.entered);
+    }
     this.ledger.entered(action.entered);
   }
 
@@ -131,14 +148,18 @@ export class World {
   async answer(device: Device, review: Review, wantsIt: boolean) {
     const isRetry = wantsIt && review.canRetry;
     const isRemoval = review.cause === 'removalUndone';
-    this.note(device, `${isRetry ? 'retries' : 'discards'} ${JSON.stringify(review.cause)} ${[...tracesIn(review.excerpts)]}`);
+    this.note(
+      device,
+      `${isRetry ? 'retries' : 'discards'} ${JSON.stringify(review.cause)} ${[...tracesIn(review.excerpts)]}`,
+    );
     const goneFromScreen = watchScreen(device);
     const answering = () => device.engine[isRetry ? 'retry' : 'discard'](review.id);
     if (!(await this.isStored(device, answering))) return;
     const shown = review.excerpts.map(({ values }) => values);
     if (!isRetry) {
       if (!isRemoval) this.ledger.letGo(tracesIn(shown));
-      if (typeof review.cause !== 'string' || review.cause === 'deleted') this.ledger.mayGoBack = true;
+      if (typeof review.cause !== 'string' || review.cause === 'deleted')
+        this.ledger.mayGoBack = true;
       return;
     }
     this.ledger.restored(shown);
@@ -150,7 +171,8 @@ export class World {
     const { state } = device;
     const isStored = await this.isStored(device, () => device.engine.commit(() => commit));
     if (!isStored) assert.equal(device.state, state, 'An edit that failed looks saved.');
-    else if (this.serial % 4 === 0) assert.deepEqual(device.data, overlay(device.state), 'What was kept from before is stale.');
+    else if (this.serial % 4 === 0)
+      assert.deepEqual(device.data, overlay(device.state), 'What was kept from before is stale.');
     return isStored;
   }
 
