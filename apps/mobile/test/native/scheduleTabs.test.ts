@@ -55,3 +55,16 @@ test('a held bar is pinned where it is dropped, and a touch beside it is left to
   await app.screen.findByRole('button', { name: /^Tiling, Thu 6 May.*Pinned/ });
   expect(phone.haptics).not.toEqual([]);
 });
+
+test('a Timeline row is dragged into place by its handle', async () => {
+  const { app } = await openSchedule();
+  const {
+    fireGestureHandler,
+    getByGestureTestId,
+  } = require('react-native-gesture-handler/jest-utils');
+  await app.press('Reorder');
+  await app.screen.findByRole('button', { name: 'Move Tiling up' });
+  const path = [300, 300, 210, 210].map((absoluteY) => ({ absoluteY }));
+  fireGestureHandler(getByGestureTestId('row-drag-3'), path);
+  expect(await app.screen.findByText('Tiling is now 1 of 3.')).toBeOnTheScreen();
+});

@@ -37,6 +37,7 @@ export function ReorderRow(props: Props): ReactNode {
     transform: [{ translateY: lift ? lift.get() : shift }],
   }));
   const drag = Gesture.Pan()
+    .withTestId(`row-drag-${number}`)
     .runOnJS(true)
     .minDistance(0)
     .onStart(({ absoluteY }) => handle.pickUp(row, absoluteY))
