@@ -83,11 +83,16 @@ function CurrentProcess({
 export function CurrentWorkCard(props: Props): ReactNode {
   const { t } = useFormat();
   const current = currentWork(props.view.schedule.processes, props.today);
-  if (current.length === 0) return <Banner tone="good" text={t('schedule.now.allDone')} />;
-  const isAhead = current.every(({ status, start }) => status === 'todo' && start > props.today);
+  const [first] = current;
+  if (!first) return <Banner tone="good" text={t('schedule.now.allDone')} />;
+  // One question at a time: work that follows the first is asked about once that is answered.
+  const shown = current.filter(
+    (it) =>
+      it === first || it.status === 'doing' || (it.start <= first.end && it.start <= props.today),
+  );
   return (
     <View style={[layout.card, styles.card]}>
-      {current.slice(0, isAhead ? 1 : MOST_SHOWN).map((process) => (
+      {shown.slice(0, MOST_SHOWN).map((process) => (
         <CurrentProcess key={process.id} process={process} {...props} />
       ))}
     </View>

@@ -10,6 +10,7 @@ import { useFormat } from '@/lib/i18n/useFormat';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import { LinkButton } from '../LinkButton';
 import { foldedWork, openWork } from './folding';
+import { isInSight } from './rowsInSight';
 import { timelineItem } from './timelineItem';
 import { TimelineRow } from './TimelineRow';
 
@@ -33,16 +34,15 @@ const ProcessRow = memo(function ProcessRow(
 });
 
 interface Props extends SharedProps {
-  /** How far the rows have been scrolled up the screen. It is negative while the summary shows. */
-  rowsAbove: number;
-  rowsOnScreen: number;
+  /** From `scrolledShare`. */
+  scrolled: number | null;
   /** Missing where the order cannot be changed. */
   onReorder: (() => void) | undefined;
 }
 
 /** An early pin rewrites every row. Those in sight are drawn at once, and the rest after the paint. */
 export function TimelineRows(props: Props): ReactNode {
-  const { view, today, rowsAbove, rowsOnScreen, onOpen, onReorder } = props;
+  const { view, today, scrolled, onOpen, onReorder } = props;
   const { t } = useFormat();
   const [showsTasks, setShowsTasks] = useState(false);
   const [showsFinished, setShowsFinished] = useState(false);
@@ -76,8 +76,7 @@ export function TimelineRows(props: Props): ReactNode {
       <View role="list" aria-label={t('schedule.order')} style={styles.list}>
         {listed.map((process, index) => {
           const { id } = process;
-          const isInSight = index >= rowsAbove && index < rowsAbove + rowsOnScreen;
-          const shown = isInSight ? view : lagging;
+          const shown = isInSight(index, listed.length, scrolled) ? view : lagging;
           const isOpen = showsTasks || open.includes(process);
           return (
             shown && (

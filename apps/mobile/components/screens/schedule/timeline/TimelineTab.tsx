@@ -14,24 +14,16 @@ import type { TabProps } from '../tabProps';
 import { AddProcessSheet } from './AddProcessSheet';
 import { CurrentWorkCard } from './CurrentWorkCard';
 import { ReorderList } from './reorder/ReorderList';
+import { scrolledShare } from './rowsInSight';
 import { ScheduleNotices } from './ScheduleNotices';
 import { SummaryCard } from './SummaryCard';
 import { TimelineRows } from './TimelineRows';
-
-// Enough to tell which rows are in sight. Taller rows only mean that a few more are drawn first.
-const ROW_HEIGHT = 60;
-const SUMMARY_HEIGHT = 240;
-const ROWS_ON_SCREEN = 11;
-
-function rowsAboveAt(y: number): number {
-  return Math.floor((y - SUMMARY_HEIGHT) / ROW_HEIGHT);
-}
 
 export function TimelineTab({ view, today, onOpen }: TabProps): ReactNode {
   const { t } = useFormat();
   const [adding, setAdding] = useState(false);
   const [reordering, setReordering] = useState(false);
-  const [rowsAbove, setRowsAbove] = useState(rowsAboveAt(0));
+  const [scrolled, setScrolled] = useState<number | null>(null);
   const canReorder =
     view.schedule.arrangement === 'inOrder' &&
     view.schedule.processes.filter(({ status }) => status === 'todo').length > 1;
@@ -42,7 +34,7 @@ export function TimelineTab({ view, today, onOpen }: TabProps): ReactNode {
         view={view}
         onClose={() => {
           setReordering(false);
-          setRowsAbove(rowsAboveAt(0));
+          setScrolled(null);
         }}
       />
     );
@@ -50,7 +42,7 @@ export function TimelineTab({ view, today, onOpen }: TabProps): ReactNode {
   return (
     <ScrollView
       refreshControl={<SyncRefreshControl />}
-      onScroll={({ nativeEvent }) => setRowsAbove(rowsAboveAt(nativeEvent.contentOffset.y))}
+      onScroll={({ nativeEvent }) => setScrolled(scrolledShare(nativeEvent))}
       scrollEventThrottle={200}
     >
       <View style={styles.top}>
@@ -62,8 +54,7 @@ export function TimelineTab({ view, today, onOpen }: TabProps): ReactNode {
       <TimelineRows
         view={view}
         today={today}
-        rowsAbove={rowsAbove}
-        rowsOnScreen={ROWS_ON_SCREEN}
+        scrolled={scrolled}
         onOpen={onOpen}
         onReorder={canReorder ? () => setReordering(true) : undefined}
       />
