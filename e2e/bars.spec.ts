@@ -220,7 +220,7 @@ test('28 processes, one of 60 days, fit the width in rows that a thumb can tap',
 
   await page.getByRole('button', { name: /^Zoom/ }).click();
   await expect(page.getByTestId('bar-1')).toBeInViewport();
-  expect((await chart.box(1)).width).toBe(DAY_WIDTH);
+  expect((await chart.box(1)).width).toBe(2 * DAY_WIDTH);
 });
 
 test('a pin decades away is one tap away, and the days between are not drawn', async ({
