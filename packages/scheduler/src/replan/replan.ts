@@ -1,6 +1,7 @@
 import type { Arranged } from '../arrange';
 import { toDate } from '../days';
 import type { WorkCalendar } from '../workCalendar';
+import type { Slot } from './Job';
 import { type PartialPlan, placedSlots } from './partialPlan';
 import { readSite, type Site } from './readSite';
 import { Search } from './Search';
@@ -15,7 +16,7 @@ export class ImpossiblePinError extends Error {
   }
 }
 
-const presentSlots = ({ order }: Site) => order.map(({ present }) => present);
+const presentSlots = ({ order }: Site): Slot[] => order.map(({ present }) => present);
 
 function searchFor({ goal }: ReplanInput, site: Site): Sliced<PartialPlan | null> {
   const aim = { countsMoves: goal === 'fewestMoves', readyBy: Infinity };
