@@ -10,10 +10,6 @@ test('a renovation slips twice, and what happened outlasts Discard and a restart
   account,
   openPlan,
 }) => {
-  const wakeOn = async (day) => {
-    await device.setNow(`${day}T09:00:00+09:00`);
-    await device.foreground();
-  };
   const plan = await openPlan({ codes: ['plumbing', 'waterproofing', 'tiling', 'bathroom'] });
 
   // The plumber comes two days late, and a double tap is one step.
@@ -24,12 +20,14 @@ test('a renovation slips twice, and what happened outlasts Discard and a restart
   await app.button(/^Undo: Plumbing: done/).click();
   await expect(app.row('Plumbing')).toContainText('In progress');
   await app.button('Finished today').click();
+  await expect(app.row('Plumbing')).toContainText('Done');
   await expect(app.row('Waterproofing')).toContainText('Thu 11 Mar');
 
   // Nothing is saved, and the waterproofing is ticked off a day later, as it is shown.
-  await wakeOn('2027-03-12');
+  await device.wakeOn('2027-03-12');
   await screenshot(page, 'facts-overdue');
   await app.button('Done as planned').click();
+  await expect(app.row('Waterproofing')).toContainText('Done');
   await app.button('Discard').click();
   await app.sheetButton('Discard').click();
   await expect(app.row('Tiling')).toContainText('starts 2 days early');
@@ -40,7 +38,8 @@ test('a renovation slips twice, and what happened outlasts Discard and a restart
   await app.sheetButton('Done').click();
 
   // The tiler comes a day late too.
-  await wakeOn('2027-03-16');
+  await device.wakeOn('2027-03-16');
+  await expect(app.row('Tiling')).toContainText('Overdue');
   await app.button('Started today').click();
   await expect(app.row('Bathroom fixtures')).toContainText('Mon 22 Mar');
   await expect

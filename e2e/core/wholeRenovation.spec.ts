@@ -23,10 +23,6 @@ for (const language of ['en', 'ko']) {
       const row = (code) =>
         page.getByRole('listitem').filter({ has: page.getByText(nameOf(code), { exact: true }) });
       const dock = (name) => page.getByRole('tab', { name: t(`common.dock.${name}`) }).click();
-      const wakeOn = async (day) => {
-        await device.setNow(`${day}T09:00:00+09:00`);
-        await device.foreground();
-      };
       const saveAndTell = async (newDates) => {
         await app.button(t('common.save')).click();
         await expect(app.sheet).toContainText(newDates);
@@ -56,18 +52,20 @@ for (const language of ['en', 'ko']) {
       await expect(row('flooring')).toContainText(date('2027-03-15'));
 
       // The first crew comes a day late.
-      await wakeOn('2027-03-09');
+      await device.wakeOn('2027-03-09');
       await expect(row('protection')).toContainText(t('schedule.overdue'));
       await look('05-overdue');
       await app.button(t('schedule.now.doing')).first().click();
       await app.button(t('schedule.now.done')).click();
+      await expect(row('protection')).toContainText(t('common.status.done'));
       await look('06-slipped');
       await saveAndTell(range('2027-03-11', '2027-03-12'));
 
       // Demolition runs a day over.
-      await wakeOn('2027-03-10');
+      await device.wakeOn('2027-03-10');
       await app.button(t('schedule.now.doing')).click();
-      await wakeOn('2027-03-12');
+      await expect(row('demolition')).toContainText(t('common.status.doing'));
+      await device.wakeOn('2027-03-12');
       await app.button(t('process.extendToToday')).click();
       await page.getByRole('tab', { name: t('schedule.tab.bars') }).click();
       await look('07-bars');

@@ -86,6 +86,12 @@ export class Device {
     return this.page;
   }
 
+  /** Brings the app forward on the morning of another day. */
+  async wakeOn(date: string) {
+    await this.setNow(`${date}T09:00:00+09:00`);
+    await this.foreground();
+  }
+
   /** Sets this device's clock, for later page loads too. The backend's stays as it is. */
   async setNow(now: string) {
     const offset = offsetTo(now);

@@ -28,7 +28,6 @@ export interface ScheduleChange {
   changed: Record<string, Fields>;
 }
 
-/** Applying this only arranges the schedule again, which is what a review does. */
 export const NO_CHANGE: ScheduleChange = { plan: {}, added: [], removed: [], changed: {} };
 
 export function isEmptyChange({ plan, added, removed, changed }: ScheduleChange): boolean {

@@ -32,14 +32,21 @@ function datesFromAnyStart(
   return (startDate) => arrange({ startDate, processes: inputs }, calendar);
 }
 
-function latestStart(schedule: Schedule, moveIn: Day, calendar: WorkCalendar): IsoDate {
+function latestStart(schedule: Schedule, moveIn: Day, guess: Day, calendar: WorkCalendar): IsoDate {
   const datesFrom = datesFromAnyStart(schedule, calendar);
   const overrunFrom = (start: Day): number => readyDay(datesFrom(toDate(start))) - moveIn;
 
-  // A later start never finishes sooner, so go back until it fits and then halve the distance.
-  let tooLate = moveIn;
-  let fits = moveIn - overrunFrom(moveIn);
-  for (let overrun = overrunFrom(fits); overrun > 0; overrun = overrunFrom(fits)) fits -= overrun;
+  // A later start never finishes sooner, so bracket the answer from the guess, and then halve.
+  let fits = guess;
+  let tooLate = Infinity;
+  for (let overrun = overrunFrom(fits); overrun > 0; overrun = overrunFrom(fits)) {
+    tooLate = fits;
+    fits -= overrun;
+  }
+  for (let step = 1; tooLate === Infinity; step *= 2) {
+    if (overrunFrom(fits + step) > 0) tooLate = fits + step;
+    else fits += step;
+  }
   while (tooLate - fits > 1) {
     const middle = Math.floor((fits + tooLate) / 2);
     if (overrunFrom(middle) > 0) tooLate = middle;
@@ -57,10 +64,11 @@ export function moveInOutlook(
   if (schedule.processes.length === 0) return null;
   const ready = readyDay(schedule.processes);
   const moveIn = toDay(moveInDate);
+  const guess = toDay(schedule.startDate) + moveIn - ready;
   const begun = schedule.processes.some(({ status }) => status !== 'todo');
   return {
     readyOn: toDate(ready),
     spareDays: moveIn - ready,
-    latestStart: begun ? null : latestStart(schedule, moveIn, calendar),
+    latestStart: begun ? null : latestStart(schedule, moveIn, guess, calendar),
   };
 }
