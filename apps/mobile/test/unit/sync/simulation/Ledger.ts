@@ -33,7 +33,8 @@ function screenOf(device: Device) {
 /** Gives the function that says what has left the screen since. */
 export function watchScreen(device: Device) {
   const before = screenOf(device);
-  return () => screenOf(device).flatMap((now, index) => [...before[index]].filter((it) => !now.has(it)));
+  return () =>
+    screenOf(device).flatMap((now, index) => [...before[index]].filter((it) => !now.has(it)));
 }
 
 const byId = (records: readonly object[]) =>
@@ -45,11 +46,10 @@ const byId = (records: readonly object[]) =>
  */
 export class Ledger {
   private readonly owed = new Set<string>();
-  /** Values that a user overwrote with their eyes open, and nobody has asked to have back. */
+  private readonly patched = new Map<string, Set<string>>();
   private readonly overwritten = new Set<string>();
   private readonly askedBack = new Set<string>();
-  /** After a rollback or a discarded write, an overwritten value may rightly stand again. */
-  mayGoBack = false;
+  hasRolledBack = false;
 
   entered(values: unknown) {
     for (const trace of tracesIn(values)) this.owed.add(trace);
@@ -59,8 +59,14 @@ export class Ledger {
     for (const trace of traces) this.owed.delete(trace);
   }
 
-  overwrote(traces: Iterable<string>) {
-    for (const trace of traces) this.overwritten.add(trace);
+  /** A value that has left a record returns only if a user restores it. */
+  serverPatched(url: string, record: string) {
+    const now = new Set(record.match(TRACE));
+    for (const trace of this.patched.get(url) ?? [])
+      if (!now.has(trace)) this.overwritten.add(trace);
+    this.patched.set(url, now);
+    const back = [...now].filter((it) => this.overwritten.has(it) && !this.askedBack.has(it));
+    assert.ok(this.hasRolledBack || back.length === 0, `Applied twice: ${back.join(', ')}`);
   }
 
   restored(values: unknown) {
@@ -73,8 +79,6 @@ export class Ledger {
     const held = tracesIn(server);
     const lost = [...this.owed].filter((trace) => !held.has(trace));
     assert.ok(lost.length === 0, `Vanished unseen: ${lost.join(', ')}`);
-    const back = [...this.overwritten].filter((it) => held.has(it) && !this.askedBack.has(it));
-    assert.ok(this.mayGoBack || back.length === 0, `Applied twice: ${back.join(', ')}`);
     return [...this.owed].filter((trace) => trace.startsWith('/photos/'));
   }
 
@@ -84,8 +88,14 @@ export class Ledger {
       const shown =
         list === 'offDays'
           ? data.offDays
-          : data.plans.flatMap((it): readonly object[] => (list === 'plans' ? [it.plan] : it[list]));
-      assert.deepEqual(byId(shown), byId(server[list]), `A device and the server differ in ${list}.`);
+          : data.plans.flatMap((it): readonly object[] =>
+              list === 'plans' ? [it.plan] : it[list],
+            );
+      assert.deepEqual(
+        byId(shown),
+        byId(server[list]),
+        `A device and the server differ in ${list}.`,
+      );
     }
   }
 }

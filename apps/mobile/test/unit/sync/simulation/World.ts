@@ -67,6 +67,9 @@ export class World {
     const code =
       answer.status >= 400 && (EXPECTED.exec(answer.data)?.[1] ?? assert.fail(answer.data));
     this.note(this.senderOf(request), `  ${request.line} → ${code || answer.status}`);
+    // Undo may rightly bring a process back with its earlier details.
+    if (answer.status === 200 && /^PATCH(?!.*processes)/.test(request.line))
+      this.ledger.serverPatched(request.line, answer.data);
     return answer;
   }
 
@@ -123,10 +126,8 @@ export class World {
     }
     const goneFromScreen = watchScreen(device);
     if (!(await this.commit(device, action.commit))) return;
-    const gone = goneFromScreen();
-    this.ledger.letGo(gone);
+    this.ledger.letGo(goneFromScreen());
     if (writes[0]?.type === 'updateProcess') {
-      this.ledger.overwrote(gone);
       // Of what one user enters in one field, the final value is owed.
       const place = `${this.devices.indexOf(device)} ${writes[0].id} ${Object.keys(writes[0].body)}`;
       this.ledger.letGo(tracesIn(this.lastEntered.get(place)));
@@ -141,7 +142,6 @@ export class World {
     if (!(await this.commit(device, { writes }))) return;
     device.openForm = undefined;
     this.ledger.letGo(givenUpBy(writes[0]));
-    if ('body' in writes[0]) this.ledger.overwrote(givenUpBy(writes[0]));
   }
 
   /** Only what the review shows can be let go with it. */
@@ -158,8 +158,6 @@ export class World {
     const shown = review.excerpts.map(({ values }) => values);
     if (!isRetry) {
       if (!isRemoval) this.ledger.letGo(tracesIn(shown));
-      if (typeof review.cause !== 'string' || review.cause === 'deleted')
-        this.ledger.mayGoBack = true;
       return;
     }
     this.ledger.restored(shown);

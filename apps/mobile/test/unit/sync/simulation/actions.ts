@@ -91,7 +91,8 @@ export function actionsOn(
       writing({ type: 'updateUser', body: { notificationsOn: !data.user.notificationsOn } }),
     addOffDay: () =>
       writing({ type: 'createOffDay', body: { id, date: addDays(START, -serial), label: text } }),
-    deleteOffDay: () => data.offDays[0] && writing({ type: 'deleteOffDay', id: data.offDays[0].id }),
+    deleteOffDay: () =>
+      data.offDays[0] && writing({ type: 'deleteOffDay', id: data.offDays[0].id }),
   };
   if (!planData) return onAccount;
 
@@ -163,7 +164,14 @@ export function actionsOn(
       const body = {
         payment: { processId, job, label: text, amountKrw: krw, date: START, isPaid: true },
         quote: { processId, job, crewName: text, phone: '', amountKrw: krw, note: '' },
-        call: { processId, ...job, contactName: text, contactPhone: '', toldDates: [], toldOn: START },
+        call: {
+          processId,
+          ...job,
+          contactName: text,
+          contactPhone: '',
+          toldDates: [],
+          toldOn: START,
+        },
         tick: { key: text, doneOn: START },
       }[kind];
       return inForm({ type: 'createItem', kind, planId, body: { id, ...body } } as FormWrite);
@@ -183,7 +191,8 @@ export function actionsOn(
       const body = random.oneOf([{ memo: text }, { amountKrw: krw }])!;
       return expense && inForm({ type: 'updateExpense', planId, id: expense.id, body }, expense);
     },
-    deleteExpense: () => expense && inForm({ type: 'deleteExpense', planId, id: expense.id }, expense),
+    deleteExpense: () =>
+      expense && inForm({ type: 'deleteExpense', planId, id: expense.id }, expense),
 
     addDefect() {
       const photoId = random.id();
@@ -198,11 +207,15 @@ export function actionsOn(
     changePhotos() {
       if (!defect) return undefined;
       const photoPaths = [...defect.photoPaths.slice(random.below(2)), photoPathOf(id)];
-      const action = inForm({ type: 'updateDefect', planId, id: defect.id, body: { photoPaths } }, defect);
+      const action = inForm(
+        { type: 'updateDefect', planId, id: defect.id, body: { photoPaths } },
+        defect,
+      );
       return photoPaths.length < 6 && withPhoto({ ...action, entered: [photoPathOf(id)] }, id);
     },
     deleteDefect: () => defect && inForm({ type: 'deleteDefect', planId, id: defect.id }, defect),
     revokeShare: () =>
-      planData.shares[0] && writing({ type: 'revokeShare', planId, token: planData.shares[0].token }),
+      planData.shares[0] &&
+      writing({ type: 'revokeShare', planId, token: planData.shares[0].token }),
   };
 }

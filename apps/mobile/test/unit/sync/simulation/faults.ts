@@ -78,7 +78,12 @@ export async function step(world: World, device: Device, event: keyof typeof EVE
       return;
     }
     case 'collide':
-      return collide(world, device, rival, random.oneOf(['editPlan', 'editExpense', 'details', 'save'] as const)!);
+      return collide(
+        world,
+        device,
+        rival,
+        random.oneOf(['editPlan', 'editExpense', 'details', 'save'] as const)!,
+      );
     case 'calm':
       void device.engine.refresh();
       return wire.drain((request) =>
@@ -115,10 +120,11 @@ export async function step(world: World, device: Device, event: keyof typeof EVE
 
 /** Some backups are older than the account. */
 async function backUp(world: World, { session }: Device) {
-  if (world.ledger.mayGoBack || world.rollBack) return;
+  if (world.ledger.hasRolledBack || world.rollBack) return;
   const { api } = world.backend;
   const { id } = session.user;
-  world.rollBack = world.random.below(5) > 0 ? await copyAccount(api, id) : () => forgetAccount(api, id);
+  world.rollBack =
+    world.random.below(5) > 0 ? await copyAccount(api, id) : () => forgetAccount(api, id);
 }
 
 async function restore(world: World) {
@@ -127,7 +133,7 @@ async function restore(world: World) {
   world.backend.clock.advance(1000);
   await world.rollBack();
   world.rollBack = undefined;
-  world.ledger.mayGoBack = true;
+  world.ledger.hasRolledBack = true;
 }
 
 /** Chance alone seldom puts another device's edit between a lost reply and its retry. */
@@ -158,4 +164,3 @@ async function carry(world: World, request: Request) {
   };
   return request.answer(heard[fate]);
 }
-

@@ -28,7 +28,8 @@ export async function simulate(world: World) {
   }
 
   world.note(undefined, 'the faults end');
-  for (const { disk } of world.devices) Object.assign(disk, { isFull: false, crashAfter: Infinity });
+  for (const { disk } of world.devices)
+    Object.assign(disk, { isFull: false, crashAfter: Infinity });
   for (const delayed of world.delayed) await delayed();
   await (world.seed % 25 === 0 ? deleteAccount(world) : finish(world));
   for (const { disk } of world.devices) disk.sqlite.close();
@@ -75,7 +76,11 @@ async function dealWithWhatIsShown(world: World) {
   const crowded = world.devices.find(({ state }) => state.queue.some(isOverPlanLimit));
   if (wasBusy || !crowded) return wasBusy;
   const { plans } = crowded.data;
-  await world.act(crowded, 'deletePlan', plans.find(({ plan }) => crowded.state.confirmed.plan.has(plan.id)));
+  await world.act(
+    crowded,
+    'deletePlan',
+    plans.find(({ plan }) => crowded.state.confirmed.plan.has(plan.id)),
+  );
   return true;
 }
 
