@@ -36,7 +36,8 @@ export const offers = defineMessages(
     inTheWay: {
       title: 'As things stand, no dates make move-in on {{date}}.',
       pin: '{{name}} is pinned to {{date}}.',
-      leadTime: '{{name}}: the order takes {{days}} to arrive. If it is ordered, mark it so.',
+      leadTime:
+        '{{name}}: the order takes {{days}} to arrive. If it is ordered, tick that in the to-do list.',
       crew: '{{name}}: the crew is not free sooner.',
       without: 'Otherwise it could be ready on {{date}}.',
       work: 'The work itself takes until {{date}}. Start earlier, shorten or drop a process, or move in later.',
@@ -84,13 +85,13 @@ export const offers = defineMessages(
       makesMoveIn: '입주일에 맞아요',
       missesMoveIn: '입주일보다 {{count}}일 늦어요',
       saturday: '토요일 작업',
-      limits: '고정한 날짜는 그대로 두고, 아직 발주하지 않은 품목은 제작 기간을 지켜요.',
+      limits: '고정한 날짜는 그대로 두고, 아직 주문하지 않은 품목은 제작 기간을 지켜요.',
       none: '지금보다 더 빨리 끝나는 일정은 없어요.',
     },
     inTheWay: {
       title: '입주일 {{date}}에 맞출 수 있는 일정이 없어요.',
       pin: '{{name}}: {{date}}에 고정되어 있어요.',
-      leadTime: '{{name}}: 발주 후 {{days}}이 걸려요. 이미 발주했다면 표시해 주세요.',
+      leadTime: '{{name}}: 주문 후 {{days}}이 걸려요. 이미 주문했다면 할 일에서 체크해 주세요.',
       crew: '{{name}}: 업체가 더 일찍 올 수 없어요.',
       without: '이 점이 풀리면 {{date}}부터 입주할 수 있어요.',
       work: '가장 빨리 해도 {{date}}부터 입주할 수 있어요. 더 일찍 시작하거나, 공정을 줄이거나, 입주일을 미뤄 보세요.',
