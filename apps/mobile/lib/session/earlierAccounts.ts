@@ -10,7 +10,10 @@ export interface EarlierAccounts {
 }
 
 /** With no answer, it counts as still there, which loses nothing. */
-async function eraseIfDeleted(user: User, { wasDeleted, erase }: EarlierAccounts): Promise<boolean> {
+async function eraseIfDeleted(
+  user: User,
+  { wasDeleted, erase }: EarlierAccounts,
+): Promise<boolean> {
   const isDeleted = await wasDeleted(user.id).catch(() => false);
   if (isDeleted) await erase(user);
   return isDeleted;

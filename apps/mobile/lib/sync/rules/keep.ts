@@ -96,13 +96,19 @@ export function keepDeleted(
 }
 
 /** Whether its button can still do anything. */
-export function canRestore({ planId, write, change }: Kept, { drafts }: DeviceState, find: Finder): boolean {
+export function canRestore(
+  { planId, write, change }: Kept,
+  { drafts }: DeviceState,
+  find: Finder,
+): boolean {
   const ref = write && refOf(write);
-  const removed = drafts.get(planId ?? '')?.change?.removed ?? [];
+  const { added, removed } = drafts.get(planId ?? '')?.change ?? NO_CHANGE;
   if (ref) return find(ref) !== undefined && !(ref.kind === 'process' && removed.includes(ref.id));
   if (!change || !find({ kind: 'plan', id: planId ?? '' })) return false;
   const isThere = (id: string): boolean => find({ kind: 'process', id, planId }) !== undefined;
-  return change.removed.every(isThere) && !change.added.some(({ id }) => isThere(id));
+  const isBack = ({ id }: { id: string }): boolean =>
+    isThere(id) || added.some((it) => it.id === id);
+  return change.removed.every(isThere) && !change.added.some(isBack);
 }
 
 /** Drops a value that is back in its record, and a removal that has been made after all. */

@@ -32,6 +32,10 @@ function existenceIn(state: DeviceState): Test {
     for (const id of write.change.removed) queued.set(`process/${id}`, false);
     for (const { id } of write.change.added) queued.set(`process/${id}`, true);
   }
+  // A save that is taken back leaves its new processes in the draft.
+  for (const { change } of state.drafts.values()) {
+    for (const { id } of change?.added ?? []) queued.set(`process/${id}`, true);
+  }
   const has = ({ kind, id }: RecordRef): boolean =>
     kind === 'user' ||
     (queued.get(keyOfRef({ kind, id })) ?? (state.confirmed[kind].has(id) || state.unread.has(id)));

@@ -14,7 +14,11 @@ import { dependentsOf } from './dependencies';
  * Puts back a draft that something was taken out of. In order, starts only follow from the choices,
  * so a draft with nothing else left is closed.
  */
-export function withDraftCutTo(state: DeviceState, planId: string, rest: ScheduleChange): DeviceState {
+export function withDraftCutTo(
+  state: DeviceState,
+  planId: string,
+  rest: ScheduleChange,
+): DeviceState {
   const isInOrder = state.confirmed.plan.get(planId)?.arrangement === 'inOrder';
   const hasChoices = Object.values(rest.changed).some(
     ({ start, ...choices }) => !isInOrder || Object.keys(choices).length > 0,
