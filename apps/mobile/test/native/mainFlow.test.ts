@@ -33,7 +33,7 @@ test('sign in, create, pick, arrange, pin, read the warning, correct it and save
   for (const name of [/^Flooring/, /^Demolition/, /^Wallpaper\b(?! and floor)/])
     await app.press(name, 'checkbox');
   await app.press('Arrange');
-  expect(await app.screen.findByText(/paste.*until Sat 13 Mar/)).toBeOnTheScreen();
+  expect(await app.screen.findByText(/paste.*from Sat 13 Mar/)).toBeOnTheScreen();
 
   await app.press('Flooring');
   phone.haptics.length = 0;

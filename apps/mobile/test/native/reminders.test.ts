@@ -134,7 +134,7 @@ test('reminders outlive the app, and are cancelled by signing out', async () => 
 test('of two plans of 28 processes the soonest are set, and the rest follow as the app is opened', async () => {
   const phone = await newPhone();
   const account = await phone.backend.account();
-  const codes = catalogue.map(({ code }) => code);
+  const codes = catalogue.slice(0, 28).map(({ code }) => code);
   const plans = [
     await account.seedPlan({ codes }),
     await account.seedPlan({ codes, startDate: '2027-05-10' }),

@@ -75,9 +75,7 @@ function connectSharing({ sharedTexts }: Phone) {
   // Nothing draws here, so an image is just the signature of a PNG.
   const toDataURL = (_view: number, _size: object, done: (png: string) => void) =>
     done('iVBORw0KGgo=');
-  jest.doMock('react-native-svg/src/fabric/NativeSvgViewModule', () => ({
-    default: { toDataURL },
-  }));
+  require('react-native').NativeModules.RNSVGSvgViewModule = { toDataURL };
 }
 
 function connectExpoModules(phone: Phone) {
