@@ -26,7 +26,9 @@ export function PageButtons({ page, fileName, canvas }: Props): ReactNode {
   };
   const share = async (): Promise<void> => {
     const png = await canvas.current?.toPng();
-    if (png) await shareFile(fileName, png, 'image/png');
+    if (!png) return;
+    const bytes = Uint8Array.from(atob(png), (byte) => byte.charCodeAt(0));
+    await shareFile(fileName, bytes, 'image/png');
   };
 
   return (

@@ -20,10 +20,6 @@ function elementOf(shape: Shape, key: number): ReactNode {
   );
 }
 
-function bytesOf(base64: string): Uint8Array<ArrayBuffer> {
-  return Uint8Array.from(atob(base64), (byte) => byte.charCodeAt(0));
-}
-
 /** Fills its parent with the page. */
 export function PageCanvas({ page, ref }: PageCanvasProps): ReactNode {
   const svg = useRef<Svg>(null);
@@ -32,7 +28,7 @@ export function PageCanvas({ page, ref }: PageCanvasProps): ReactNode {
     toPng: () =>
       new Promise((resolve, reject) =>
         svg.current?.toDataURL(
-          (png) => (png ? resolve(bytesOf(png)) : reject(new Error('The page was not drawn.'))),
+          (png) => (png ? resolve(png) : reject(new Error('The page was not drawn.'))),
           Platform.OS === 'ios' ? POINTS : IMAGE_SIZE,
         ),
       ),

@@ -3,12 +3,14 @@ import { IMAGE_SIZE } from '@/lib/pages/Page';
 import { pageSvg } from '@/lib/pages/pageMarkup';
 import type { PageCanvasProps } from './pageCanvasProps';
 
-async function pngOf(src: string): Promise<Uint8Array<ArrayBuffer>> {
+async function pngOf(src: string): Promise<string> {
   const image = Object.assign(new Image(), { src });
   await image.decode();
-  const canvas = new OffscreenCanvas(IMAGE_SIZE.width, IMAGE_SIZE.height);
-  canvas.getContext('2d')?.drawImage(image, 0, 0, canvas.width, canvas.height);
-  return new Uint8Array(await (await canvas.convertToBlob()).arrayBuffer());
+  const canvas = Object.assign(document.createElement('canvas'), IMAGE_SIZE);
+  // Kept off the GPU, as it is read back at once. `toBlob` would wait for the page to be idle.
+  const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
+  context?.drawImage(image, 0, 0, canvas.width, canvas.height);
+  return canvas.toDataURL().replace(/^.*,/, '');
 }
 
 /** Fills its parent with the page. */
