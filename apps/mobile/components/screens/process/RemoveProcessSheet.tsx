@@ -35,9 +35,9 @@ export function RemoveProcessSheet({ process, onConfirm, onClose }: Props): Reac
     actualStart: null,
     actualEnd: null,
   };
-  const details = listed(
-    ...new Set(enteredFields(process).map((field) => wording[field] ?? false)),
-  );
+  const entered: string[] = enteredFields(process);
+  const lost = Object.entries(wording).filter(([field]) => entered.includes(field));
+  const details = listed(...new Set(lost.map(([, text]) => text ?? false)));
   const records = listed(
     quotes.length > 0 && t('costs.quote.count', { count: quotes.length }),
     payments.length > 0 && t('costs.payment.count', { count: payments.length }),
