@@ -117,6 +117,19 @@ export async function liveThrough(newSite, seed, arrangement) {
     }
   }
 
+  /** An eager crew is booked onto what is still curing, and its row may be moved above it. */
+  async function bookIntoCure() {
+    const all = processesOf(phone);
+    const curing = all.find((it) => it.status === 'done' && clock.today < it.waitUntil);
+    const eager =
+      curing && all.find((it) => it.status === 'todo' && mustStayOut(it, curing, arrangement));
+    if (!eager) return;
+    await phone.step([{ type: 'pin', id: eager.id, date: addDays(clock.today, 1) }]);
+    check(phone, 'a pin near a cure');
+    await phone.step([{ type: 'move', id: eager.id, by: -random.below(3) }]);
+    check(phone, 'a move above a cure');
+  }
+
   function actionsOf(buttons) {
     const open = processesOf(buttons).filter(({ status }) => status === 'todo');
     const { id } = random.favourite(open) ?? processesOf(buttons)[0];
@@ -182,6 +195,7 @@ export async function liveThrough(newSite, seed, arrangement) {
     ).toEqual(evening);
     if (random.below(4) === 0) continue;
     await recordTheDay();
+    if (random.below(2)) await bookIntoCure();
     for (let left = random.below(4); left > 0; left -= 1) {
       const buttons = random.below(3) > 0 ? phone : tablet;
       const name = random.weighted(weights);
