@@ -75,7 +75,8 @@ function connectSharing({ sharedTexts }: Phone) {
   // Nothing draws here, so an image is just the signature of a PNG.
   const toDataURL = (_view: number, _size: object, done: (png: string) => void) =>
     done('iVBORw0KGgo=');
-  require('react-native').NativeModules.RNSVGSvgViewModule = { toDataURL };
+  const { TurboModuleRegistry } = require('react-native');
+  Object.assign(TurboModuleRegistry.getEnforcing('RNSVGSvgViewModule'), { toDataURL });
 }
 
 function connectExpoModules(phone: Phone) {
