@@ -1,4 +1,10 @@
-import { type Changes, PROCESS_DEFAULTS, RECORD_KINDS, RECORD_LISTS } from '@chagok/contract';
+import {
+  type Changes,
+  PROCESS_DEFAULTS,
+  RECORD_KINDS,
+  RECORD_LISTS,
+  savedProcess,
+} from '@chagok/contract';
 import type { DeviceState } from '@/lib/store/deviceState';
 import type { Excerpt, RecordRef, Values } from '@/lib/store/kept';
 import { isCreate, isDelete, isWithheld } from '@/lib/store/queuedWrite';
@@ -67,6 +73,22 @@ export function newsIn(changes: Changes, before: DeviceState): Excerpt[] {
           : lackedBy(known, valuesOf(record, ENTERED_FIELDS[kind]));
       const own = unanswered.get(keyOfRef(ref)) ?? [];
       return { ...ref, values: own.reduce((left, values) => lackedBy(values, left), fresh) };
+    })
+    .filter(hasValues);
+}
+
+/** What another device saved, and this device's stale save has kept off the screen. */
+export function newsBeneath(staleId: string, { queue, confirmed }: DeviceState): Excerpt[] {
+  const save = queue.find(({ id }) => id === staleId)?.write;
+  if (save?.type !== 'saveSchedule') return [];
+  const { planId, body, change } = save;
+  return [...confirmed.process.values()]
+    .filter((it) => it.planId === planId && !change.removed.includes(it.id))
+    .map((process): Excerpt => {
+      const sent = body.processes.find(({ id }) => id === process.id);
+      const entered = lackedBy(PROCESS_DEFAULTS, valuesOf(process, PROCESS_NEWS));
+      const values = lackedBy(sent && savedProcess(process, sent), entered);
+      return { kind: 'process', id: process.id, planId, values };
     })
     .filter(hasValues);
 }

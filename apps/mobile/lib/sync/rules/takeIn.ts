@@ -7,7 +7,7 @@ import { keepReplaced, undoBlindDeletes, undoBlindRemovals } from './crossings';
 import { widerFinderOf } from './finder';
 import type { Stamps } from './keep';
 import { withholdLost } from './lostHistory';
-import { newsIn } from './news';
+import { newsBeneath, newsIn } from './news';
 import { keepOrphanedDrafts, keepOrphanedEdits } from './orphans';
 import type { ReadChanges } from './readChanges';
 import { takeBackSaves } from './takeBackSaves';
@@ -72,7 +72,10 @@ export function takeIn(before: DeviceState, refresh: Refresh, stamps: Stamps): D
     state = keepReplaced(state, news, keeping);
     state = keepOrphanedEdits(state, before, forms, keeping);
   }
-  if (staleId) state = takeBackSaves(state, staleId, 'offeredAsDraft');
+  if (staleId) {
+    state = undoBlindDeletes(state, newsBeneath(staleId, state), keeping);
+    state = takeBackSaves(state, staleId, 'offeredAsDraft');
+  }
   state = keepOrphanedDrafts(state, before, keeping);
   return tidy(withUploads(state, sparePhotoIds, stamps), stamps);
 }
