@@ -20,8 +20,9 @@ export function ToastHost({ inSheet = false }: { inSheet?: boolean }): ReactNode
 
   if (!toast) return null;
   const { key, text, outcome, onUndo } = toast;
+  // A tall sheet has its close button just beneath the header, where Undo must not lie.
   return (
-    <View style={[styles.place, { top: top + size.header }]}>
+    <View style={[styles.place, { top: inSheet ? top : top + size.header }]}>
       <View key={key} role="alert" style={[styles.toast, outcome === 'failed' && styles.failed]}>
         <View style={styles.message}>
           <Text ink="onPrimary">{text}</Text>

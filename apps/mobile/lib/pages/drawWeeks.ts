@@ -1,4 +1,4 @@
-import { addDays, datesFrom, type IsoDate, toDay } from '@chagok/scheduler';
+import { addDays, datesFrom, type IsoDate, toDay, visitNumber } from '@chagok/scheduler';
 import { colors, tones } from '@/constants/theme';
 import { processColor } from '@/lib/schedule/processColor';
 import { waitSubject } from '@/lib/schedule/wording';
@@ -75,7 +75,9 @@ function labelsOf({ process, isWait }: Strip, { format }: PageSource): string[] 
   const { t } = format;
   const name = format.shortName(process);
   if (isWait) return [waitSubject(process, format), t('pages.waitOf', { name }), t('pages.wait')];
-  const short = process.secondVisit ? t('pages.secondVisit', { name }) : name;
+  const short = process.secondVisit
+    ? t('pages.secondVisit', { name, number: visitNumber(process) })
+    : name;
   return [format.processName(process), short].map((label) =>
     process.visitTime ? `${label} ${process.visitTime}` : label,
   );

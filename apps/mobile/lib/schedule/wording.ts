@@ -1,5 +1,12 @@
 import type { ScheduledProcess } from '@chagok/contract';
-import { catalogueEntry, needs, type Risk, type Wait } from '@chagok/scheduler';
+import {
+  catalogueEntry,
+  needs,
+  policyOf,
+  type Risk,
+  type Schedule,
+  type Wait,
+} from '@chagok/scheduler';
 import type { Format } from '@/lib/i18n/format';
 
 /** `2 days` or `10 work days` */
@@ -15,11 +22,30 @@ export function waitSubject(process: ScheduledProcess, format: Format): string {
     : format.t('schedule.waitAfter', { name: format.processName(process) });
 }
 
-/** `Wallpaper paste dries, until Thu 11 Mar (2 days)` */
+/** `Wallpaper paste dries for 2 days; work may follow from Thu 11 Mar` */
 export function waitText(process: ScheduledProcess, format: Format): string {
   return format.t('schedule.wait', {
     subject: waitSubject(process, format),
     length: waitLength(process, format),
+    date: format.date(process.waitUntil),
+  });
+}
+
+/** In a list of work: where other trades use the wait, it names the one that has to sit it out. */
+export function listedWaitText(
+  process: ScheduledProcess,
+  schedule: Schedule,
+  format: Format,
+): string {
+  const sitsOut = policyOf(schedule).waitsOf(schedule);
+  const later = schedule.processes.filter(({ end }) => end > process.end);
+  const isUsed = later.some((it) => it.start < process.waitUntil && !sitsOut(it, process));
+  if (!isUsed) return waitText(process, format);
+  const held = later.find((it) => sitsOut(it, process));
+  return format.t(held ? 'schedule.waitHolds' : 'schedule.waitHoldsNone', {
+    subject: waitSubject(process, format),
+    length: waitLength(process, format),
+    name: held ? format.processName(held) : '',
     date: format.date(process.waitUntil),
   });
 }

@@ -14,7 +14,7 @@ async function openPlan() {
 test('typed text is stored on leaving the app, and a stored field follows another device', async () => {
   const { phone, account, plan, app } = await openPlan();
   const stored = async () => (await account.processes(plan.id))[0];
-  await app.press('No price');
+  await app.press(/ · \d work days?$/);
   const notes = await app.field('Notes');
   // Otherwise iOS leaves it under the keyboard.
   expect(notes.props.scrollEnabled).toBe(false);

@@ -77,7 +77,7 @@ test('a pin saved with no signal outlives a restart, and is sent on reconnecting
   await app.press(/^Our flat/);
 
   phone.setConnected(false);
-  await app.press('No price');
+  await app.press(/ · \d work days?$/);
   await chooseDate(app, phone, 'Pinned start date', '2027-03-15');
   await app.press('Back to schedule');
   await app.press('Save');

@@ -22,7 +22,7 @@ test('a crew is dialled, the schedule reaches the calendar, and signing out leav
   await app.signIn();
   await app.press(/^Our flat/);
 
-  await app.press('No price');
+  await app.press(/ · \d work days?$/);
   await app.press(/^Call/);
   expect(phone.openedUrls).toEqual([expect.stringMatching(/^tel:(0|\+82)1012345678$/)]);
   await app.press('Back to schedule');

@@ -1,5 +1,5 @@
 import type { Call, ItemFields, ScheduledProcess } from '@chagok/contract';
-import type { IsoDate } from '../days';
+import { addDays, type IsoDate } from '../days';
 import { workDates } from '../plan/workDates';
 import type { WorkCalendar } from '../workCalendar';
 
@@ -47,7 +47,9 @@ export function bookingOf(
   const { status, visitTime } = process;
   const dates = workDates(process, calendar);
   const { toldDates = dates, toldOn = null } = lastCall(calls, process.id) ?? {};
-  const isTold = status === 'done' || isKnown(toldDates, dates, status === 'doing' ? today : '');
+  // A crew that began today needs no telling about today.
+  const ahead = process.start === today ? addDays(today, 1) : today;
+  const isTold = status === 'done' || isKnown(toldDates, dates, status === 'doing' ? ahead : '');
   return { ...jobOf(process), toldDates, toldOn, dates, visitTime, isTold };
 }
 

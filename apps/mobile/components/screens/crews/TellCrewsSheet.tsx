@@ -1,6 +1,8 @@
 import type { Booking, IsoDate } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { layout } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { crewsOf } from '@/lib/crews/crewsOf';
@@ -30,6 +32,7 @@ export function TellCrewsSheet({ view, today, afterSave, onClose }: Props): Reac
     ...listed.map((job) => pending(job) ?? job),
     ...left.filter((job) => !listed.some(({ processId }) => processId === job.processId)),
   ];
+  const crews = crewsOf(jobs);
   const leftCount = crewsOf(left).length;
 
   const setTold = (ofCrew: Booking[], isTold: boolean): void => {
@@ -42,14 +45,26 @@ export function TellCrewsSheet({ view, today, afterSave, onClose }: Props): Reac
     <Sheet
       title={t(afterSave ? 'crews.title' : 'crews.listTitle')}
       onClose={onClose}
-      footer={<Button label={t('common.done')} onPress={onClose} />}
+      footer={
+        <View style={layout.wrap}>
+          {crews.length > 2 ? (
+            <Button
+              kind="outlined"
+              label={t('crews.tickAll')}
+              disabled={leftCount === 0}
+              onPress={() => setTold(left, true)}
+            />
+          ) : null}
+          <Button label={t('common.done')} style={layout.grow} onPress={onClose} />
+        </View>
+      }
     >
       <Text role="status" ink="secondary">
         {leftCount > 0
           ? `${t('crews.left', { count: leftCount })}. ${t('crews.intro')}`
           : t('crews.allTold')}
       </Text>
-      {crewsOf(jobs).map((crew) => (
+      {crews.map((crew) => (
         <CrewToTell
           key={crew.jobs[0]?.processId}
           crew={crew}

@@ -33,7 +33,9 @@ import { SwipeToDelete } from './SwipeToDelete';
 function PlanFlags({ view }: { view: ScheduleView }): ReactNode {
   const { t } = useFormat();
   const { plan, stored, draft, calendar, today } = view;
-  const overdue = stored.processes.filter((process) => isOverdue(process, today)).length;
+  // Nobody is waiting on an option that is not being built.
+  const isBuilt = !isNeverSaved(plan) && plan.remindersOn;
+  const overdue = stored.processes.filter((it) => isBuilt && isOverdue(it, today)).length;
   const outdated = !draft.change && needsReview(stored, calendar, today);
   const flags = [
     isNeverSaved(plan) && <Pill key="draft" label={t('plans.flag.draft')} />,

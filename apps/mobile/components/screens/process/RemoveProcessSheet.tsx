@@ -53,7 +53,7 @@ export function RemoveProcessSheet({ process, onConfirm, onClose }: Props): Reac
   return (
     <ConfirmSheet
       title={t('picker.remove.title', { name: processName(process) })}
-      message={sentences.filter(Boolean).join(' ')}
+      message={sentences.filter(Boolean).join('\n')}
       confirmLabel={t('picker.remove.confirm')}
       onConfirm={onConfirm}
       onClose={onClose}

@@ -50,6 +50,7 @@ export function SaveBar({ view, today }: { view: ScheduleView; today: IsoDate })
   const summary = draftSummary(view, format);
   const hasNewRisks = risks.some(({ settled }) => !settled);
   const neverSaved = plan.status === 'draft';
+  const standing = neverSaved ? 'neverSaved' : hasNewRisks ? 'unanswered' : 'nothingUnsaved';
   const canSave = summary !== null || hasNewRisks || (neverSaved && schedule.processes.length > 0);
 
   const save = async (): Promise<void> => {
@@ -65,7 +66,7 @@ export function SaveBar({ view, today }: { view: ScheduleView; today: IsoDate })
       {canSave || draft.undo.length + draft.redo.length > 0 ? (
         <Footer>
           <Text role="status" variant="detail" ink={summary ? 'note' : 'secondary'}>
-            {summary ?? t(neverSaved ? 'schedule.neverSaved' : 'schedule.nothingUnsaved')}
+            {summary ?? t(`schedule.${standing}`)}
           </Text>
           <FewestCallsLink view={view} />
           <View style={layout.wrap}>

@@ -44,9 +44,9 @@ interface LineProps {
 
 function Line({ icon, ink, lead, text, more, label, onPress }: LineProps): ReactNode {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={layout.row}>
+    <Touchable aria-label={label} onPress={onPress} style={[layout.row, styles.line]}>
       <Icon name={icon} size={18} ink={ink} />
-      <Text numberOfLines={1} style={layout.fill}>
+      <Text numberOfLines={2} style={layout.fill}>
         <Text variant="strong" ink={ink}>
           {lead}
         </Text>
@@ -62,7 +62,7 @@ function Line({ icon, ink, lead, text, more, label, onPress }: LineProps): React
   );
 }
 
-/** At most two lines, however much is due: the crews left to tell, and the nearest deadline. */
+/** At most two rows, however much is due: the crews left to tell, and the nearest deadline. */
 export function NextUp({ view, today }: { view: ScheduleView; today: IsoDate }): ReactNode {
   const format = useFormat();
   const { t } = format;
@@ -114,4 +114,5 @@ export function NextUp({ view, today }: { view: ScheduleView; today: IsoDate }):
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 0, paddingHorizontal: space.md, gap: 0 },
+  line: { paddingVertical: space.xs },
 });

@@ -8,7 +8,7 @@ export const pages = defineMessages(
     monthAndDay: 'D MMM',
     wait: 'Wait',
     waitOf: '{{name}} wait',
-    secondVisit: '{{name}} 2',
+    secondVisit: '{{name}} {{number}}',
     pause: 'No work: {{dates}}',
     notice: {
       title: 'Renovation notice',
@@ -47,7 +47,7 @@ export const pages = defineMessages(
     monthAndDay: 'M/D',
     wait: '대기',
     waitOf: '{{name}} 대기',
-    secondVisit: '{{name}} 재방문',
+    secondVisit: '{{name}} {{number}}차',
     pause: '{{dates}} 공사 없음',
     notice: {
       title: '공사 안내문',

@@ -48,7 +48,7 @@ export const picker = defineMessages(
     scaled: '{{days}} ({{area}} 기준)',
     wait: '{{length}} 대기',
     pinned: '{{date}} 고정',
-    paperwork: '공사 신고, 주민 동의, 행위허가는 할 일 목록에서 챙겨 드려요.',
+    paperwork: '공사 신고, 입주민 동의, 행위허가는 할 일 목록에서 챙겨 드려요.',
     finish: '{{date}} 완료 예정',
     none: '공정을 하나 이상 골라 주세요',
     arrange: '일정 짜기',

@@ -2,7 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const risks = defineMessages(
   {
-    title: 'Check before you book',
+    title: 'Check these dates',
     count: '{{count}} warnings on these dates. Tap to see why.',
     count_one: '1 warning on these dates. Tap to see why.',
     settledCount: '{{count}} accepted warnings',
@@ -42,13 +42,13 @@ export const risks = defineMessages(
     saveAnyway: 'Save anyway',
   },
   {
-    title: '예약 전에 확인해 주세요',
+    title: '이 날짜를 확인해 주세요',
     count: '주의할 점이 {{count}}개 있어요. 눌러서 이유를 확인하세요.',
-    settledCount: '확인하고 넘어간 위험 {{count}}개',
+    settledCount: '확인하고 넘어간 주의 사항 {{count}}개',
     noneNew: '새로 주의할 점은 없어요.',
     settled: '이미 확인한 내용',
     kind: {
-      short_wait: '대기 시간 부족',
+      short_wait: '대기 기간 부족',
       unfinished: '앞 공정 미완료',
       reversed_order: '순서 뒤바뀜',
       overlap: '일정 겹침',
@@ -75,7 +75,7 @@ export const risks = defineMessages(
     fixAll: '모두 고치기',
     fixed: '고정 날짜 {{count}}개를 바꿨어요',
     restoreOrder: '원래 순서로',
-    useSafeDay: '가장 빠른 안전한 날, {{date}}에 시작',
+    useSafeDay: '안전한 첫날인 {{date}}에 시작',
     saveAnyway: '그대로 저장',
   },
 );

@@ -12,6 +12,8 @@ export const schedule = defineMessages(
     order: 'Processes in order',
     disclaimer: 'This schedule is a suggestion. You and your crews decide the final dates.',
     wait: '{{subject}} for {{length}}; work may follow from {{date}}',
+    waitHolds: '{{subject}} for {{length}}; {{name}} may follow from {{date}}',
+    waitHoldsNone: '{{subject}} for {{length}}; other work goes on',
     waitAfter: 'The wait after {{name}} runs',
     holiday: '{{name}}, {{date}}',
     skips: 'No work on {{holiday}}',
@@ -34,7 +36,7 @@ export const schedule = defineMessages(
     projectedHolidays: 'Holidays after {{lastGazetted}} are not official yet and may change.',
     review: {
       needed:
-        'This plan needs review: what happened on site, non-work days or typical durations now give other dates. Nothing has moved yet.',
+        'This plan needs review: its dates no longer fit the work done, the days off or the typical durations.',
       open: 'Review the new dates',
     },
     now: {
@@ -57,6 +59,7 @@ export const schedule = defineMessages(
     },
     neverSaved: 'These dates are a suggestion until you save them.',
     saved: 'These dates are saved.',
+    unanswered: 'Save to fix or accept the warnings.',
     nothingUnsaved: 'No unsaved changes.',
     undo: 'Undo',
     redo: 'Redo',
@@ -115,6 +118,8 @@ export const schedule = defineMessages(
     order: '공정 순서',
     disclaimer: '이 일정은 제안이에요. 최종 날짜는 작업자와 상의해서 정해 주세요.',
     wait: '{{subject}} {{length}}, {{date}}부터 후속 공정 가능',
+    waitHolds: '{{subject}} {{length}}, {{name, topic}} {{date}}부터 가능',
+    waitHoldsNone: '{{subject}} {{length}}, 다른 공정은 그대로 진행',
     waitAfter: '{{name}} 후 대기',
     holiday: '{{date}} {{name}}',
     skips: '{{holiday}}에는 쉬어요',
@@ -136,11 +141,11 @@ export const schedule = defineMessages(
     projectedHolidays: '{{lastGazetted}}년 이후의 공휴일은 아직 확정되지 않아 바뀔 수 있어요.',
     review: {
       needed:
-        '일정 확인이 필요해요. 실제 진행 상황이나 쉬는 날, 기본 기간이 바뀌어 날짜가 달라질 수 있어요. 아직 바뀐 날짜는 없어요.',
+        '일정 확인이 필요해요. 저장한 날짜가 실제 진행 상황이나 쉬는 날, 기본 기간과 맞지 않아요.',
       open: '바뀔 날짜 보기',
     },
     now: {
-      next: '다음 공정 · {{count}}일 뒤',
+      next: '{{count}}일 뒤',
       doing: '오늘 시작했어요',
       done: '오늘 끝났어요',
       asPlanned: { doing: '예정대로 시작했어요', done: '예정대로 끝났어요' },
@@ -156,6 +161,7 @@ export const schedule = defineMessages(
     },
     neverSaved: '저장하기 전까지는 제안 일정이에요.',
     saved: '저장된 일정이에요.',
+    unanswered: '저장을 눌러 주의할 점을 고치거나 넘어가세요.',
     nothingUnsaved: '바뀐 내용이 없어요.',
     undo: '되돌리기',
     redo: '다시 실행',

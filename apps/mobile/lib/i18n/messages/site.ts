@@ -77,7 +77,8 @@ export const site = defineMessages(
       timeHint: '예: 14:30, 오후 2시 반',
       notTime: '14:30이나 오후 2시처럼 입력해 주세요.',
       sameDayAs: '다른 공정과 같은 날로…',
-      sameDayHint: '{{name, topic}} 고른 공정의 날짜에 고정되고, 둘이 겹쳐도 경고하지 않아요.',
+      sameDayHint:
+        '{{name, topic}} 고른 공정의 날짜에 고정되고, 둘이 겹쳐도 주의 표시를 하지 않아요.',
       pairedWith: '{{name, with}} 같은 날 가능',
       allow: '{{name, with}} 같은 날 작업 허용',
     },
@@ -94,9 +95,9 @@ export const site = defineMessages(
       floorFirst: '바닥을 도배보다 먼저',
       floorFirstHint: '유연한 일정으로 바뀌어요',
       offer:
-        '순서를 엄격히 지키는 일정이라서 나온 경고가 있어요. 유연한 일정은 실제로 부딪히는 것만 알려 주고, 날짜는 그대로예요.',
+        '순서를 엄격히 지키는 일정이라서 생긴 주의 사항이 있어요. 유연한 일정은 실제로 부딪히는 것만 알려 주고, 날짜는 그대로예요.',
       switch: '유연한 일정으로 바꾸기',
-      now: { inOrder: '순서대로 변경', flexible: '유연한 일정으로 변경' },
+      now: { inOrder: '순서대로 일정으로 변경', flexible: '유연한 일정으로 변경' },
     },
   },
 );

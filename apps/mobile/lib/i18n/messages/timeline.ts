@@ -44,7 +44,7 @@ export const timeline = defineMessages(
       crewFree: '작업자가 {{date}}부터 가능해요',
     },
     waitWorkDays: '평일 {{count}}일',
-    shortVisit: '잠깐 방문',
+    shortVisit: '짧은 방문',
     alsoWorks: '{{dates}}에도 작업해요',
     away: '{{dates}}에는 작업자가 못 와요',
     stray: {

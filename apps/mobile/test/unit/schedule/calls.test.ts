@@ -38,6 +38,13 @@ function device() {
 }
 
 describe('who is left to call', () => {
+  test('is not a crew that came late and is on site for its only day', () => {
+    const phone = device();
+    phone.save(THREE, pin('flooring', '2027-03-22'));
+    phone.data.processes[2] = { ...phone.data.processes[2], status: 'doing' };
+    expect(leftToTell(phone.data, calendar, '2027-03-22')).toEqual([]);
+  });
+
   test('is nobody in a plan from before calls were kept, or after a first save', () => {
     const phone = device();
     expect(phone.lines()).toEqual([]);

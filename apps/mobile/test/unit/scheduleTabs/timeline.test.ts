@@ -57,6 +57,13 @@ describe('gaps', () => {
     expect(row(view, 'electrical').gap).toBe('');
   });
 
+  test('a wait that other trades use names the work that has to sit it out', () => {
+    const view = viewOf(starterSets.wholeHome, pin('electrical', '2027-03-11'));
+    expect(row(view, 'waterproofing').wait).toMatch(/; Tiling may follow from Thu.18.Mar$/);
+    expect(row(view, 'waterproofing', ko).wait).toMatch(/타일은 3월.18일.*부터 가능$/);
+    expect(row(view, 'tiling').wait).toContain('work may follow from');
+  });
+
   test('a day with a crew on it is not free', () => {
     const view = viewOf(
       ['carpentry', 'middle_door', 'cleaning'],

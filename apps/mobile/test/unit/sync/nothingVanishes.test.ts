@@ -106,7 +106,7 @@ describe('a removal made without seeing the other’s entries', () => {
       [
         'Wallpaper',
         'Payment · Wallpaper · Deposit',
-        'Name: Deposit',
+        'What for: Deposit',
         'Amount: ₩1,000,000',
         'Paid: Yes',
       ],

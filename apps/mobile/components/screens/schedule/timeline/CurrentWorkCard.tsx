@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
-import { dotted } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
@@ -17,8 +16,8 @@ import type { TabProps } from '../tabProps';
 
 type Props = Omit<TabProps, 'onPin'>;
 
-// Two crews may share a day. With more than that due, the rows below say the rest.
-const MOST_SHOWN = 2;
+// With more crews than this on one day, the rows below say the rest.
+const MOST_SHOWN = 3;
 
 function CurrentProcess({
   process,
@@ -41,38 +40,46 @@ function CurrentProcess({
   // Most overdue work went to plan, and was only never ticked off.
   const plannedStatus = end < today ? 'done' : 'doing';
 
+  const todayButton = (
+    <Button
+      kind="outlined"
+      label={t(status === 'todo' ? 'schedule.now.doing' : 'schedule.now.done')}
+      style={overdue && layout.grow}
+      onPress={() => report({ type: status === 'todo' ? 'startedToday' : 'finishedToday' })}
+    />
+  );
+
   return (
     <View style={layout.tight}>
-      <Touchable onPress={() => onOpen(id)} style={layout.tight}>
-        <Text variant="label" ink={overdue ? 'bad' : due ? 'link' : 'secondary'}>
-          {due
-            ? t(overdue ? 'schedule.overdue' : 'common.today')
-            : t('schedule.now.next', { count: daysBetween(today, start) })}
-        </Text>
-        <Text variant="rowTitle">{dotted(processName(process), range(start, end))}</Text>
-        {risk ? (
-          <Text variant="detail" ink="caution">
-            {riskReason(risk, format)}
+      <View style={layout.wrap}>
+        <Touchable onPress={() => onOpen(id)} style={styles.job}>
+          <Text variant="rowTitle">
+            <Text variant="rowTitle" ink={overdue ? 'bad' : due ? 'link' : 'secondary'}>
+              {due
+                ? t(overdue ? 'schedule.overdue' : 'common.today')
+                : t('schedule.now.next', { count: daysBetween(today, start) })}
+            </Text>
+            {` · ${processName(process)}`}
           </Text>
-        ) : null}
-      </Touchable>
-      {due ? (
+          <Text variant="detail">{range(start, end)}</Text>
+        </Touchable>
+        {due && !overdue ? todayButton : null}
+      </View>
+      {risk ? (
+        <Text variant="detail" ink="caution">
+          {riskReason(risk, format)}
+        </Text>
+      ) : null}
+      {overdue ? (
         <View style={layout.wrap}>
+          {todayButton}
+          <CatchUpButton process={process} view={view} />
           <Button
             kind="outlined"
-            label={t(status === 'todo' ? 'schedule.now.doing' : 'schedule.now.done')}
+            label={t(`schedule.now.asPlanned.${plannedStatus}`)}
             style={layout.grow}
-            onPress={() => report({ type: status === 'todo' ? 'startedToday' : 'finishedToday' })}
+            onPress={() => report({ type: 'asPlanned', status: plannedStatus })}
           />
-          <CatchUpButton process={process} view={view} />
-          {overdue ? (
-            <Button
-              kind="outlined"
-              label={t(`schedule.now.asPlanned.${plannedStatus}`)}
-              style={layout.grow}
-              onPress={() => report({ type: 'asPlanned', status: plannedStatus })}
-            />
-          ) : null}
         </View>
       ) : null}
     </View>
@@ -82,14 +89,16 @@ function CurrentProcess({
 /** What is on today or next, with the one step that records a real start or finish. */
 export function CurrentWorkCard(props: Props): ReactNode {
   const { t } = useFormat();
-  const current = currentWork(props.view.schedule.processes, props.today);
+  const { view, today } = props;
+  const current = currentWork(view.schedule.processes, today);
   const [first] = current;
   if (!first) return <Banner tone="good" text={t('schedule.now.allDone')} />;
   // One question at a time: work that follows the first is asked about once that is answered.
-  const shown = current.filter(
-    (it) =>
-      it === first || it.status === 'doing' || (it.start <= first.end && it.start <= props.today),
+  const onSite = current.filter(
+    (it) => it === first || it.status === 'doing' || (it.start <= first.end && it.start <= today),
   );
+  const asked = onSite.find((it) => isOverdue(it, today));
+  const shown = onSite.filter((it) => it === asked || !isOverdue(it, today));
   return (
     <View style={[layout.card, styles.card]}>
       {shown.slice(0, MOST_SHOWN).map((process) => (
@@ -99,4 +108,8 @@ export function CurrentWorkCard(props: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: space.sm } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: space.sm },
+  // In less room than this, its button goes beneath it.
+  job: { flexGrow: 1, flexBasis: 150, justifyContent: 'center' },
+});

@@ -36,8 +36,9 @@ function Gap({ icon, text }: { icon: IconName; text: string }): ReactNode {
 const ItemContext = createContext({} as TimelineItem);
 
 function Title(): ReactNode {
-  const { name, status, overdue, pinned, isStray, hasAcceptedRisk, estimateKrw } = use(ItemContext);
-  const { t, krw } = useFormat();
+  const { name, status, overdue, pinned, isStray, hasAcceptedRisk, price, isPriced } =
+    use(ItemContext);
+  const { t } = useFormat();
   return (
     <View style={styles.title}>
       <Text variant="rowTitle" ink={status === 'done' ? 'secondary' : 'text'} style={layout.shrink}>
@@ -55,13 +56,15 @@ function Title(): ReactNode {
         />
       ) : null}
       {hasAcceptedRisk ? <Pill label={t('schedule.riskAccepted')} /> : null}
-      <Text
-        variant={estimateKrw === null ? 'caption' : 'detail'}
-        ink={estimateKrw === null ? 'secondary' : 'text'}
-        style={styles.price}
-      >
-        {estimateKrw === null ? t('schedule.noPrice') : krw(estimateKrw)}
-      </Text>
+      {price ? (
+        <Text
+          variant={isPriced ? 'detail' : 'caption'}
+          ink={isPriced ? 'text' : 'secondary'}
+          style={styles.price}
+        >
+          {price}
+        </Text>
+      ) : null}
     </View>
   );
 }

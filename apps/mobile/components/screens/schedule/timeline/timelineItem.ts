@@ -5,7 +5,7 @@ import type { Format } from '@/lib/i18n/format';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import { strayOf } from '@/lib/schedule/strayPin';
 import { pinNotes } from '@/lib/schedule/whyThisDate';
-import { riskReason, waitText } from '@/lib/schedule/wording';
+import { listedWaitText, riskReason } from '@/lib/schedule/wording';
 import { gapLines } from './timelineGap';
 import { companyOf, crewDayNotes, placeNotes } from './timelineNotes';
 
@@ -19,7 +19,9 @@ export interface TimelineItem {
   when: string;
   isMoved: boolean;
   status: ProcessStatus;
-  estimateKrw: number | null;
+  /** Its estimate. That it has none is said only once other rows have one. */
+  price: string;
+  isPriced: boolean;
   pinned: boolean;
   /** Its pin looks like a mistyped date. */
   isStray: boolean;
@@ -86,6 +88,7 @@ export function timelineItem(
   const risks = view.risks.filter((risk) => risk.process.id === id);
   const risk = risks.find(({ settled }) => !settled);
   const isOver = status === 'done' && process.waitUntil < today;
+  const noPrice = order.some((it) => it.estimateKrw !== null) ? format.t('schedule.noPrice') : '';
   const company = companyOf(process, view);
   const joinsNext = !!next && companyOf(next, view).some((it) => order.indexOf(it) < number);
 
@@ -93,7 +96,8 @@ export function timelineItem(
     id,
     code,
     status,
-    estimateKrw,
+    price: estimateKrw === null ? noPrice : format.krw(estimateKrw),
+    isPriced: estimateKrw !== null,
     number,
     ...datesOf(process, context),
     name: format.processName(process),
@@ -110,7 +114,10 @@ export function timelineItem(
       ...crewDayNotes(process, view, format),
     ].join('\n'),
     tasks: isOpen ? tasksText(process, context) : '',
-    wait: process.waitDays > 0 && !isOver ? waitText(process, format) : '',
-    gap: next && next.status === 'todo' ? gapLines(process, next, view, format).join('\n') : '',
+    wait: process.waitDays > 0 && !isOver ? listedWaitText(process, view.schedule, format) : '',
+    gap:
+      next?.status === 'todo' && next.start > today
+        ? gapLines(process, next, view, format).join('\n')
+        : '',
   };
 }
