@@ -4,10 +4,13 @@ import path from 'node:path';
 import { APP_SCHEME } from '@chagok/contract';
 import { globSync } from 'tinyglobby';
 import { EXPO_SDK, expoGoSettings } from './lib/expoGo';
-import { exportForPhones } from './lib/exportForPhones';
+import { exportForPhones, HAS_HERMES_COMPILER } from './lib/exportForPhones';
 import { APP_DIR, ROOT } from './lib/paths';
 import { finished, launchExpo } from './lib/run';
 import { runSteps } from './lib/runSteps';
+
+/** Renova's size, which Chagok is to stay under. */
+const MOST_BYTECODE_BYTES = 6_770_000;
 
 const ANDROID_PERMISSIONS = [
   'ACCESS_NETWORK_STATE',
@@ -93,6 +96,8 @@ await runSteps({
     for (const [platform, file] of Object.entries(bundles)) {
       const bytecode = fs.readFileSync(file);
       assert.ok(bytecode.includes(apiUrl), `EXPO_PUBLIC_API_URL is not in the ${platform} bundle`);
+      const fits = !HAS_HERMES_COMPILER || bytecode.length < MOST_BYTECODE_BYTES;
+      assert.ok(fits, `The ${platform} bytecode has grown to ${bytecode.length} bytes`);
     }
   },
 });
