@@ -58,11 +58,13 @@ export class Backend {
   async start(settings: Record<string, string> = {}) {
     const [program, ...args] = this.options.command;
     // Only these are passed on, so a developer's DATABASE_URL or Kakao keys never reach a test.
-    const { PATH, HOME, TMPDIR, SystemRoot } = process.env;
+    const { PATH, HOME, SystemRoot } = process.env;
     const child = spawn(program, args, {
       cwd: this.options.cwd,
       env: {
-        ...{ PATH, HOME, TMPDIR, SystemRoot },
+        ...{ PATH, HOME, SystemRoot },
+        // On its shifted clock, it would clear other tests' uploads as abandoned.
+        TMPDIR: this.dataDir,
         ...{
           HOST: '127.0.0.1',
           PORT: String(this.port),
