@@ -18,8 +18,8 @@ export function Section({ title, aside, prominent, children }: Props): ReactNode
     : ({ variant: 'label', ink: 'secondary' } as const);
   return (
     <View style={layout.stack}>
-      <View style={layout.row}>
-        <Text role="heading" aria-level={2} {...look} style={layout.fill}>
+      <View style={layout.wrap}>
+        <Text role="heading" aria-level={2} {...look} style={[layout.grow, layout.shrink]}>
           {title}
         </Text>
         {aside ? <Text {...look}>{aside}</Text> : null}

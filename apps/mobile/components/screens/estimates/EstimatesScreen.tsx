@@ -17,6 +17,7 @@ import { useFormat } from '@/lib/i18n/useFormat';
 import { planRoute } from '@/lib/plan/planRoutes';
 import { usePlanData } from '@/lib/plan/usePlanData';
 import { useScheduleView } from '@/lib/schedule/useScheduleView';
+import { LargeAmount } from '../budget/LargeAmount';
 import { CostsSheet } from '../costs/CostsSheet';
 import { OwedRow } from '../costs/OwedRow';
 import { EstimateField } from '../process/EstimateField';
@@ -56,12 +57,10 @@ export function EstimatesScreen(): ReactNode {
         }
       >
         <View style={layout.card}>
-          <View>
-            <Text variant="label" ink="secondary">
-              {dotted(t('estimates.total'), shareText(sums.estimatesKrw))}
-            </Text>
-            <Text variant="amount">{krw(sums.estimatesKrw)}</Text>
-          </View>
+          <LargeAmount
+            label={dotted(t('estimates.total'), shareText(sums.estimatesKrw))}
+            value={krw(sums.estimatesKrw)}
+          />
           <Meter share={sums.estimatesKrw / Math.max(1, plan.budgetKrw)} />
           <Tiles
             figures={[
