@@ -160,14 +160,14 @@ test('own work and a second visit take their place in the order', async ({
   page,
 }) => {
   await openPlan({ codes: ['carpentry', 'wallpaper'] });
-  await app.button('Add your own or a second visit').click();
+  await app.button('Add your own process or a visit').click();
   await app.sheetButton('Add').click();
   await expect(page.getByRole('alert')).toHaveText('This is needed');
   await app.field('Process name').fill('Blinds');
   await page.getByRole('radio', { name: 'Carpentry' }).click();
   await app.sheetButton('Add').click();
 
-  await app.button('Add your own or a second visit').click();
+  await app.button('Add your own process or a visit').click();
   await page.getByRole('radio', { name: 'A second visit' }).click();
   await app.sheetButton('Add').click();
   await expect(app.rows).toContainText([

@@ -8,7 +8,10 @@ export function todoTitle(todo: Todo, format: Format): string {
   const name = format.processName(todo.process);
   if (todo.kind !== 'payment') return t(`todo.${todo.kind}`, { name });
   const { label, amountKrw } = todo.payment;
-  return t('todo.payment', { name: `${name} ${label}`.trim(), amount: format.krw(amountKrw) });
+  return t('todo.payment', {
+    name: label ? `${name} (${label})` : name,
+    amount: format.krw(amountKrw),
+  });
 }
 
 /** What it is for. */

@@ -53,8 +53,9 @@ export function PaymentSheet(props: RecordFormProps<'payment'>): ReactNode {
     if (isPaid === paid.value) return;
     paid.onChange(isPaid);
     if (isPaid === payment?.isPaid) return date.onChange(payment.date);
-    // A balance falls due when the work ends.
-    date.onChange(!isPaid && process && process.end > today ? process.end : today);
+    // A deposit falls due by the time that the work starts, and the rest when it ends.
+    const dueOn = getValues('label') === labels[0] ? process?.start : process?.end;
+    date.onChange(!isPaid && dueOn && dueOn > today ? dueOn : today);
   };
 
   const save = handleSubmit(form.save);

@@ -14,19 +14,17 @@ interface Props {
 export function DeletePlanSheet({ data, onClose, onDeleting }: Props): ReactNode {
   const { t } = useTranslation();
   const { plan, processes, expenses, defects, payments } = data;
-  const message = t('plans.delete.message', {
-    processes: t('common.processes', { count: processes.length }),
-    expenses: t('plans.delete.expenses', { count: expenses.length }),
-    defects: t('plans.delete.defects', { count: defects.length }),
-  });
+  const contents = [
+    processes.length > 0 && t('common.processes', { count: processes.length }),
+    payments.length > 0 && t('costs.payment.count', { count: payments.length }),
+    expenses.length > 0 && t('plans.delete.expenses', { count: expenses.length }),
+    defects.length > 0 && t('plans.delete.defects', { count: defects.length }),
+  ].filter(Boolean);
+  const holds = contents.length > 0 && t('plans.delete.holds', { contents: contents.join(', ') });
   return (
     <ConfirmSheet
       title={t('plans.delete.title', { name: plan.name })}
-      message={
-        payments.length > 0
-          ? `${t('plans.delete.payments', { count: payments.length })} ${message}`
-          : message
-      }
+      message={[holds, t('plans.delete.message')].filter(Boolean).join('\n')}
       confirmLabel={t('common.delete')}
       onClose={onClose}
       onConfirm={() => {

@@ -92,7 +92,7 @@ export function PlanCard({ data }: { data: PlanData }): ReactNode {
                 ? format.span(span.start, span.end, today)
                 : t('plans.startsOn', { date: format.span(plan.startDate, plan.startDate, today) })}
             </Text>
-            <MoveInOverrun view={view} />
+            {percent < 100 ? <MoveInOverrun view={view} /> : null}
           </View>
           <PlanFlags view={view} />
           <Tiles

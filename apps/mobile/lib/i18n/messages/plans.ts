@@ -32,10 +32,9 @@ export const plans = defineMessages(
     },
     delete: {
       title: 'Delete “{{name}}”?',
+      holds: 'It holds {{contents}}.',
       message:
-        'Its {{processes}}, {{expenses}} and {{defects}} go with it, on all your devices, along with their photos, links and reminders. This cannot be undone.',
-      payments: 'This plan records {{count}} payments to crews.',
-      payments_one: 'This plan records a payment to a crew.',
+        'Everything in it goes, on all your devices, with its photos, links and reminders. This cannot be undone.',
       expenses: '{{count}} expenses',
       expenses_one: '1 expense',
       defects: '{{count}} defects',
@@ -72,9 +71,8 @@ export const plans = defineMessages(
     },
     delete: {
       title: '‘{{name}}’ 계획을 삭제할까요?',
-      message:
-        '{{processes}}, {{expenses}}, {{defects}}과 사진, 공유 링크, 알림이 모든 기기에서 함께 삭제돼요. 되돌릴 수 없어요.',
-      payments: '업체 지급 내역 {{count}}건도 사라져요.',
+      holds: '{{contents, subject}} 들어 있어요.',
+      message: '사진, 공유 링크, 알림까지 모든 기기에서 함께 삭제돼요. 되돌릴 수 없어요.',
       expenses: '지출 {{count}}건',
       defects: '하자 {{count}}건',
     },

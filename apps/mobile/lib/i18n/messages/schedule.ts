@@ -97,7 +97,7 @@ export const schedule = defineMessages(
       startAfterFinish: 'Work cannot start after it finished. Correct “Finished on” first.',
     },
     add: {
-      open: 'Add your own or a second visit',
+      open: 'Add your own process or a visit',
       title: 'Add a process',
       kind: 'What to add',
       own: 'My own process',
@@ -197,7 +197,7 @@ export const schedule = defineMessages(
       startAfterFinish: '시작일이 완료일보다 늦을 수 없어요. 실제 완료일을 먼저 고쳐 주세요.',
     },
     add: {
-      open: '직접 추가하거나 재방문 넣기',
+      open: '공정이나 방문 직접 추가',
       title: '공정 추가',
       kind: '추가할 공정',
       own: '직접 입력',

@@ -129,7 +129,7 @@ export const sync = defineMessages(
       replaced: 'Another device entered this, and your later edit took its place.',
       superseded: 'This device had this, and a later edit took its place.',
       removalUndone:
-        'You removed it before seeing what another device entered, so it is still there.',
+        'You removed this {{kind}} before seeing what another device entered, so it is still there.',
       server_lost: 'The server went back to an earlier state. This device still has what it lost.',
       old_copy:
         'These edits came back with this phone’s backup. They may be out of date, so they were not sent.',
@@ -292,7 +292,8 @@ export const sync = defineMessages(
     reason: {
       replaced: '다른 기기에서 적은 내용이에요. 여기서 나중에 고친 내용으로 바뀌었어요.',
       superseded: '이 기기에 있던 내용이에요. 나중에 고친 내용으로 바뀌었어요.',
-      removalUndone: '다른 기기에서 적은 내용을 보기 전에 삭제해서, 지우지 않고 남겨 두었어요.',
+      removalUndone:
+        '다른 기기에서 적은 아래 내용을 보기 전에 이 {{kind, object}} 삭제해서, 지우지 않고 남겨 두었어요.',
       server_lost: '서버가 예전 상태로 돌아갔어요. 서버에서 사라진 내용이 이 기기에 남아 있어요.',
       old_copy: '휴대폰 백업에서 복원된 변경이에요. 오래된 내용일 수 있어 보내지 않았어요.',
       photo_limit:

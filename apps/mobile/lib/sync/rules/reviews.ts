@@ -1,7 +1,7 @@
 import { photoPathOf } from '@chagok/contract';
 import { visibleRecords } from '@/lib/store/applyWrite';
 import type { DeviceState } from '@/lib/store/deviceState';
-import type { Excerpt, Kept, Values } from '@/lib/store/kept';
+import type { Excerpt, Kept, RecordRef, Values } from '@/lib/store/kept';
 import {
   isDelete,
   planIdOf,
@@ -26,6 +26,8 @@ export interface Review {
   /** What stands in the place of a replaced or superseded value. */
   standing?: Values;
   canRetry: boolean;
+  /** What its button would remove after all. It may be far more than the excerpts. */
+  removes?: RecordRef['kind'];
 }
 
 export function reviewCount({ kept, queue }: DeviceState): number {
@@ -38,7 +40,9 @@ function keptReview(kept: Kept, state: DeviceState, find: Finder): Review {
   const record = first && (reason === 'replaced' || reason === 'superseded') && find(first);
   const standing = record ? valuesOf(record, Object.keys(first.values)) : undefined;
   const canRetry = canRestore(kept, state, find);
-  return { id, cause: reason, at: keptAt, planName, excerpts, standing, canRetry };
+  const removed = kept.write ? refOf(kept.write)?.kind : 'process';
+  const removes = reason === 'removalUndone' ? removed : undefined;
+  return { id, cause: reason, at: keptAt, planName, excerpts, standing, canRetry, removes };
 }
 
 function shownOf({ write, about }: QueuedWrite, state: DeviceState): Excerpt[] {

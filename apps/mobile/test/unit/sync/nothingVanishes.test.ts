@@ -134,7 +134,9 @@ describe('a removal made without seeing the other’s entries', () => {
           { type: 'updateDefect', planId, id: defect.id, body: { notes: 'Receipt kept' } },
         ),
     );
-    expect(phone.reviews).toMatchObject([{ cause: 'removalUndone', canRetry: true }]);
+    expect(phone.reviews).toMatchObject([
+      { cause: 'removalUndone', canRetry: true, removes: kind },
+    ]);
     expect(phone.reviewTexts.join()).toContain('Receipt kept');
     await phone.answer('discard');
     expect(phone.plan(planId)).toMatchObject({ expenses: [{}], defects: [{}] });

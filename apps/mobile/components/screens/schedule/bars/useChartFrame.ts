@@ -32,7 +32,7 @@ export function useChartFrame(
   viewport: Viewport,
   isFitted: boolean,
 ): ChartFrame {
-  const { processes } = view.schedule;
+  const { processes, startDate } = view.schedule;
   const { first, last } = planRange(view);
 
   // The left edge stays where it is through edits, or every bar would slide with it.
@@ -56,7 +56,7 @@ export function useChartFrame(
   if (isFitted)
     return { key: 'fitted', geometry: fitted, range: { first, last }, home: { x: 0, y } };
   return {
-    key: `${firstDay} ${textScale}`,
+    key: `${firstDay} ${textScale} ${startDate}`,
     geometry: scrolling,
     range: { first: firstDay, last: Math.max(last, toDay(today)) },
     home: { x: current ? xOf(scrolling, toDay(current.start) - 1) : 0, y },

@@ -4,6 +4,7 @@ import {
   firstDayOnSite,
   type IsoDate,
   moveInOutlook,
+  progressPercent,
   spanOf,
   totalWorkDays,
 } from '@chagok/scheduler';
@@ -119,7 +120,7 @@ export function SummaryCard({ view, today }: Props): ReactNode {
             {isSaved ? t('schedule.saved') : ''}
           </Text>
         </View>
-        <MoveIn view={view} today={today} />
+        {progressPercent(processes) < 100 ? <MoveIn view={view} today={today} /> : null}
         <FinishSoonerLink view={view} />
       </View>
       <Costs view={view} />
