@@ -28,6 +28,8 @@ export interface ProcessInput extends Wait, CrewDays {
   start?: IsoDate;
   /** The next process also waits for the one before this, however early this one is. */
   standsAside?: boolean;
+  /** A short visit. It holds back only what needs it, or may not share its day. */
+  dropsIn?: boolean;
   /** The ids of those that it may share a day with. */
   sharesDayWith?: readonly string[];
 }
@@ -43,7 +45,7 @@ export interface Placed {
 
 export interface EarliestStart {
   day: Day;
-  cause: 'planStart' | 'previous' | 'wait' | 'crewFree';
+  cause: 'planStart' | 'previous' | 'wait' | 'sameDay' | 'crewFree';
   other?: ProcessInput;
 }
 
@@ -51,11 +53,18 @@ export function placed(process: ProcessInput, { end, waitUntil }: Dates): Placed
   return { process, end: toDay(end), waitUntil: toDay(waitUntil) };
 }
 
-function afterPrevious(earlier: readonly Placed[], planStart: Day): EarliestStart {
+/** The row above holds a process, and so does each row above one that stands aside. */
+function afterPrevious(
+  process: ProcessInput,
+  earlier: readonly Placed[],
+  planStart: Day,
+): EarliestStart {
   let earliest: EarliestStart = { day: -Infinity, cause: 'planStart' };
   for (let index = earlier.length - 1; index >= 0; index -= 1) {
-    const { process: other, end } = earlier[index] as Placed;
+    const { process: other, end, waitUntil } = earlier[index] as Placed;
+    if (other.dropsIn && process.sharesDayWith?.includes(other.id)) continue;
     if (end >= earliest.day) earliest = { day: end + 1, cause: 'previous', other };
+    if (waitUntil > earliest.day) earliest = { day: waitUntil, cause: 'wait', other };
     if (!other.standsAside) return earliest;
   }
   return planStart > earliest.day ? { day: planStart, cause: 'planStart' } : earliest;
@@ -68,15 +77,13 @@ export function earliestStart(
   started: readonly Placed[],
   planStart: Day,
 ): EarliestStart {
-  const previous = earlier[earlier.length - 1];
-  let earliest = afterPrevious(earlier, planStart);
-  for (const one of earlier) {
-    const { process: other, waitUntil } = one;
-    if (waitUntil <= earliest.day || other.waitDays === 0) continue;
-    // An older wait outlasts the previous process only after an early pin, and binds only
-    // the work that needs it: wiring may use the waterproofing's curing days, tiling may not.
-    if (one === previous || process.mustFollow.includes(other.id)) {
-      earliest = { day: waitUntil, cause: 'wait', other };
+  let earliest = afterPrevious(process, earlier, planStart);
+  // An older wait outlasts the previous process only after an early pin, and binds only
+  // the work that needs it: wiring may use the waterproofing's curing days, tiling may not.
+  for (const { process: other, waitUntil } of earlier) {
+    const mayHold = waitUntil > earliest.day && (other.waitDays > 0 || other.dropsIn);
+    if (mayHold && process.mustFollow.includes(other.id)) {
+      earliest = { day: waitUntil, cause: other.dropsIn ? 'sameDay' : 'wait', other };
     }
   }
   // What is really curing binds the work that needs it, in whatever order the rows stand.

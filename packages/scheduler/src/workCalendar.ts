@@ -11,6 +11,8 @@ export interface WorkCalendar {
   lastWorkDay(day: Day): Day;
   /** Counts work days after `day`, which need not be one itself. */
   addWorkDays(day: Day, count: number): Day;
+  /** From the first day up to, but without, the second. None if that is the earlier. */
+  workDaysBetween(from: Day, to: Day): number;
 }
 
 const FRIDAY = 4;
@@ -22,6 +24,11 @@ function addWeekdays(day: Day, count: number): Day {
   const monday = day - weekdayOf(day);
   const offset = Math.min(weekdayOf(day), FRIDAY) + count;
   return monday + Math.floor(offset / WEEKDAYS) * 7 + (offset % WEEKDAYS);
+}
+
+/** Mondays to Fridays before `day`, counted from the Monday before day 0. */
+function weekdaysBefore(day: Day): number {
+  return Math.floor((day + 3) / 7) * WEEKDAYS + Math.min(weekdayOf(day), WEEKDAYS);
 }
 
 /** Saturdays, Sundays and exactly these dates are off. */
@@ -52,6 +59,10 @@ export function workCalendar(offDays: readonly IsoDate[]): WorkCalendar {
         if (offDay > from) day = addWeekdays(day, 1);
       }
       return day;
+    },
+    workDaysBetween(from, to) {
+      const offCount = offInOrder.filter((day) => from <= day && day < to).length;
+      return Math.max(0, weekdaysBefore(to) - weekdaysBefore(from) - offCount);
     },
   };
 }

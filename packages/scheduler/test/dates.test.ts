@@ -8,13 +8,25 @@ import {
   starterSets,
   toDay,
 } from '../src';
-import { datesOf, edit, get, own, pin, scheduleOf } from './support';
+import { calendar, datesOf, edit, get, own, pin, scheduleOf } from './support';
 
 const from = (startDate, ...edits) => edit(scheduleOf([], { startDate }), ...edits);
 const wait = (id, waitDays, waitIsCalendar) => ({
   type: 'wait',
   id,
   wait: { waitDays, waitIsCalendar },
+});
+
+test('work days are counted between any two days', () => {
+  const first = toDay('2027-04-26');
+  for (let from = first; from < first + 7; from += 1) {
+    for (let to = from, count = 0; to < from + 30; count += Number(calendar.isWorkDay(to++))) {
+      expect([calendar.workDaysBetween(from, to), calendar.workDaysBetween(to, from)]).toEqual([
+        count,
+        0,
+      ]);
+    }
+  }
 });
 
 describe('faults that other schedulers shipped', () => {

@@ -11,6 +11,7 @@ import {
   stepDraft,
   withDraftedDetails,
   withRefusedChanges,
+  workCalendar,
 } from '../src';
 import {
   anyEdit,
@@ -24,6 +25,7 @@ import {
   scheduleOf,
   seeded,
   withDetails,
+  withFacts,
 } from './support';
 
 const FIVE = ['demolition', 'electrical', 'carpentry', 'wallpaper', 'flooring'];
@@ -38,6 +40,28 @@ const datesAndOrder = ({ processes }) =>
   processes.map(({ id, start, end, waitUntil }) => [id, start, end, waitUntil]);
 
 describe('undo', () => {
+  const undone = (stored, edits, days, calendarNow = calendar) => {
+    const draft = stepDraft(stored, EMPTY_DRAFT, edits, calendarNow, days[0]);
+    return stepDraft(stored, draft, 'undo', calendarNow, days[1]).change;
+  };
+
+  test('gives the saved dates back days later, and while they await a review', () => {
+    const stored = scheduleOf(FIVE);
+    const later = [pin('demolition', '2027-03-15')];
+    expect(undone(stored, later, ['2027-03-05', '2027-03-10'])).toBeNull();
+    expect(undone(stored, later, [], workCalendar(['2027-03-11']))).toBeNull();
+  });
+
+  test('brings work back from a pin in the past', () => {
+    const today = '2027-03-18';
+    const stored = withFacts(scheduleOf(['demolition']), 'demolition', '2027-03-08', '2027-03-09');
+    const draft = [[pick('film')], [pin('film', '2027-03-15')], 'undo'].reduce(
+      (it, step) => stepDraft(stored, it, step, calendar, today),
+      EMPTY_DRAFT,
+    );
+    expect(get(draftedSchedule(stored, draft, calendar, today), 'film').start).toBe(today);
+  });
+
   const stored = withDetails(scheduleOf(FIVE), 'wallpaper', {
     estimateKrw: 2_000_000,
     contactPhone: '010-0000-0000',

@@ -107,10 +107,8 @@ test('pinning later leaves no warning', () => {
 
 test('"Fix all" leaves nothing that it could clear', () => {
   holds(anyFlexible, (schedule) => {
-    const pins = fixAll(schedule, calendar, '2027-01-06').map(({ process, date }) =>
-      pin(process.id, date),
-    );
-    const left = risksIn(edit(schedule, ...pins)).filter(isFixableByPin);
+    const { edits } = fixAll(schedule, calendar, '2027-01-06');
+    const left = risksIn(edit(schedule, ...edits)).filter(isFixableByPin);
     expect(left.map((it) => `${it.process.id} ${it.kind} ${it.other.id}`)).toEqual([]);
   });
 });

@@ -126,8 +126,8 @@ test('the earliest safe day is safe, and the work day before it is not', () => {
 test('"Fix all" moves only unstarted work, only later, and leaves nothing it could clear', () => {
   let fixedCount = 0;
   holds(anySchedule, anyDate, (schedule, today) => {
-    const fixes = fixAll(schedule, calendar, today);
-    const fixed = edit(schedule, ...fixes.map(({ process, date }) => pin(process.id, date)));
+    const { pins: fixes, edits } = fixAll(schedule, calendar, today);
+    const fixed = edit(schedule, ...edits);
     fixedCount += fixes.length;
 
     expect(risksIn(fixed).filter(isFixableByPin)).toEqual([]);
@@ -148,8 +148,8 @@ test('"Fix all" moves only unstarted work, only later, and leaves nothing it cou
 
 test('"Fix all" skips accepted warnings', () => {
   holds(anySchedule, anyDate, (schedule, today) => {
-    const accepted = acceptRisks(schedule, calendar);
-    expect(fixAll(accepted, calendar, today)).toEqual([]);
+    const accepted = acceptRisks(schedule, calendar, today);
+    expect(fixAll(accepted, calendar, today).pins).toEqual([]);
   });
 });
 

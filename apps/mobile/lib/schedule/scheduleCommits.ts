@@ -122,7 +122,7 @@ export function saveCommit(
   const schedule = draftedSchedule(stored, data.draft, calendar, today);
   const refusal = refusalOf(schedule);
   if (refusal) return { refusal };
-  const write = saveWrite(data, stored, acceptRisks(schedule, calendar), 'saved', revision);
+  const write = saveWrite(data, stored, acceptRisks(schedule, calendar, today), 'saved', revision);
   return { writes: [write], ...discardCommit(data) };
 }
 

@@ -44,7 +44,7 @@ export function scheduleViewOf(
     today,
     stored,
     schedule,
-    risks: findRisks(schedule, calendar),
+    risks: findRisks(schedule, calendar, today),
   };
   views.set(data, view);
   return view;

@@ -16,13 +16,18 @@ import {
   withChange,
 } from './scheduleChange';
 
+interface HistoryStep extends ScheduleChange {
+  /** On the step that opened the draft: the stored dates that were on screen before it. */
+  openedOn?: string;
+}
+
 /** Unsaved work on a stored schedule, with its history. It is plain JSON. */
 export interface ScheduleDraft {
   /** Null when the stored dates are shown as they are. */
   change: ScheduleChange | null;
   /** The last of each list is the next step. */
-  undo: ScheduleChange[];
-  redo: ScheduleChange[];
+  undo: HistoryStep[];
+  redo: HistoryStep[];
 }
 
 export const EMPTY_DRAFT: ScheduleDraft = { change: null, undo: [], redo: [] };
@@ -80,11 +85,27 @@ function afterRecorded(
 function stepBack(from: Schedule, to: Schedule, today = ''): ScheduleChange {
   const back = changeBetween(from, to);
   if (to.arrangement === 'flexible') return back;
+  const overdue = new Set(from.processes.filter((it) => it.start < today).map(({ id }) => id));
   const changed = Object.entries(back.changed).flatMap(([id, { start, ...choices }]) => {
-    const fields = start && start < today ? { ...choices, start } : choices;
+    const fields = start && (start < today || overdue.has(id)) ? { ...choices, start } : choices;
     return Object.keys(fields).length > 0 ? [[id, fields] as const] : [];
   });
   return { ...back, changed: Object.fromEntries(changed) };
+}
+
+function datesKey({ processes }: Schedule): string {
+  return processes.map(({ start, end }) => start + end).join();
+}
+
+/** Undoing the first step shows the stored dates again, even ones that the rules would now move. */
+function closesDraft(step: HistoryStep, stored: Schedule, change: ScheduleChange): boolean {
+  const choices = Object.entries(change.changed).filter(
+    ([, { start, ...chosen }]) => Object.keys(chosen).length > 0,
+  );
+  return (
+    step.openedOn === datesKey(stored) &&
+    isEmptyChange({ ...change, changed: Object.fromEntries(choices) })
+  );
 }
 
 /** Makes edits as one undo step, or walks the history. A step that changes nothing is dropped. */
@@ -105,9 +126,18 @@ export function stepDraft(
   if (!recorded && isEmptyChange(back)) return draft;
 
   const change = changeToShow(stored, next);
-  if (step === 'undo')
-    return { change, undo: draft.undo.slice(0, -1), redo: [...draft.redo, back] };
-  const undo = [...draft.undo, back].slice(-UNDO_STEPS);
+  if (step === 'undo') {
+    const closes = recorded && change && closesDraft(recorded, stored, change);
+    return {
+      change: closes ? null : change,
+      undo: draft.undo.slice(0, -1),
+      redo: [...draft.redo, back],
+    };
+  }
+  const opens = !draft.change && draft.undo.length === 0;
+  const undo = [...draft.undo, opens ? { ...back, openedOn: datesKey(stored) } : back].slice(
+    -UNDO_STEPS,
+  );
   return { change, undo, redo: step === 'redo' ? draft.redo.slice(0, -1) : [] };
 }
 

@@ -51,7 +51,7 @@ function slipOf({ stored, schedule, calendar, today }: Situation): Slip | null {
   const hasCause =
     keptPins.length > 0 ||
     needsReview(unpushed, calendar, today) ||
-    openRisks(unpushed, calendar).length > 0;
+    openRisks(unpushed, calendar, today).length > 0;
   return hasCause ? { keptPins, told } : null;
 }
 
@@ -60,7 +60,7 @@ function problemAfter({ keptPins, told }: Slip, { schedule, calendar, today }: S
   const problem = problemOf(schedule, { goal: 'fewestMoves', today, keptPins }, calendar);
   const shown = new Map(schedule.processes.map((it) => [it.id, it]));
   const warned = new Set(
-    openRisks(schedule, calendar)
+    openRisks(schedule, calendar, today)
       .filter(isFixableByPin)
       .map(({ process }) => process.id),
   );
@@ -105,13 +105,9 @@ export function* fewestCalls(situation: Situation): Sliced<Repairs | null> {
   const slip = slipOf(situation);
   if (!slip) return null;
   yield;
-  const pins = fixAll(schedule, calendar, today).map(({ process, date }) => ({
-    type: 'pin' as const,
-    id: process.id,
-    date,
-  }));
+  const { edits } = fixAll(schedule, calendar, today);
   yield;
-  const plainPush = asRepair(tryEdits(pins, situation), stored, slip);
+  const plainPush = asRepair(tryEdits(edits, situation), stored, slip);
   if (plainPush.moves.length === 0) return null;
   yield;
   const problem = problemAfter(slip, situation);
@@ -126,6 +122,6 @@ export function* fewestCalls(situation: Situation): Sliced<Repairs | null> {
   const repair = asRepair(offer, stored, slip);
   const gain =
     plainPush.moves.length - repair.moves.length || plainPush.finishShift - repair.finishShift;
-  const leavesClash = openRisks(repair.result, calendar).some(isFixableByPin);
+  const leavesClash = openRisks(repair.result, calendar, today).some(isFixableByPin);
   return gain > 0 && !addsWarning && !leavesClash ? { fewestCalls: repair, plainPush } : null;
 }

@@ -37,8 +37,8 @@ function isSameTrouble(first: Risk, second: Risk): boolean {
   return first.other.id === second.other.id || first.kind === second.kind;
 }
 
-export function openRisks(schedule: Schedule, calendar: WorkCalendar): Risk[] {
-  return findRisks(schedule, calendar).filter(({ settled }) => !settled);
+export function openRisks(schedule: Schedule, calendar: WorkCalendar, today: IsoDate): Risk[] {
+  return findRisks(schedule, calendar, today).filter(({ settled }) => !settled);
 }
 
 /** What the edits would do, and whether they would raise a warning that is not there now. */
@@ -47,8 +47,8 @@ export function tryEdits(
   { schedule, calendar, today }: Situation,
 ): Offer & { addsWarning: boolean } {
   const result = editSchedule(schedule, edits, calendar, today);
-  const risks = openRisks(result, calendar);
-  const known = risks.length > 0 ? openRisks(schedule, calendar) : [];
+  const risks = openRisks(result, calendar, today);
+  const known = risks.length > 0 ? openRisks(schedule, calendar, today) : [];
   const added = risks.filter((risk) => !known.some((it) => isSameTrouble(it, risk)));
   const onSaturdays = added.filter(
     ({ kind, process }) => kind === 'noise' && process.worksSaturdays,

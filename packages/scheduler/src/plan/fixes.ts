@@ -1,15 +1,23 @@
 import type { ScheduledProcess } from '@chagok/contract';
 import { type IsoDate, toDate, toDay } from '../days';
-import { isStarted } from '../rules/dated';
+import { isStarted, withOverruns } from '../rules/dated';
+import { makeRoom } from '../rules/makeRoom';
 import type { WorkCalendar } from '../workCalendar';
 import { editSchedule } from './editSchedule';
 import { findRisks, type Risk } from './risks';
 import { policyOf, type Schedule } from './schedule';
+import type { ScheduleEdit } from './scheduleEdit';
 
 export interface PinFix {
   /** As it was before the fix. */
   process: ScheduledProcess;
   date: IsoDate;
+}
+
+export interface Fixes {
+  pins: PinFix[];
+  /** Sets them all, as one undo step. */
+  edits: ScheduleEdit[];
 }
 
 /** The crew's first day, from today and from its present start on, that gives it no warning. */
@@ -20,7 +28,8 @@ export function earliestSafeStart(
   today: IsoDate,
 ): IsoDate {
   const from = Math.max(toDay(today), toDay(process.start));
-  return toDate(policyOf(schedule).safeStart(schedule, process, from, calendar));
+  const asOfToday = withOverruns(schedule, calendar, today);
+  return toDate(policyOf(schedule).safeStart(asOfToday, process, from, calendar));
 }
 
 /** Whether starting later would clear it. A reordering is fixed by restoring the order instead. */
@@ -28,19 +37,47 @@ export function isFixableByPin({ settled, cause, process }: Risk): boolean {
   return !settled && cause.type === 'pin' && !isStarted(process);
 }
 
-/** The pins, to be set in turn, that clear every fixable risk.  */
-export function fixAll(schedule: Schedule, calendar: WorkCalendar, today: IsoDate): PinFix[] {
-  const fixes: PinFix[] = [];
+const pinEdit = ({ process, date }: PinFix): ScheduleEdit => ({
+  type: 'pin',
+  id: process.id,
+  date,
+});
+
+function fixableIn(schedule: Schedule, calendar: WorkCalendar, today: IsoDate): Set<string> {
+  const risks = findRisks(schedule, calendar, today).filter(isFixableByPin);
+  return new Set(risks.map(({ process }) => process.id));
+}
+
+/** From the top, as a later pin never troubles a row above it. */
+function fixInOrder(schedule: Schedule, calendar: WorkCalendar, today: IsoDate): Fixes {
+  const pins: PinFix[] = [];
   let fixed = schedule;
-  let risks = findRisks(fixed, calendar);
-  for (const process of policyOf(schedule).fixingOrder(schedule)) {
-    const { id } = process;
-    const risk = risks.find((it) => it.process.id === id && isFixableByPin(it));
-    if (!risk) continue;
-    const date = earliestSafeStart(fixed, risk.process, calendar, today);
-    fixes.push({ process, date });
-    fixed = editSchedule(fixed, [{ type: 'pin', id, date }], calendar, today);
-    risks = findRisks(fixed, calendar);
-  }
-  return fixes;
+  let fixable = fixableIn(fixed, calendar, today);
+  schedule.processes.forEach((process, index) => {
+    if (!fixable.has(process.id)) return;
+    const date = earliestSafeStart(fixed, fixed.processes[index] ?? process, calendar, today);
+    pins.push({ process, date });
+    fixed = editSchedule(fixed, [pinEdit({ process, date })], calendar, today);
+    fixable = fixableIn(fixed, calendar, today);
+  });
+  return { pins, edits: pins.map(pinEdit) };
+}
+
+function fixFlexible(schedule: Schedule, calendar: WorkCalendar, today: IsoDate): Fixes {
+  const fixable = fixableIn(schedule, calendar, today);
+  const moved = makeRoom(withOverruns(schedule, calendar, today), fixable, calendar, today);
+  const pins = moved.flatMap(({ id, pinnedStart: date }) => {
+    const process = schedule.processes.find((it) => it.id === id);
+    return process && date ? { process, date } : [];
+  });
+  if (pins.length === 0) return { pins, edits: [] };
+  const starts = Object.fromEntries(moved.map(({ id, start }) => [id, start]));
+  const newPins = pins.filter(({ process }) => !process.pinnedStart);
+  return { pins, edits: [{ type: 'place', starts }, ...newPins.map(pinEdit)] };
+}
+
+/** The pins that clear every fixable risk and keep the work in its order. */
+export function fixAll(schedule: Schedule, calendar: WorkCalendar, today: IsoDate): Fixes {
+  const fix = schedule.arrangement === 'flexible' ? fixFlexible : fixInOrder;
+  return fix(schedule, calendar, today);
 }

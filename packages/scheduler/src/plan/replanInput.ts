@@ -2,7 +2,7 @@ import type { ScheduledProcess } from '@chagok/contract';
 import { catalogueEntry } from '../catalogue';
 import { addDays, type IsoDate, toDay } from '../days';
 import type { ReplanInput, ReplanProcess } from '../replan/types';
-import { isStarted } from '../rules/dated';
+import { isStarted, withOverruns } from '../rules/dated';
 import { byDate, keptOrder } from '../rules/keptOrder';
 import { needs, sharesDay, waitKeepsOut, worksBeside } from '../rules/siteRules';
 import { isShort } from '../rules/trades';
@@ -32,7 +32,7 @@ export function replanInput(
   { goal, today, keptPins = [] }: ReplanRequest,
   calendar: WorkCalendar,
 ): ReplanInput {
-  const all = byDate(schedule.processes);
+  const all = byDate(withOverruns(schedule, calendar, today).processes);
   const order = keptOrder(all);
 
   const processes = all.map((process): ReplanProcess => {

@@ -1,9 +1,9 @@
 import type { ScheduledProcess } from '@chagok/contract';
 import { catalogueEntry } from '../catalogue';
-import { type IsoDate, toDay } from '../days';
-import type { WarningKind } from '../findWarnings';
+import { daysBetween, type IsoDate, toDay } from '../days';
+import type { Warning, WarningKind } from '../findWarnings';
 import { acceptanceKey, isAccepted, isOrderAccepted } from '../rules/acceptance';
-import { isStarted } from '../rules/dated';
+import { isStarted, withOverruns } from '../rules/dated';
 import { breachOf } from '../rules/siteRules';
 import type { WorkCalendar } from '../workCalendar';
 import { movedOne } from './order';
@@ -46,7 +46,10 @@ function causeOf(
       : { type: 'order', process: movedOne(process, other) };
   }
   const anchors = processes.filter(
-    (it) => it.rank <= process.rank && (it.pinnedStart || isStarted(it)),
+    (it) =>
+      it.rank <= process.rank &&
+      (it.pinnedStart || isStarted(it)) &&
+      (it === process || !it.shortVisit),
   );
   return { type: 'pin', process: anchors[anchors.length - 1] ?? process };
 }
@@ -70,21 +73,47 @@ function noiseRisks(process: ScheduledProcess, calendar: WorkCalendar): Risk[] {
   ];
 }
 
-/** In the schedule's order. Done work is past warning about. */
-export function findRisks(schedule: Schedule, calendar: WorkCalendar): Risk[] {
-  const byId = new Map(schedule.processes.map((process) => [process.id, process]));
-  const warnings = policyOf(schedule).warnings(schedule);
+/** The processes whose cure this one cuts into. A warning names only the longest. */
+function curesOver(process: ScheduledProcess, { processes }: Schedule): ScheduledProcess[] {
+  return processes.filter(
+    (it) => it.id !== process.id && it.waitDays > 0 && breachOf(process, it)?.kind === 'short_wait',
+  );
+}
+
+/** In the schedule's order. Done work is past warning about. With `today`, overruns count. */
+export function findRisks(schedule: Schedule, calendar: WorkCalendar, today?: IsoDate): Risk[] {
+  const asOfToday = withOverruns(schedule, calendar, today);
+  const warnings = policyOf(schedule).warnings(asOfToday);
+  const byId = new Map(asOfToday.processes.map((it) => [it.id, it]));
+  // An acceptance holds the dates on screen, so that it does not lapse each day of an overrun.
+  const shown = new Map(schedule.processes.map((it) => [it.id, it]));
+
+  function riskOf(process: ScheduledProcess, { kind, otherId, daysEarly }: Warning): Risk {
+    const other = byId.get(otherId) as ScheduledProcess;
+    const cause = causeOf(process, other, schedule);
+    const warning = { kind, process, other: shown.get(otherId) ?? other };
+    const settled = (cause.type === 'order' ? isOrderAccepted : isAccepted)(warning);
+    return { kind, process, other, daysEarly, cause, settled };
+  }
+
+  /** Accepting one wait does not hide another that has really begun. */
+  function orUnseenCure(risk: Risk): Risk {
+    const { kind, process, settled } = risk;
+    if (kind !== 'short_wait' || !settled) return risk;
+    const real = curesOver(process, asOfToday)
+      .filter(isStarted)
+      .map(({ id, waitUntil }) => {
+        const daysEarly = daysBetween(process.start, waitUntil);
+        return riskOf(process, { processId: process.id, kind, otherId: id, daysEarly });
+      });
+    return real.find((it) => !it.settled) ?? risk;
+  }
+
   return schedule.processes.flatMap((process) => {
     if (process.status === 'done') return [];
     const clashes = warnings
       .filter(({ processId }) => processId === process.id)
-      .map(({ kind, otherId, daysEarly }): Risk => {
-        const other = byId.get(otherId) as ScheduledProcess;
-        const cause = causeOf(process, other, schedule);
-        const warning = { kind, process, other };
-        const settled = (cause.type === 'order' ? isOrderAccepted : isAccepted)(warning);
-        return { ...warning, daysEarly, cause, settled };
-      });
+      .map((warning) => orUnseenCure(riskOf(process, warning)));
     return [...clashes, ...noiseRisks(process, calendar)];
   });
 }
@@ -108,11 +137,19 @@ export function groupRisks(risks: readonly Risk[]): RiskGroup[] {
 }
 
 /** Marks every present warning as accepted, and forgets those that have lapsed. */
-export function acceptRisks(schedule: Schedule, calendar: WorkCalendar): Schedule {
-  const risks = findRisks(schedule, calendar);
-  const processes = schedule.processes.map((process) => ({
-    ...process,
-    acceptedWarnings: risks.filter((risk) => risk.process === process).map(acceptanceKey),
-  }));
+export function acceptRisks(schedule: Schedule, calendar: WorkCalendar, today?: IsoDate): Schedule {
+  const risks = findRisks(schedule, calendar, today);
+  const asOfToday = withOverruns(schedule, calendar, today);
+  const processes = schedule.processes.map((process) => {
+    const keys = risks
+      .filter((risk) => risk.process === process)
+      .flatMap(({ kind, other }) => {
+        const named = [other, ...(kind === 'short_wait' ? curesOver(process, asOfToday) : [])];
+        return schedule.processes
+          .filter(({ id }) => named.some((it) => it.id === id))
+          .map((it) => acceptanceKey({ kind, process, other: it }));
+      });
+    return { ...process, acceptedWarnings: keys };
+  });
   return { ...schedule, processes };
 }

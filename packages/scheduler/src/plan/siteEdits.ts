@@ -2,7 +2,7 @@ import type { ScheduledProcess } from '@chagok/contract';
 import type { IsoDate } from '../days';
 import { isStarted } from '../rules/dated';
 import { meet } from '../rules/siteRules';
-import { tradeOf } from '../rules/trades';
+import { isShort, tradeOf } from '../rules/trades';
 import type { WorkCalendar } from '../workCalendar';
 import { editSchedule } from './editSchedule';
 import type { Schedule } from './schedule';
@@ -21,8 +21,12 @@ export function sameDayEdits(
   const { id } = process;
   const pair: ScheduleEdit = { type: 'pair', id, otherId: other.id, paired: true };
   if (meet(process, other)) return [pair];
+  // In order, the rows between the two would follow the new pin, and come after both.
+  const passesRows =
+    schedule.arrangement === 'inOrder' && process.rank < other.rank && !isShort(process);
   const edits: ScheduleEdit[] = [
     pair,
+    ...(passesRows ? [{ type: 'moveBefore', id, otherId: other.id } as const] : []),
     { type: 'pin', id, date: other.start > today ? other.start : today },
   ];
   // In order, a later process would follow the new pin, and so leave the day that it was to share.

@@ -1,6 +1,7 @@
 import { LIMITS, type ScheduledProcess } from '@chagok/contract';
 import { waitUntilAfter } from '../arrange';
 import { type Day, type IsoDate, toDate, toDay } from '../days';
+import type { Schedule } from '../plan/schedule';
 import { workDates } from '../plan/workDates';
 import { crewCalendar, type WorkCalendar } from '../workCalendar';
 
@@ -37,6 +38,16 @@ export function withFacts(process: ScheduledProcess, calendar: WorkCalendar): Sc
   const { start, end, actualStart, actualEnd } = process;
   const wentToPlan = (actualStart ?? start) === start && (actualEnd ?? end) === end;
   return wentToPlan ? process : dated(process, calendar);
+}
+
+/** Work that is still under way after its last day cannot begin its wait before today. */
+export function withOverruns(schedule: Schedule, calendar: WorkCalendar, today = ''): Schedule {
+  const processes = schedule.processes.map((it) =>
+    it.status === 'doing' && it.waitDays > 0 && it.end < today
+      ? { ...it, waitUntil: toDate(waitUntilAfter(toDay(today), it, calendar)) }
+      : it,
+  );
+  return { ...schedule, processes };
 }
 
 /** Steps over the crew's days until `blockedUntil`, which names a later day to try, has none. */

@@ -1,24 +1,13 @@
 import type { ScheduledProcess } from '@chagok/contract';
 import { daysBetween, toDate, toDay } from '../days';
 import type { Warning } from '../findWarnings';
-import type { Schedule } from '../plan/schedule';
 import { crewCalendar } from '../workCalendar';
-import { isStarted, startingOn } from './dated';
-import { byDate, keptOrder } from './keptOrder';
-import { followersOf, onFirstValidDay, type Site, worstObstacle } from './obstacles';
+import { firstClearStart, isStarted, startingOn } from './dated';
+import { byDate } from './keptOrder';
+import { followersOf, siteOf, worstObstacle } from './obstacles';
 import type { Policy } from './policy';
 import { pushLater } from './pushLater';
 import { breachOf, needs, waitKeepsOut } from './siteRules';
-
-// Every row of a view asks about the same schedule.
-const sites = new WeakMap<Schedule, Site>();
-
-function siteOf(schedule: Schedule): Site {
-  const { processes, sharesDays } = schedule;
-  const site = sites.get(schedule) ?? { order: keptOrder(processes), sharesDays };
-  sites.set(schedule, site);
-  return site;
-}
 
 /** At most one of each kind: the one that lasts longest. */
 function warningsOn(process: ScheduledProcess, processes: readonly ScheduledProcess[]): Warning[] {
@@ -45,17 +34,23 @@ export const flexible: Policy = {
 
   waitsOf: () => (process, other) => needs(process, other) || waitKeepsOut(other, process),
 
-  fixingOrder: ({ processes }) => keptOrder(processes).processes,
-
   safeStart(schedule, process, from, calendar) {
     const site = siteOf(schedule);
     const followers = followersOf(process, site.order);
-    const staying = schedule.processes.filter(
-      (it) =>
-        it.id !== process.id &&
-        (!followers.has(it.id) || isStarted(it) || it.start < process.start),
+    const others = schedule.processes.filter((it) => it.id !== process.id);
+    const staying = others.filter(
+      (it) => !followers.has(it.id) || isStarted(it) || it.start < process.start,
     );
-    return toDay(onFirstValidDay(process, from, staying, site, calendar).start);
+    const pinned = others.filter((it) => it.pinnedStart);
+    const safe = firstClearStart(
+      process,
+      from,
+      calendar,
+      (candidate) =>
+        worstObstacle(candidate, staying, site)?.from ??
+        pinned.map((it) => breachOf(candidate, it)).find(Boolean)?.until,
+    );
+    return toDay(safe.start);
   },
 
   explain(schedule, process, calendar, today = '') {

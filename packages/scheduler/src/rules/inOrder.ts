@@ -18,7 +18,8 @@ import { arePaired, isEarlierVisit, isShort } from './trades';
 
 function isPrerequisite(other: ScheduledProcess, process: ScheduledProcess): boolean {
   if (!process.secondVisit && !other.secondVisit) return needs(process.code, other.code);
-  if (other.code === process.code) return isEarlierVisit(other, process);
+  if (other.code === process.code)
+    return other.rank < process.rank || isEarlierVisit(other, process);
   // A second visit has no place in the catalogue's order, so its rank decides.
   return (other.rank < process.rank || isCuring(other)) && needs(process.code, other.code);
 }
@@ -36,10 +37,20 @@ function mayShare(first: ScheduledProcess, second: ScheduledProcess): boolean {
   return (isVisit(first) || isVisit(second)) && !first.worksAlone && !second.worksAlone;
 }
 
+/** Only a pin says "carry on from here": not one that joins another's day, or that work began before. */
+function standsAside(process: ScheduledProcess, sharesDays: boolean): boolean {
+  const { pinnedStart, start } = process;
+  if (sharesDays && pinnedStart) return true;
+  return isStarted(process) && (!pinnedStart || start < pinnedStart);
+}
+
 /** The constraints of processes in rank order, as `arrange` and `findWarnings` take them. */
 export function withPrerequisites(processes: readonly ScheduledProcess[]): Arranged[] {
+  // A process keeps the id of a removed partner, which Undo may bring back.
   const paired = processes.flatMap(({ id, sharesDayWith }) =>
-    sharesDayWith.length > 0 ? [id, ...sharesDayWith] : [],
+    sharesDayWith.flatMap((otherId) =>
+      processes.some((it) => it.id === otherId) ? [id, otherId] : [],
+    ),
   );
   const sharers = processes.filter((it) => isVisit(it) || paired.includes(it.id));
   return processes.map((process, index) => {
@@ -48,9 +59,10 @@ export function withPrerequisites(processes: readonly ScheduledProcess[]): Arran
     const mustFollow = processes
       .filter((other) => isPrerequisite(other, process))
       .map((other) => other.id);
-    const previous = processes[index - 1];
-    if (previous && !catalogueEntry(previous.code) && !previous.shortVisit)
-      mustFollow.push(previous.id);
+    let above = index - 1;
+    while (processes[above]?.shortVisit) above -= 1;
+    const previous = processes[above];
+    if (previous && !catalogueEntry(previous.code)) mustFollow.push(previous.id);
     const isSharer = sharers.includes(process);
 
     return {
@@ -66,8 +78,8 @@ export function withPrerequisites(processes: readonly ScheduledProcess[]): Arran
       awayDates,
       worksDaysOff,
       keptDates: isStarted(process) ? { start, end, waitUntil } : undefined,
-      // Only a pin says "carry on from here", and one that joins another's day does not.
-      standsAside: pinnedStart ? isSharer : isStarted(process),
+      standsAside: standsAside(process, isSharer),
+      dropsIn: isVisit(process) && waitDays === 0,
       sharesDayWith: (isSharer ? processes : sharers)
         .filter((other) => mayShare(process, other))
         .map((other) => other.id),
@@ -110,8 +122,6 @@ export const inOrder: Policy = {
     ({ processes }) =>
     (process, other) =>
       processes[processes.indexOf(process) - 1] === other || isPrerequisite(other, process),
-
-  fixingOrder: ({ processes }) => processes,
 
   safeStart({ processes }, process, from, calendar) {
     const { inputs, input, index } = inputsAround(processes, process.id);

@@ -1,8 +1,9 @@
 import type { ScheduledProcess } from '@chagok/contract';
 import { addDays, type Day, type IsoDate } from '../days';
+import type { Schedule } from '../plan/schedule';
 import type { WorkCalendar } from '../workCalendar';
-import { firstClearStart } from './dated';
-import type { KeptOrder } from './keptOrder';
+import { firstClearStart, isStarted } from './dated';
+import { type KeptOrder, keptOrder } from './keptOrder';
 import { entersWait, handOverDate, meet, needs, sharesDay } from './siteRules';
 
 type Process = ScheduledProcess;
@@ -11,6 +12,16 @@ type Process = ScheduledProcess;
 export interface Site {
   order: KeptOrder;
   sharesDays: boolean;
+}
+
+// Every row of a view asks about the same schedule.
+const sites = new WeakMap<Schedule, Site>();
+
+export function siteOf(schedule: Schedule): Site {
+  const { processes, sharesDays } = schedule;
+  const site = sites.get(schedule) ?? { order: keptOrder(processes), sharesDays };
+  sites.set(schedule, site);
+  return site;
 }
 
 export interface Obstacle {
@@ -30,7 +41,7 @@ export function obstacleOf(
     const from = handOverDate(process, other);
     const cause = other.waitDays > 0 ? 'wait' : from > other.end ? 'previous' : 'sameDay';
     if (process.start < from) return { cause, other, from };
-  } else if (needs(other, process)) {
+  } else if (needs(other, process) && !isStarted(other) && process.start <= other.start) {
     // Going later would only make it worse for the other.
     return null;
   }

@@ -40,8 +40,6 @@ export interface Policy {
   warnings(schedule: Schedule): Warning[];
   /** Gives the test of whether a process has to sit out another's wait. */
   waitsOf(schedule: Schedule): (process: ScheduledProcess, other: ScheduledProcess) => boolean;
-  /** An order in which moving a process later never troubles one that came before. */
-  fixingOrder(schedule: Schedule): readonly ScheduledProcess[];
   /** The first day from `from` on which the process would clash with nothing that stays. */
   safeStart(schedule: Schedule, process: ScheduledProcess, from: Day, calendar: WorkCalendar): Day;
   /** For a process that is neither pinned nor started. */

@@ -1,5 +1,5 @@
 import type { ScheduledProcess } from '@chagok/contract';
-import { type Day, datesFrom, type IsoDate, toDay } from '../days';
+import { type Day, type IsoDate, toDay } from '../days';
 import type { Schedule } from '../plan/schedule';
 import { crewCalendar, type WorkCalendar } from '../workCalendar';
 import { isAccepted } from './acceptance';
@@ -35,9 +35,7 @@ function intendedOrder(
 
 /** As many work days after the plan's new start as it was after the old one. */
 export function shifted(start: IsoDate, from: IsoDate, to: IsoDate, calendar: WorkCalendar): Day {
-  const offset = datesFrom(from, start)
-    .slice(0, -1)
-    .filter((date) => calendar.isWorkDay(toDay(date))).length;
+  const offset = calendar.workDaysBetween(toDay(from), toDay(start));
   return calendar.addWorkDays(calendar.firstWorkDay(toDay(to)), offset);
 }
 
@@ -67,6 +65,8 @@ export function pushLater(
 
   function hasGotInTheWay(other: Process, process: Process): boolean {
     if (!obstacleOf(process, other, site)) return false;
+    // An early pin never moves what it needs.
+    if (needs(other, process) && !isStarted(other)) return false;
     const was = earlier.get(other.id);
     if (!was || other.id === moved?.id) return true;
     // What really happened binds on review too, when there is no edit to compare with.

@@ -45,7 +45,7 @@ export function previewPin(view: ScheduleView, id: string, date: IsoDate): PinPr
   const process = processes[row];
   if (!process) return null;
 
-  const risks = moved ? findRisks(schedule, view.calendar) : view.risks;
+  const risks = moved ? findRisks(schedule, view.calendar, view.today) : view.risks;
   const isNews = (risk: Risk): boolean => !view.risks.some((known) => isSameRisk(known, risk));
   return {
     process,

@@ -45,13 +45,12 @@ export function WarningSheet({ view, today, onClose, onSave }: Props): ReactNode
   const { t } = useFormat();
   const planId = view.plan.id;
   const [fixed, setFixed] = useState<PinFix[]>([]);
-  const fixes = fixAll(view.schedule, view.calendar, today);
+  const { pins: fixes, edits } = fixAll(view.schedule, view.calendar, today);
   const groups = groupRisks(view.risks);
   const hasNew = groups.some(({ settled }) => !settled);
 
   const applyFixes = async (): Promise<void> => {
-    const pins = fixes.map(({ process, date }) => ({ type: 'pin' as const, id: process.id, date }));
-    if (!(await stepSchedule(planId, pins))) return;
+    if (!(await stepSchedule(planId, edits))) return;
     pinHaptic();
     setFixed(fixes);
   };
