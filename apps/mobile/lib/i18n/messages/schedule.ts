@@ -40,8 +40,8 @@ export const schedule = defineMessages(
       open: 'Review the new dates',
     },
     now: {
-      next: 'Next, in {{count}} days',
-      next_one: 'Next, tomorrow',
+      next: 'In {{count}} days',
+      tomorrow: 'Tomorrow',
       doing: 'Started today',
       done: 'Finished today',
       asPlanned: { doing: 'Started as planned', done: 'Done as planned' },
@@ -146,6 +146,7 @@ export const schedule = defineMessages(
     },
     now: {
       next: '{{count}}일 뒤',
+      tomorrow: '내일',
       doing: '오늘 시작했어요',
       done: '오늘 끝났어요',
       asPlanned: { doing: '예정대로 시작했어요', done: '예정대로 끝났어요' },

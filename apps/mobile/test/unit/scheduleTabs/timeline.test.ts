@@ -64,6 +64,11 @@ describe('gaps', () => {
     expect(row(view, 'tiling').wait).toContain('work may follow from');
   });
 
+  test('a row is not joined to one that shares a day only with work further up', () => {
+    const view = viewOf(['demolition', 'tiling', 'wallpaper'], pin('wallpaper', '2027-03-08'));
+    expect(row(view, 'tiling')).toMatchObject({ isShared: false, joinsNext: false });
+  });
+
   test('a day with a crew on it is not free', () => {
     const view = viewOf(
       ['carpentry', 'middle_door', 'cleaning'],

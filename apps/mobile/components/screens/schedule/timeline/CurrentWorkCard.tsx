@@ -30,6 +30,7 @@ function CurrentProcess({
   const { id, status, start, end } = process;
   const overdue = isOverdue(process, today);
   const due = status === 'doing' || start <= today;
+  const daysAhead = daysBetween(today, start);
   const report = (what: Report): void => void reportProgress(view.plan.id, process, what, format);
 
   // This card is where a crew is waved in, so it has to say if the floor is still wet.
@@ -57,7 +58,9 @@ function CurrentProcess({
             <Text variant="rowTitle" ink={overdue ? 'bad' : due ? 'link' : 'secondary'}>
               {due
                 ? t(overdue ? 'schedule.overdue' : 'common.today')
-                : t('schedule.now.next', { count: daysBetween(today, start) })}
+                : t(daysAhead === 1 ? 'schedule.now.tomorrow' : 'schedule.now.next', {
+                    count: daysAhead,
+                  })}
             </Text>
             {` · ${processName(process)}`}
           </Text>

@@ -90,7 +90,10 @@ export function timelineItem(
   const isOver = status === 'done' && process.waitUntil < today;
   const noPrice = order.some((it) => it.estimateKrw !== null) ? format.t('schedule.noPrice') : '';
   const company = companyOf(process, view);
-  const joinsNext = !!next && companyOf(next, view).some((it) => order.indexOf(it) < number);
+  // Work done out of turn can share a day with a row far above, and with none between.
+  const isAbove = (it: ScheduledProcess): boolean =>
+    order.indexOf(it) < number && it.end >= process.start;
+  const joinsNext = !!next && companyOf(next, view).some(isAbove);
 
   return {
     id,
