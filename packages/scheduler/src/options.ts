@@ -1,6 +1,7 @@
 import { FACT_FIELDS, pickFields, PROCESS_DEFAULTS, type ScheduledProcess } from '@chagok/contract';
 import type { IsoDate } from './days';
 import { editSchedule } from './plan/editSchedule';
+import { spanOf } from './plan/progress';
 import type { Schedule } from './plan/schedule';
 import type { WorkCalendar } from './workCalendar';
 
@@ -27,7 +28,10 @@ export function copySchedule(
     acceptedWarnings: process.acceptedWarnings.map((key) => key.split(' ').map(renamed).join(' ')),
   }));
   const restart = { type: 'plan', startDate, moveInDate: ahead(schedule.moveInDate) } as const;
-  return editSchedule({ ...schedule, processes }, [restart], calendar);
+  // Flexible dates follow a change of start, so work that began early counts as the old start.
+  const began = spanOf(processes.filter(({ start }) => start < today))?.start ?? schedule.startDate;
+  const oldStart = began < schedule.startDate ? began : schedule.startDate;
+  return editSchedule({ ...schedule, startDate: oldStart, processes }, [restart], calendar);
 }
 
 const COMPARED = ['workDays', 'estimateKrw', 'contactName', 'pinnedStart'] as const;

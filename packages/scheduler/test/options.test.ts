@@ -31,6 +31,14 @@ describe.each(['inOrder', 'flexible'])('arranged %s', (arrangement) => {
       ...edits,
     );
 
+  test('a copy of work that began early starts on the plan’s first day', () => {
+    const plan = planOf();
+    const early = { status: 'done', start: '2027-03-02', end: '2027-03-02' };
+    const processes = plan.processes.with(0, { ...plan.processes[0], ...early });
+    const copy = copySchedule({ ...plan, processes }, NEW_IDS, calendar, '2027-03-04');
+    expect([startsOf(copy)[0], findRisks(copy, calendar)]).toEqual(['2027-03-08', []]);
+  });
+
   test('a copy has the same dates, and its pairs and accepted warnings under new ids', () => {
     const risky = planOf(
       { type: 'pair', id: 'carpentry', otherId: 'electrical', paired: true },

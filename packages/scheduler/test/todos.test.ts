@@ -32,6 +32,23 @@ const openOn = (sources, day) =>
     .map(({ key, date }) => `${date.slice(5)} ${key}`);
 
 describe('paperwork', () => {
+  test('is neither brought forward nor ended by a measuring visit', () => {
+    const sources = plan(['wallpaper']);
+    const day = { start: '2027-02-22', end: '2027-02-22', waitUntil: '2027-02-22' };
+    for (const status of ['todo', 'done']) {
+      const visit = {
+        ...sources.processes[0],
+        ...day,
+        id: 'visit',
+        code: 'own',
+        shortVisit: true,
+        status,
+      };
+      const measured = { ...sources, processes: [visit, ...sources.processes] };
+      expect(openOn(measured, '2027-03-01')).toEqual(openOn(sources, '2027-03-01'));
+    }
+  });
+
   test('is counted back from the first day on site', () => {
     expect(openOn(plan(['wallpaper']), '2027-03-01')).toEqual([
       '03-10 askOffice',

@@ -1,4 +1,4 @@
-import { noisyDates, PAPERWORK_CODES, spanOf } from '@chagok/scheduler';
+import { noisyDates, siteWork, spanOf } from '@chagok/scheduler';
 import { colors, tones } from '@/constants/theme';
 import { daysText, inDateOrder } from '@/lib/crews/workDays';
 import { wrapText } from './fitText';
@@ -116,7 +116,7 @@ function drawTitle(title: string): Shape[] {
 export function drawNoticePage(source: PageSource): Page | null {
   const { plan, processes, format } = source;
   const { t } = format;
-  const span = spanOf(processes.filter(({ code }) => !PAPERWORK_CODES.includes(code)));
+  const span = spanOf(siteWork(processes));
   const facts: Entry[] = [
     [t('pages.notice.unit'), plan.address],
     [t('pages.notice.period'), span ? withWholeDates(format.span(span.start, span.end)) : ''],

@@ -19,8 +19,9 @@ export interface PinsAlong {
   edits: ScheduleEdit[];
 }
 
-function clashes(schedule: Schedule, id: string, calendar: WorkCalendar): boolean {
-  return findRisks(schedule, calendar).some((it) => it.kind !== 'noise' && it.process.id === id);
+function clashingIn(schedule: Schedule, calendar: WorkCalendar): Set<string> {
+  const clashes = findRisks(schedule, calendar).filter(({ kind }) => kind !== 'noise');
+  return new Set(clashes.map(({ process }) => process.id));
 }
 
 /**
@@ -44,17 +45,19 @@ export function withPinsAlong(
   const edits = [...pinned.map(({ process }) => pin(process.id, null)), edit];
   let after = editSchedule(before, edits, calendar, today);
   const moves: PinMove[] = [];
+  const clashed = clashingIn(before, calendar);
   for (const { process, from } of pinned) {
     const { id } = process;
     // A clash that the user had accepted moves along as a whole.
-    const hadClash = clashes(before, id, calendar);
+    const hadClash = clashed.has(id);
     const follows = from < startDate || (hadClash && moves.length > 0);
     const wanted = follows ? toDate(shifted(from, before.startDate, startDate, calendar)) : from;
     const place = after.processes.findIndex((it) => it.id === id);
     const unpinned = after.processes[place]?.start ?? wanted;
     const tried = editSchedule(after, [pin(id, wanted)], calendar, today);
-    const fits = tried.processes[place]?.id === id && !clashes(tried, id, calendar);
-    const to = fits || hadClash || wanted > unpinned ? wanted : unpinned;
+    const fits = (): boolean =>
+      tried.processes[place]?.id === id && !clashingIn(tried, calendar).has(id);
+    const to = hadClash || wanted >= unpinned || fits() ? wanted : unpinned;
 
     if (to !== from) moves.push({ process, from, to });
     edits.push(pin(id, to));

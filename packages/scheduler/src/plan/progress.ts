@@ -1,6 +1,7 @@
 import type { ScheduledProcess } from '@chagok/contract';
-import { PAPERWORK_CODES } from '../catalogue';
+import { catalogueEntry } from '../catalogue';
 import type { IsoDate } from '../days';
+import { isPaperwork } from '../rules/trades';
 
 type Processes = readonly ScheduledProcess[];
 
@@ -42,8 +43,14 @@ export function currentWork(processes: Processes, today: IsoDate): ScheduledProc
   return due.length > 0 ? due : open.filter(({ start }) => start === nextStart);
 }
 
+/** What the building has to be told of: no paperwork, and no quiet call such as measuring. */
+export function siteWork(processes: Processes): ScheduledProcess[] {
+  return processes.filter(
+    (it) => !isPaperwork(it) && (!it.shortVisit || catalogueEntry(it.code)?.noisy),
+  );
+}
+
 /** Null unless paperwork is picked along with work on site. */
 export function firstDayOnSite(processes: Processes): IsoDate | null {
-  const onSite = processes.filter(({ code }) => !PAPERWORK_CODES.includes(code));
-  return onSite.length < processes.length ? (spanOf(onSite)?.start ?? null) : null;
+  return processes.some(isPaperwork) ? (spanOf(siteWork(processes))?.start ?? null) : null;
 }

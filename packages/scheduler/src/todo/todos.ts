@@ -1,7 +1,7 @@
 import { type Payment, processOfItem, type ScheduledProcess, type Tick } from '@chagok/contract';
-import { catalogueEntry, PAPERWORK_CODES, type Task } from '../catalogue';
+import { catalogueEntry, type Task } from '../catalogue';
 import { addDays, type IsoDate, toDate, toDay } from '../days';
-import { spanOf } from '../plan/progress';
+import { siteWork, spanOf } from '../plan/progress';
 import { tasksByDate, tasksOf } from '../plan/tasks';
 import { orderByDate } from '../plan/workDates';
 import type { WorkCalendar } from '../workCalendar';
@@ -39,7 +39,7 @@ function ticked(key: string, ticks: TodoSources['ticks']): Pick<Todo, 'key' | 'i
 }
 
 function paperworkTodos({ processes, ticks }: TodoSources, calendar: WorkCalendar): Todo[] {
-  const onSite = processes.filter(({ code }) => !PAPERWORK_CODES.includes(code));
+  const onSite = siteWork(processes);
   const firstDay = spanOf(onSite)?.start;
   if (!firstDay || onSite.some(({ status }) => status !== 'todo')) return [];
   return paperworkBefore(firstDay, processes, calendar).map(({ step, date }) => ({
