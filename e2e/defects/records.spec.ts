@@ -34,7 +34,7 @@ test('a defect is edited, marked fixed and deleted', async ({ page, device, acco
   await page.getByRole('radio', { name: 'Fixed' }).click();
   const patch = page.waitForRequest((request) => request.method() === 'PATCH');
   await button(page, 'Save').click();
-  expect((await patch).postDataJSON()).toEqual({ status: 'fixed', photoPaths: [photoPaths[1]] });
+  expect((await patch).postDataJSON()).toEqual({ status: 'fixed', removedPhotos: [photoPaths[0]] });
   await expect(page.getByText('0 open · 1 fixed')).toBeVisible();
 
   await row.click();
