@@ -10,13 +10,21 @@ import {
 } from '@chagok/scheduler';
 import type { Account, PlanSeed } from './Account';
 
-const OWN_NAMES = ['도어락 교체', 'Curtains & <blinds>', '가스 배관 철거와 도시가스 재연결 신청 방문'];
+const OWN_NAMES = [
+  '도어락 교체',
+  'Curtains & <blinds>',
+  '가스 배관 철거와 도시가스 재연결 신청 방문',
+];
 
 /** Every trade, then second visits and own work up to `count` processes. */
 export async function seedLongPlan(account: Account, count: number, seed: PlanSeed = {}) {
   const codes = catalogue.map(({ code }) => code).filter((code) => !PAPERWORK_CODES.includes(code));
   const plan = await account.seedPlan({ codes, ...seed });
-  const extras = plan.processes.slice(plan.processes.length - count).map(({ id, code }, index) => ({
+  const trades = plan.processes.filter(({ code }) => codes.includes(code));
+  const followed = Array.from({ length: count - plan.processes.length }, (_, index) =>
+    trades.at(-1 - (index % trades.length)),
+  );
+  const extras = followed.map(({ id, code }, index) => ({
     type: 'add',
     id: randomUUID(),
     code: OWN_NAMES[index] ? OWN_CODE : code,
