@@ -15,8 +15,10 @@ const USERS = `SELECT json_group_array(json_set(json, '$.id', account)) AS json
   FROM entries WHERE kind = 'account' AND id = 'user'`;
 const READ = `SELECT json_group_array(json_array(kind, id, json(json))) AS json
   FROM entries WHERE account = ?`;
-const WRITE = `INSERT OR REPLACE INTO entries
-  SELECT ?, value ->> 0, value ->> 1, value -> 2 FROM json_each(?)`;
+// Unlike a replacement, an update leaves the index's pages alone. Its grammar needs the WHERE.
+const WRITE = `INSERT INTO entries
+  SELECT ?, value ->> 0, value ->> 1, value -> 2 FROM json_each(?) WHERE true
+  ON CONFLICT DO UPDATE SET json = excluded.json`;
 const REMOVE = `DELETE FROM entries
   WHERE account = ? AND (kind, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))`;
 

@@ -1,3 +1,6 @@
+/** With the files to itself, SQLite need not check them for others' changes at every edit. */
+export const LOCKING_MODE = 'EXCLUSIVE';
+
 /** A reloaded page waits this long for the one that it replaces. */
 const GRACE_MS = 700;
 
