@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
+import { TouchableRipple } from 'react-native-paper';
 import { colors, radius, size, space, tones } from '@/constants/theme';
 import { tapHandler } from '@/lib/feedback/taps';
+import { BusyMark } from './BusyMark';
 import { Icon, type IconName } from './Icon';
 import { type Ink, inkColor, Text } from './Text';
 
@@ -41,6 +42,7 @@ export function Button(props: Props): ReactNode {
     style,
   } = props;
   const { ink, fill, border } = disabled ? DISABLED : KINDS[kind];
+  const mark = icon ? <Icon name={icon} size={18} ink={ink} /> : null;
   return (
     <TouchableRipple
       role="button"
@@ -53,8 +55,7 @@ export function Button(props: Props): ReactNode {
       style={[styles.button, { backgroundColor: fill, borderColor: border }, style]}
     >
       <View style={styles.content}>
-        {busy ? <ActivityIndicator size={16} color={inkColor(ink)} aria-hidden /> : null}
-        {icon && !busy ? <Icon name={icon} size={18} ink={ink} /> : null}
+        {busy ? <BusyMark color={inkColor(ink)}>{mark}</BusyMark> : mark}
         <Text variant="strong" ink={ink} style={styles.label}>
           {label}
         </Text>

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLagging } from '@/lib/feedback/useLagging';
 import { useBrowserBack } from '@/lib/forms/useBrowserBack';
 import { Button } from './Button';
 import { ConfirmSheet } from './ConfirmSheet';
@@ -23,8 +24,10 @@ interface Props {
 
 /** A sheet that adds or edits one record. */
 export function FormSheet(props: Props): ReactNode {
-  const { title, children, dirty, busy, onSave, saveLabel, onClose, deletion } = props;
+  const { title, children, dirty, onSave, saveLabel, onClose, deletion } = props;
   const { t } = useTranslation();
+  // The save starts first, and is usually over before the sheet would have been drawn as busy.
+  const busy = useLagging(props.busy) && props.busy;
   const [question, setQuestion] = useState<'discard' | 'delete' | null>(null);
   useBrowserBack(dirty, () => setQuestion('discard'));
 

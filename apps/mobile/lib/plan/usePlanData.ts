@@ -1,5 +1,6 @@
 import { useIsFocused } from 'expo-router';
-import { createContext, use, useDeferredValue } from 'react';
+import { createContext, use } from 'react';
+import { useLagging } from '@/lib/feedback/useLagging';
 import { type PlanData, planDataOf } from '@/lib/store/accountData';
 import { useAccount } from '@/lib/store/useAccount';
 
@@ -10,7 +11,7 @@ export const PlanIdContext = createContext('');
 export function usePlanData(): PlanData {
   const planId = use(PlanIdContext);
   const latest = useAccount((account) => planDataOf(account, planId));
-  const lagging = useDeferredValue(latest);
+  const lagging = useLagging(latest);
   const data = useIsFocused() ? latest : lagging;
   if (!data) throw new Error('usePlanData is used outside a plan');
   return data;

@@ -11,15 +11,22 @@ import type { Outcome, ScheduleRefusal } from './scheduleCommits';
 type Build = (data: PlanData, calendar: NamedCalendar, today: IsoDate) => Outcome;
 
 /** False when nothing was stored, in which case the user has been told why. */
-export async function commitToPlan(planId: string, build: Build): Promise<boolean> {
+export async function commitToPlan(
+  planId: string,
+  build: Build,
+  onStored?: () => void,
+): Promise<boolean> {
   const refusals: ScheduleRefusal[] = [];
-  const stored = await commit((account) => {
-    const data = planDataOf(account, planId);
-    const result = data ? build(data, calendarOf(account.offDays), currentDate()) : {};
-    if (!('refusal' in result)) return result;
-    refusals.push(result.refusal);
-    return {};
-  });
+  const stored = await commit(
+    (account) => {
+      const data = planDataOf(account, planId);
+      const result = data ? build(data, calendarOf(account.offDays), currentDate()) : {};
+      if (!('refusal' in result)) return result;
+      refusals.push(result.refusal);
+      return {};
+    },
+    () => refusals.length === 0 && onStored?.(),
+  );
   const [refusal] = refusals;
   if (refusal) showToast(i18n.t(`schedule.refusal.${refusal}`, LIMITS), 'failed');
   return stored && !refusal;

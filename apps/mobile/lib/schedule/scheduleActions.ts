@@ -25,9 +25,17 @@ export async function pinProcess(planId: string, id: string, date: IsoDate): Pro
   return stored;
 }
 
-export function takeOffer(planId: string, offer: Offer, foundFor: Situation): Promise<boolean> {
-  return commitToPlan(planId, (data, calendar, today) =>
-    offerCommit(data, { offer, foundFor }, calendar, randomUUID(), today),
+export function takeOffer(
+  planId: string,
+  offer: Offer,
+  foundFor: Situation,
+  onStored: () => void,
+): Promise<boolean> {
+  return commitToPlan(
+    planId,
+    (data, calendar, today) =>
+      offerCommit(data, { offer, foundFor }, calendar, randomUUID(), today),
+    onStored,
   );
 }
 

@@ -35,16 +35,21 @@ export class AccountStore {
     return this.inTurn(() => read(this.snapshot));
   }
 
-  /** Changes run one at a time. One that cannot be stored rejects, and leaves all as it was. */
-  update(change: (snapshot: Snapshot) => DeviceState): Promise<void> {
+  /**
+   * Changes run one at a time. One that cannot be stored rejects, and leaves all as it was.
+   * `onStored` runs in the same tick as the listeners, unlike what awaits the promise.
+   */
+  update(change: (snapshot: Snapshot) => DeviceState, onStored?: () => void): Promise<void> {
     return this.inTurn(async () => {
       if (this.isClosed) throw new Error('The account is closed.');
       const last = this.snapshot;
       const state = change(last);
-      if (state === last.state) return;
-      const data = overlay(state, last);
-      await this.database.save(last.state, state);
-      this.snapshots.setState({ state, data });
+      if (state !== last.state) {
+        const data = overlay(state, last);
+        await this.database.save(last.state, state);
+        this.snapshots.setState({ state, data });
+      }
+      onStored?.();
     });
   }
 

@@ -22,6 +22,8 @@ export interface Surroundings extends Timers {
   now(): Date;
   photos: PhotoFiles;
   readOpenForms(): FormWrite[];
+  /** An edit is shown before it is sent. */
+  afterPaint(work: () => void): void;
   /** Told after each pass how it ended. */
   onPass(lane: LaneName, stall: Stall | null): void;
 }
@@ -55,14 +57,14 @@ export class SyncEngine {
   }
 
   /** Resolves once the change is stored on the device, and rejects if it cannot be. */
-  async commit(change: (data: AccountData) => Commit): Promise<void> {
+  async commit(change: (data: AccountData) => Commit, onStored?: () => void): Promise<void> {
     let hasWrites = false;
     await this.store.update((snapshot) => {
       const commit = change(snapshot.data);
       hasWrites = Boolean(commit.writes?.length);
       return enqueue(snapshot, commit, this.stamps());
-    });
-    if (hasWrites) this.edits.nudge();
+    }, onStored);
+    if (hasWrites) this.world.afterPaint(() => this.edits.nudge());
   }
 
   /** Sends edits and refreshes, whatever the backoff. True if that went through. */

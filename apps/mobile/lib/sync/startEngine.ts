@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { api } from '@/lib/api/client';
+import { afterPaint } from '@/lib/feedback/afterPaint';
 import type { AccountStore } from '@/lib/store/AccountStore';
 import { activeAccount } from '@/lib/store/activeAccount';
 import { readOpenForms } from '@/lib/store/openForms';
@@ -25,6 +26,7 @@ export function startEngine(store: AccountStore, token: string, photos: PhotoFil
     transport: createTransport(api, { token, user: store.snapshot.state.user }, photos.part),
     photos,
     readOpenForms,
+    afterPaint,
     newId: randomUUID,
     now: () => new Date(),
     random: Math.random,
@@ -41,7 +43,7 @@ export function startEngine(store: AccountStore, token: string, photos: PhotoFil
   });
 
   activeEngine.setState(engine, true);
-  activeAccount.setState({ ...store.snapshot, commit: (change) => engine.commit(change) });
+  activeAccount.setState({ ...store.snapshot, commit: engine.commit.bind(engine) });
   const stopPublishing = store.subscribe((snapshot) => activeAccount.setState(snapshot));
   const stopTriggers = keepInSync(engine);
   firstSync = () => void engine.refresh();

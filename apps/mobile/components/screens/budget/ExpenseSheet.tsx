@@ -57,7 +57,7 @@ export function ExpenseSheet({ planId, opened, latest, onClose }: Props): ReactN
     return body ? [{ type: 'updateExpense', planId, id, body, seen: expense }] : [];
   };
   const store = async (writes: FormWrite[]): Promise<void> => {
-    if (await commit({ writes })) onClose();
+    await commit({ writes }, onClose);
   };
   const save = handleSubmit((fields) => store(writesOf(fields)));
   useOpenForm(() => {

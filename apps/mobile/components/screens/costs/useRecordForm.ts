@@ -45,7 +45,7 @@ export function useRecordForm<Kind extends CostKind>(
     return body ? [{ ...place, type: 'updateItem', id, body }] : [];
   };
   const store = async (writes: FormWrite[]): Promise<void> => {
-    if (await commit({ writes })) onClose();
+    await commit({ writes }, onClose);
   };
   useOpenForm(() => {
     const fields = typed();

@@ -43,7 +43,7 @@ export function SiteSheet({ plan, onClose }: { plan: Plan; onClose: () => void }
   useOpenForm(() => writesOf(getValues()));
 
   const save = handleSubmit(async (fields) => {
-    if (await commit({ writes: writesOf(fields) })) onClose();
+    await commit({ writes: writesOf(fields) }, onClose);
   });
   const texts = (name: (typeof FIELDS)[number]): { label: string; hint: string } => ({
     label: t(`pages.site.${name}`),

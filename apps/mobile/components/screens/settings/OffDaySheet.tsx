@@ -45,7 +45,7 @@ export function OffDaySheet({ calendar, onClose }: Props): ReactNode {
   const { isDirty, isSubmitting } = useFormState({ control });
 
   const save = handleSubmit(async (fields) => {
-    if (await commit({ writes: [{ type: 'createOffDay', body: { id, ...fields } }] })) onClose();
+    await commit({ writes: [{ type: 'createOffDay', body: { id, ...fields } }] }, onClose);
   });
 
   return (

@@ -1,4 +1,5 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
+import { useLagging } from '@/lib/feedback/useLagging';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { holdOf } from '@/lib/schedule/holdOf';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
@@ -32,13 +33,13 @@ export function useChartRows(
     () => rowsOf(schedule.processes, risks, stored),
     [schedule, risks, stored],
   );
-  const rows = useDeferredValue(current, NO_ROWS);
+  const rows = useLagging(current, NO_ROWS);
   const preview = useMemo(() => held && previewPin(view, held.id, held.date), [view, held]);
   const drawn = useMemo(() => {
     const fresh = preview ? rowsOf(preview.processes, preview.risks, stored) : current;
     return fresh === rows ? rows : freshInView(fresh, rows, [from, to]);
   }, [current, rows, preview, stored, from, to]);
-  const lagging = useDeferredValue<ScheduleView | null>(view, null);
+  const lagging = useLagging<ScheduleView | null>(view, null);
   const format = useFormat();
   const holds = useMemo(() => {
     const texts = lagging?.schedule.processes.map(

@@ -1,7 +1,8 @@
 import type { IsoDate } from '@chagok/scheduler';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
+import { Lagging } from '@/components/ui/Lagging';
 import { layout } from '@/components/ui/layout';
 import { useFormat } from '@/lib/i18n/useFormat';
 import type { TabProps } from '../tabProps';
@@ -17,17 +18,6 @@ export function CalendarTab({ view, today, onOpen }: TabProps): ReactNode {
   const [month, setMonth] = useState(() => nearestWorkMonth(processes, monthOf(today)));
   const [openDate, setOpenDate] = useState<IsoDate | null>(null);
   const agendas = agendasOf(view, datesOf(month), format);
-  // The grid answers a tap first, and the list beneath it follows a frame later.
-  const legend = useDeferredValue<ReactNode>(
-    <MonthLegend
-      month={month}
-      agendas={agendas}
-      workMonth={nearestWorkMonth(processes, month)}
-      onMonth={setMonth}
-      onOpen={onOpen}
-    />,
-    null,
-  );
   const openDay = agendas.find(({ date }) => date === openDate);
 
   return (
@@ -40,7 +30,17 @@ export function CalendarTab({ view, today, onOpen }: TabProps): ReactNode {
           onMonth={setMonth}
           onDay={setOpenDate}
         />
-        <View style={layout.page}>{legend}</View>
+        <View style={layout.page}>
+          <Lagging>
+            <MonthLegend
+              month={month}
+              agendas={agendas}
+              workMonth={nearestWorkMonth(processes, month)}
+              onMonth={setMonth}
+              onOpen={onOpen}
+            />
+          </Lagging>
+        </View>
       </ScrollView>
       {openDay ? (
         <DaySheet

@@ -21,8 +21,7 @@ export function OfferFooter({ offer, foundFor, view, onClose }: Props): ReactNod
 
   const take = async (): Promise<void> => {
     setTaking(true);
-    if (await takeOffer(view.plan.id, offer, foundFor)) onClose();
-    else setTaking(false);
+    if (!(await takeOffer(view.plan.id, offer, foundFor, onClose))) setTaking(false);
   };
   return (
     <>

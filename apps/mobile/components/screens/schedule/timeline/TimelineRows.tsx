@@ -1,11 +1,12 @@
 import type { IsoDate } from '@chagok/scheduler';
-import { memo, type ReactNode, useDeferredValue, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, space } from '@/constants/theme';
+import { useLagging } from '@/lib/feedback/useLagging';
 import { useFormat } from '@/lib/i18n/useFormat';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import { LinkButton } from '../LinkButton';
@@ -46,7 +47,7 @@ export function TimelineRows(props: Props): ReactNode {
   const { t } = useFormat();
   const [showsTasks, setShowsTasks] = useState(false);
   const [showsFinished, setShowsFinished] = useState(false);
-  const lagging = useDeferredValue<ScheduleView | null>(view, null);
+  const lagging = useLagging<ScheduleView | null>(view, null);
   const order = view.schedule.processes;
   const folded = foldedWork(order, today);
   const open = openWork(order, today);

@@ -105,6 +105,7 @@ export class Device {
         },
         remove: async (id) => void this.photoFiles.delete(id),
       },
+      afterPaint: (work) => work(),
       readOpenForms: () => this.openForm ?? [],
       onPass: (_lane, stall) => (this.stall = stall),
       after: (delayMs, callback) => {
