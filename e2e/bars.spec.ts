@@ -174,7 +174,11 @@ for (const reducedMotion of ['no-preference', 'reduce'] as const) {
     const { chart } = await openBars(device, account);
     const follower = page.getByTestId('bar-3');
     await follower.evaluate((bar) =>
-      bar.addEventListener('transitionrun', () => bar.setAttribute('data-glided', '')),
+      addEventListener(
+        'transitionrun',
+        ({ target }) => target === bar && bar.setAttribute('data-glided', ''),
+        { capture: true },
+      ),
     );
     await chart.hold(2);
     await chart.moveDays(6);

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { goBack } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
+import { Lagging } from '@/components/ui/Lagging';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/lib/dates/useToday';
@@ -68,7 +69,9 @@ export function ProcessScreen(): ReactNode {
         <CrewDaysRow {...props} />
         <StatusControl {...props} />
         <DetailFields plan={view.plan} process={process} />
-        <ProcessTasks {...props} />
+        <Lagging>
+          <ProcessTasks {...props} />
+        </Lagging>
         <Button
           kind="outlined"
           icon="options-outline"
