@@ -156,7 +156,7 @@ test('no list shows another user’s records', async () => {
 
   expect(lists.length).toBeGreaterThan(4);
   for (const { path } of lists) {
-    expect(JSON.stringify(await neighbour.ok('GET', path))).not.toMatch(
+    expect(JSON.stringify(await neighbour.ok('GET', `${path}?id=${plan.userId}`))).not.toMatch(
       new RegExp(`${plan.id}|${offDay.id}|${plan.userId}`),
     );
   }

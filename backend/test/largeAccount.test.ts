@@ -68,7 +68,7 @@ test.each([PAGE_ROWS - 1, PAGE_ROWS, 2 * PAGE_ROWS + 1])(
     const { db, owner, plan } = await furnishedBackend();
     const ids = await fill(db, 'expenses', count);
     const { cursor, expenses, user } = await owner.ok('GET', '/changes');
-    const version = Number(cursor.split('.')[1]) + 1;
+    const version = Number(cursor.split('.').at(-1)) + 1;
     await addCopies(db, 'tombstones', { userId: user.id, kind: 'expense', version }, count);
     await owner.ok('PATCH', '/me', { notificationsOn: true });
 

@@ -41,7 +41,11 @@ export function deadlineFor({ jobs, order, queue }: Site, readyBy: Day): Deadlin
 }
 
 /** False only if no way of completing the plan can. */
-export function mayMeet({ open, ready, last: placed }: PartialPlan, deadline: Deadline, site: Site): boolean {
+export function mayMeet(
+  { open, ready, last: placed }: PartialPlan,
+  deadline: Deadline,
+  site: Site,
+): boolean {
   if (ready > deadline.readyBy) return false;
   if (placed && placed.start > (deadline.last[placed.job.index] ?? placed).start) return false;
   for (let index = 0; index < open.length; index++) {

@@ -7,12 +7,11 @@ import { goBack } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Lagging } from '@/components/ui/Lagging';
 import { Screen } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { useToday } from '@/lib/dates/useToday';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { planRoute } from '@/lib/plan/planRoutes';
-import { draftSummary } from '@/lib/schedule/draftSummary';
 import { useScheduleView } from '@/lib/schedule/useScheduleView';
+import { UnsavedNote } from '../schedule/UnsavedNote';
 import { CrewDaysRow } from './crew/CrewDaysRow';
 import { DateControls } from './DateControls';
 import { DetailFields } from './DetailFields';
@@ -30,7 +29,6 @@ export function ProcessScreen(): ReactNode {
   const [adjusting, setAdjusting] = useState(false);
   const back = planRoute(view.plan.id, 'schedule');
   const process = view.schedule.processes.find(({ id }) => id === processId);
-  const summary = draftSummary(view, format);
 
   if (!process) {
     return (
@@ -55,11 +53,7 @@ export function ProcessScreen(): ReactNode {
         }
         footer={
           <>
-            {summary ? (
-              <Text role="status" variant="detail" ink="note">
-                {t('process.unsaved', { summary })}
-              </Text>
-            ) : null}
+            <UnsavedNote view={view} />
             <Button label={t('process.backToSchedule')} onPress={() => goBack(back)} />
           </>
         }

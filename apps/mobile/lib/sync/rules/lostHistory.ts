@@ -15,7 +15,15 @@ import type { DeviceState } from '@/lib/store/deviceState';
 import type { Excerpt, RecordRef } from '@/lib/store/kept';
 import type { QueuedWrite } from '@/lib/store/queuedWrite';
 import type { Write } from '@/lib/store/write';
-import { ENTERED_FIELDS, hasValues, keyOfRef, lackedBy, valuesOf, writeOf } from './excerpts';
+import {
+  ENTERED_FIELDS,
+  hasValues,
+  keyOfRef,
+  lackedBy,
+  processExcerpt,
+  valuesOf,
+  writeOf,
+} from './excerpts';
 import { planNameOf } from './finder';
 import { keepDeleted, type Keeping } from './keep';
 import { asSent, type Listed, listed, recordsIn } from './news';
@@ -52,6 +60,7 @@ function historiesOf(before: DeviceState, state: DeviceState, sinceFork: Changes
 }
 
 function enteredOn({ record, ...ref }: Listed): Excerpt {
+  if (ref.kind === 'process') return processExcerpt(ref.planId ?? '', { ...record, id: ref.id });
   const more = ref.kind === 'plan' ? PLAN_CHOICE_FIELDS : [];
   return { ...ref, values: valuesOf(record, [...ENTERED_FIELDS[ref.kind], ...more]) };
 }

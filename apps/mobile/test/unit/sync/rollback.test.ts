@@ -105,3 +105,20 @@ test('an account made after the backup is taken over by the same person’s new 
     expenses: [{ memo: 'Snacks' }],
   });
 });
+
+test('a lost pin is shown when its process has been removed since the restore', async () => {
+  const { phone, tablet, planId, rollBack } = await backedUp();
+  const [mine, theirs] = [scheduleOn(phone, planId), scheduleOn(tablet, planId)];
+  await mine.pin('flooring', '2027-06-01');
+  await mine.save();
+  await phone.sync();
+  await rollBack();
+  await theirs.step([{ type: 'remove', id: theirs.shown('flooring').id }]);
+  await theirs.save();
+  await tablet.sync();
+
+  await phone.sync();
+  expect(phone.reviews.find(({ cause }) => cause === 'deleted')?.excerpts).toMatchObject([
+    { values: { pinnedStart: '2027-06-01' } },
+  ]);
+});

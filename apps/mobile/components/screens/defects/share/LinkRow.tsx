@@ -24,14 +24,12 @@ interface Props {
 export function LinkRow({ link, defects, isClosing, onOpen, onRevoke }: Props): ReactNode {
   const { t, instant } = useFormat();
   const count = t('defects.share.count', { count: defects.length });
-  const named = defects
-    .slice(0, DEFECTS_NAMED)
-    .map(({ type, location }) =>
-      t(location ? 'defects.share.named' : `defects.types.${type}`, {
-        type: t(`defects.types.${type}`),
-        location,
-      }),
-    );
+  const named = defects.slice(0, DEFECTS_NAMED).map(({ type, location }) =>
+    t(location ? 'defects.share.named' : `defects.types.${type}`, {
+      type: t(`defects.types.${type}`),
+      location,
+    }),
+  );
   const names = [...named, ...(defects.length > DEFECTS_NAMED ? ['…'] : [])].join(', ') || count;
   const time = instant(link.expiresAt);
 

@@ -8,10 +8,10 @@ import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { Text } from '@/components/ui/Text';
-import { draftSummary } from '@/lib/schedule/draftSummary';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { stepSchedule } from '@/lib/schedule/scheduleActions';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
+import { UnsavedNote } from '../UnsavedNote';
 import { FloorFirstSwitch } from './FloorFirstSwitch';
 
 function ArrangementSheet({
@@ -21,10 +21,8 @@ function ArrangementSheet({
   view: ScheduleView;
   onClose: () => void;
 }): ReactNode {
-  const format = useFormat();
-  const { t } = format;
+  const { t } = useFormat();
   const { arrangement, sharesDays } = view.schedule;
-  const summary = draftSummary(view, format);
   const set = (choices: Partial<PlanChoices>): void =>
     void stepSchedule(view.plan.id, [{ type: 'plan', ...choices }]);
   return (
@@ -33,11 +31,7 @@ function ArrangementSheet({
       onClose={onClose}
       footer={
         <>
-          {summary ? (
-            <Text role="status" variant="detail" ink="note">
-              {t('process.unsaved', { summary })}
-            </Text>
-          ) : null}
+          <UnsavedNote view={view} />
           <Button label={t('common.done')} onPress={onClose} />
         </>
       }
