@@ -5,6 +5,8 @@ export const paperTheme: MD3Theme = {
   ...DefaultTheme,
   roundness: radius.sm,
   fonts: configureFonts({ config: { fontFamily: 'System', letterSpacing: 0 } }),
+  // A field would animate its floating label on every focus and blur, and none has one.
+  animation: { scale: 0 },
   colors: {
     ...DefaultTheme.colors,
     primary: colors.primary,

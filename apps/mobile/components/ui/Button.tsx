@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { colors, radius, size, space, tones } from '@/constants/theme';
 import { tapHandler } from '@/lib/feedback/taps';
 import { BusyMark } from './BusyMark';
 import { Icon, type IconName } from './Icon';
+import { Ripple } from './Ripple';
 import { type Ink, inkColor, Text } from './Text';
 
 const KINDS = {
@@ -44,7 +44,7 @@ export function Button(props: Props): ReactNode {
   const { ink, fill, border } = disabled ? DISABLED : KINDS[kind];
   const mark = icon ? <Icon name={icon} size={18} ink={ink} /> : null;
   return (
-    <TouchableRipple
+    <Ripple
       role="button"
       aria-label={accessibilityLabel ?? label}
       aria-busy={busy}
@@ -60,7 +60,7 @@ export function Button(props: Props): ReactNode {
           {label}
         </Text>
       </View>
-    </TouchableRipple>
+    </Ripple>
   );
 }
 

@@ -42,3 +42,5 @@ const styles = StyleSheet.create({
   pressed: { opacity: 0.6 },
   disabled: { opacity: 0.4 },
 });
+
+export const pressedStyle = styles.pressed;

@@ -1,0 +1,1 @@
+export { TouchableRipple as Ripple } from 'react-native-paper';
