@@ -13,19 +13,18 @@ import { settle } from './support/Wire';
 
 const newHousehold = withHouseholds();
 
+async function phoneWith(release: string, userId: string) {
+  const household = await newHousehold();
+  const file = fs.readFileSync(new URL(`releases/${release}.db`, import.meta.url));
+  const phone = new Device(household.wire, undefined, new Disk(new Database(file)));
+  phone.session = { token: household.phone.session.token, user: { id: userId } as User };
+  const planId = (await phone.restart()).data.plans[0].plan.id;
+  return { ...household, phone, planId, schedule: scheduleOn(phone, planId) };
+}
+
 // Each release adds a database to releases/. Never make an old one again: phones still have it.
 describe('the database that 0.1.0 left on a phone', () => {
-  const user = { id: '8caa499a-1980-45ef-97ae-68e1f94ef4ed' } as User;
-
-  async function oldPhone() {
-    const household = await newHousehold();
-    const disk = new Disk(
-      new Database(fs.readFileSync(new URL('releases/0.1.0.db', import.meta.url))),
-    );
-    const phone = new Device(household.wire, undefined, disk);
-    phone.session = { token: household.phone.session.token, user };
-    return { ...household, phone: await phone.restart() };
-  }
+  const oldPhone = () => phoneWith('0.1.0', '8caa499a-1980-45ef-97ae-68e1f94ef4ed');
 
   test('opens whole', async () => {
     const { phone } = await oldPhone();
@@ -62,14 +61,7 @@ describe('the database that 0.1.0 left on a phone', () => {
 });
 
 describe('the database that 0.1.0 left in mid-renovation', () => {
-  async function oldPhone() {
-    const { wire } = await newHousehold();
-    const file = fs.readFileSync(new URL('releases/0.1.0-under-way.db', import.meta.url));
-    const phone = new Device(wire, undefined, new Disk(new Database(file)));
-    phone.session = { token: '', user: { id: 'bd536b57-c27c-4514-993e-42b4311ffe79' } as User };
-    const planId = (await phone.restart()).data.plans[0].plan.id;
-    return { phone, planId, schedule: scheduleOn(phone, planId) };
-  }
+  const oldPhone = () => phoneWith('0.1.0-under-way', 'bd536b57-c27c-4514-993e-42b4311ffe79');
 
   test('keeps every real date, whether it was stored, queued or drafted', async () => {
     const { schedule } = await oldPhone();
@@ -105,6 +97,30 @@ describe('the database that 0.1.0 left in mid-renovation', () => {
     await schedule.step('undo');
     expect(schedule.shown('cleaning')).toMatchObject({ status: 'todo', awayDates: [] });
   });
+});
+
+test('the database that 0.2.0 left on a phone opens whole', async () => {
+  const { phone, planId, schedule } = await phoneWith(
+    '0.2.0',
+    '1f012f2d-2db9-4a43-bf58-682af3df86d6',
+  );
+  expect(phone.plan(planId)).toMatchObject({
+    plan: { arrangement: 'flexible' },
+    quotes: [{ crewName: '타일 팀' }],
+    payments: [{ amountKrw: 300_000, isPaid: false }],
+    ticks: [{ key: 'notice' }],
+    calls: [{ toldDates: ['2027-04-26'] }],
+    defects: [{ location: 'Hall' }],
+  });
+  expect(['demolition', 'wallpaper', 'flooring', 'kitchen'].map(schedule.shown)).toMatchObject([
+    { status: 'done', actualEnd: '2027-04-28' },
+    { worksSaturdays: true, awayDates: ['2027-04-30'] },
+    { pinnedStart: '2027-06-01', notes: '월넛 색으로' },
+    { status: 'todo' },
+  ]);
+  expect(phone.reviewTexts.join()).toContain('오크 색으로');
+  await schedule.step('undo');
+  expect(schedule.shown('flooring').pinnedStart).toBeNull();
 });
 
 describe('migrations', () => {
