@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
-import { dotted } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space, type Tone, tones } from '@/constants/theme';
+import { dotted } from '@/lib/i18n/dotted';
 import { type SyncCondition, useSyncSummary } from './useSyncSummary';
 
 const LOOKS: Record<SyncCondition | 'attention', { tone: Tone; icon: IconName }> = {

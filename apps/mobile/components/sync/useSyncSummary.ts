@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { dotted } from '@/components/ui/Row';
+import { dotted } from '@/lib/i18n/dotted';
 import { isEdit } from '@/lib/store/queuedWrite';
 import { sendable } from '@/lib/sync/rules/dependencies';
 import { type SyncStatus, useSyncStatus } from '@/lib/sync/syncStatus';

@@ -18,8 +18,6 @@ interface Props {
   rapid?: boolean;
 }
 
-export { dotted } from '@/lib/i18n/dotted';
-
 export function Row(props: Props): ReactNode {
   const { title, detail, leading, trailing, onPress, checked, rapid } = props;
   const content = (

@@ -1,9 +1,10 @@
 import { totalOf } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
 import { Icon } from '@/components/ui/Icon';
-import { dotted, Row } from '@/components/ui/Row';
+import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { useJobAccounts } from '@/lib/costs/useJobAccounts';
+import { dotted } from '@/lib/i18n/dotted';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { OwedSheet } from './OwedSheet';
 

@@ -1,8 +1,9 @@
 import type { Payment } from '@chagok/contract';
 import { type ReactNode, useState } from 'react';
 import { Pill } from '@/components/ui/Pill';
-import { dotted, Row } from '@/components/ui/Row';
+import { Row } from '@/components/ui/Row';
 import { useToday } from '@/lib/dates/useToday';
+import { dotted } from '@/lib/i18n/dotted';
 import { useFormat } from '@/lib/i18n/useFormat';
 import type { CostProps } from './costProps';
 import { PaymentSheet } from './PaymentSheet';

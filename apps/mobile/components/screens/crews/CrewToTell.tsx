@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CheckMark } from '@/components/ui/CheckMark';
 import { layout } from '@/components/ui/layout';
-import { dotted } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
 import { changeLine, crewMessage, type Site } from '@/lib/crews/crewMessage';
 import type { Crew } from '@/lib/crews/crewsOf';
+import { dotted } from '@/lib/i18n/dotted';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { ContactButtons } from './ContactButtons';
 

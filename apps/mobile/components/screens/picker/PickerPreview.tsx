@@ -1,8 +1,8 @@
 import { firstDayOnSite, type Schedule, spanOf } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { dotted } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { dotted } from '@/lib/i18n/dotted';
 import { useFormat } from '@/lib/i18n/useFormat';
 
 /** What the ticks so far would give. */

@@ -3,7 +3,8 @@ import { type CatalogProcess, type IsoDate, typicalWorkDays } from '@chagok/sche
 import type { ReactNode } from 'react';
 import { CheckMark } from '@/components/ui/CheckMark';
 import { Pill } from '@/components/ui/Pill';
-import { dotted, Row } from '@/components/ui/Row';
+import { Row } from '@/components/ui/Row';
+import { dotted } from '@/lib/i18n/dotted';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { waitLength } from '@/lib/schedule/wording';
 

@@ -9,9 +9,9 @@ import {
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { layout } from '@/components/ui/layout';
-import { dotted } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { dotted } from '@/lib/i18n/dotted';
 import { useFormat } from '@/lib/i18n/useFormat';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import type { Searched } from '@/lib/schedule/useSearch';

@@ -5,9 +5,9 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { layout } from '@/components/ui/layout';
-import { dotted } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { colors, size, space, tones } from '@/constants/theme';
+import { dotted } from '@/lib/i18n/dotted';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { ProcessBadge } from '../../ProcessBadge';
 import type { Handle } from './useRowDrag';
