@@ -129,7 +129,9 @@ export function actionsOn(
     },
     pin() {
       const date = addDays(START, serial);
-      return process && stepping([{ type: 'pin', id: process.id, date }], { pinnedStart: date });
+      // Started work has no pin field.
+      if (process?.status !== 'todo') return undefined;
+      return stepping([{ type: 'pin', id: process.id, date }], { pinnedStart: date });
     },
     reshape: () =>
       process &&
