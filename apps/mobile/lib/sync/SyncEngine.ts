@@ -90,7 +90,7 @@ export class SyncEngine {
   }
 
   discard(id: string): Promise<void> {
-    return this.answer((state) => discard(state, id));
+    return this.answer((state) => discard(state, id, this.stamps()));
   }
 
   dismissNotice(planId: string): Promise<void> {

@@ -8,12 +8,14 @@ import {
 import type { DeviceState } from '@/lib/store/deviceState';
 import type { Excerpt, RecordRef, Values } from '@/lib/store/kept';
 import { isCreate, isDelete, isWithheld } from '@/lib/store/queuedWrite';
+import { dependentsOf } from './dependencies';
 import {
   ENTERED_FIELDS,
   excerptsOf,
   hasValues,
   keyOfRef,
   lackedBy,
+  mergeExcerpts,
   TYPED_CHOICES,
   valuesOf,
 } from './excerpts';
@@ -77,18 +79,22 @@ export function newsIn(changes: Changes, before: DeviceState): Excerpt[] {
     .filter(hasValues);
 }
 
-/** What another device saved, and this device's stale save has kept off the screen. */
+/** What another device saved, and a stale save or one chained on it has kept off the screen. */
 export function newsBeneath(staleId: string, { queue, confirmed }: DeviceState): Excerpt[] {
-  const save = queue.find(({ id }) => id === staleId)?.write;
-  if (save?.type !== 'saveSchedule') return [];
-  const { planId, body, change } = save;
-  return [...confirmed.process.values()]
-    .filter((it) => it.planId === planId && !change.removed.includes(it.id))
-    .map((process): Excerpt => {
-      const sent = body.processes.find(({ id }) => id === process.id);
-      const entered = lackedBy(PROCESS_DEFAULTS, valuesOf(process, PROCESS_NEWS));
-      const values = lackedBy(sent && savedProcess(process, sent), entered);
-      return { kind: 'process', id: process.id, planId, values };
-    })
-    .filter(hasValues);
+  const stale = queue.filter(({ id, write }) => id === staleId && write.type === 'saveSchedule');
+  const saves = [...stale, ...dependentsOf(queue, stale)].flatMap(({ write }) =>
+    write.type === 'saveSchedule' ? [write] : [],
+  );
+  const hidden = saves.flatMap(({ planId, body }, index) => {
+    const removed = saves.slice(0, index + 1).flatMap(({ change }) => change.removed);
+    return [...confirmed.process.values()]
+      .filter((it) => it.planId === planId && !removed.includes(it.id))
+      .map((process): Excerpt => {
+        const sent = body.processes.find(({ id }) => id === process.id);
+        const entered = lackedBy(PROCESS_DEFAULTS, valuesOf(process, PROCESS_NEWS));
+        const values = lackedBy(sent && savedProcess(process, sent), entered);
+        return { kind: 'process', id: process.id, planId, values };
+      });
+  });
+  return mergeExcerpts(hidden.filter(hasValues));
 }

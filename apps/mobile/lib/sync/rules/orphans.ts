@@ -13,11 +13,11 @@ import {
   lackedBy,
   valuesOf,
 } from './excerpts';
-import { finderOf } from './finder';
-import { keepDeleted, keepFields, type Keeping, subjectOf } from './keep';
+import { finderOf, widerFinderOf } from './finder';
+import { keepDeleted, keepFields, type Keeping, type Stamps, subjectOf } from './keep';
 import { withDraftCutTo } from './takeBackSaves';
 
-// What was entered on this device for a record that another device has deleted.
+// What was entered on this device for a record that has gone from beneath it.
 
 type Test = (ref: RecordRef) => boolean;
 
@@ -88,6 +88,34 @@ function keepDoubled(state: DeviceState, drafted: Excerpt, keeping: Keeping): De
   return keepFields(state, 'superseded', { ...drafted, values }, keeping);
 }
 
+/** Takes out of a plan's draft, and keeps, what was chosen for processes that are gone. */
+function keepOrphanedChoices(state: DeviceState, planId: string, keeping: Keeping): DeviceState {
+  const change = state.drafts.get(planId)?.change;
+  const find = finderOf(state);
+  if (!change || !find({ kind: 'plan', id: planId })) return state;
+  const isThere = (id: string): boolean =>
+    find({ kind: 'process', id }) !== undefined ||
+    state.unread.has(id) ||
+    change.added.some((it) => it.id === id);
+  const changed = filterMap(new Map(Object.entries(change.changed)), isThere);
+  if (changed.size === Object.keys(change.changed).length) return state;
+  const rest: ScheduleChange = { ...change, changed: Object.fromEntries(changed) };
+  const gone = excerptsOfChange(planId, change).filter(
+    (it) => it.kind === 'process' && !isThere(it.id),
+  );
+  return keepDeleted(withDraftCutTo(state, planId, rest), gone, keeping);
+}
+
+/** A discarded save takes with it the processes that only it held, from beneath any draft. */
+export function keepUnderminedDrafts(
+  state: DeviceState,
+  before: DeviceState,
+  stamps: Stamps,
+): DeviceState {
+  const keeping = { ...stamps, find: widerFinderOf(before) };
+  return [...state.drafts.keys()].reduce((all, id) => keepOrphanedChoices(all, id, keeping), state);
+}
+
 export function keepOrphanedDrafts(
   state: DeviceState,
   before: DeviceState,
@@ -112,17 +140,6 @@ export function keepOrphanedDrafts(
       added: doubled,
       changed: {},
     }).reduce((each, it) => keepDoubled(each, it, keeping), all);
-
-    const isThere = (id: string): boolean =>
-      find({ kind: 'process', id }) !== undefined ||
-      state.unread.has(id) ||
-      change.added.some((it) => it.id === id);
-    const changed = filterMap(new Map(Object.entries(change.changed)), isThere);
-    if (changed.size === Object.keys(change.changed).length) return next;
-    const rest: ScheduleChange = { ...change, changed: Object.fromEntries(changed) };
-    const gone = excerptsOfChange(planId, change).filter(
-      (it) => it.kind === 'process' && !isThere(it.id),
-    );
-    return keepDeleted(withDraftCutTo(next, planId, rest), gone, keeping);
+    return keepOrphanedChoices(next, planId, keeping);
   }, state);
 }

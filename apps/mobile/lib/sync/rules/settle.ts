@@ -6,7 +6,8 @@ import { isWithheld, type QueuedWrite, type Rejection } from '@/lib/store/queued
 import type { Commit, Write } from '@/lib/store/write';
 import { dependentsOf, setAsideGroups } from './dependencies';
 import { finderOf } from './finder';
-import { canRestore } from './keep';
+import { canRestore, type Stamps, withoutAnswered } from './keep';
+import { keepUnderminedDrafts } from './orphans';
 
 // The write may have left the queue meanwhile, when the user has deleted its record.
 function replace(
@@ -82,11 +83,24 @@ function withoutPhoto({ write }: QueuedWrite, state: DeviceState): Write[] {
     }));
 }
 
+/**
+ * A kept value that is back only because the server lost what replaced it. It is written anew, or
+ * another device that sends the lost edit again would overwrite it with nothing shown.
+ */
+function uncoveredValues(state: DeviceState): Write[] {
+  const open = withoutAnswered(state).kept;
+  return [...state.kept.values()].flatMap(({ id, reason, write }) =>
+    write && reason !== 'removalUndone' && !open.has(id) ? [write] : [],
+  );
+}
+
 /** Lets go of what was kept, or of writes that are set aside with those that build on them. */
-export function discard(state: DeviceState, id: string): Answer {
+export function discard(state: DeviceState, id: string, stamps: Stamps): Answer {
   const group = groupOf(state, id);
   const discarded = new Set([...group, ...dependentsOf(state.queue, group)]);
   const queue = state.queue.filter((queued) => !discarded.has(queued));
   const next = { ...withoutKept(state, id), queue };
-  return { state: next, commit: { writes: group.flatMap((it) => withoutPhoto(it, next)) } };
+  const isLost = group[0]?.rejection?.code === 'server_lost';
+  const writes = isLost ? uncoveredValues(next) : group.flatMap((it) => withoutPhoto(it, next));
+  return { state: keepUnderminedDrafts(next, state, stamps), commit: { writes } };
 }

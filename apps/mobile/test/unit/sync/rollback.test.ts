@@ -122,3 +122,63 @@ test('a lost pin is shown when its process has been removed since the restore', 
     { values: { pinnedStart: '2027-06-01' } },
   ]);
 });
+
+test('a drafted pin is shown when its process goes with what the server lost', async () => {
+  const { phone, planId, rollBack } = await backedUp();
+  const schedule = scheduleOn(phone, planId);
+  await schedule.pick('cleaning');
+  await schedule.save();
+  await phone.sync();
+  await schedule.pin('cleaning', '2027-06-01');
+  await rollBack();
+  await phone.sync();
+
+  await phone.answer('discard');
+  expect(phone.reviews).toMatchObject([
+    { cause: 'deleted', excerpts: [{ values: { pinnedStart: '2027-06-01' } }] },
+  ]);
+  await phone.answer('retry');
+  expect(schedule.shown('cleaning').pinnedStart).toBe('2027-06-01');
+});
+
+test('a plan is not deleted over a pin that a save behind the lost one has hidden', async () => {
+  const { phone, tablet, server, planId, rollBack } = await backedUp();
+  const [mine, theirs] = [scheduleOn(phone, planId), scheduleOn(tablet, planId)];
+  await mine.pin('flooring', '2027-06-01');
+  await mine.save();
+  await phone.sync();
+  await rollBack();
+  await theirs.pick('cleaning');
+  await theirs.pin('cleaning', '2027-07-01');
+  await theirs.save();
+  await tablet.sync();
+  await mine.save();
+  await phone.sync();
+  expect(mine.shown('cleaning')).toBeUndefined();
+
+  await phone.engine.retry(phone.reviews[0].id);
+  await phone.write({ type: 'deletePlan', planId });
+  await phone.sync();
+  expect(phone.reviews).toMatchObject([
+    { cause: 'removalUndone', excerpts: [{ values: { pinnedStart: '2027-07-01' } }] },
+  ]);
+  expect((await server.ok('GET', '/changes')).plans).toHaveLength(1);
+});
+
+test('a replaced value that a restore brings back is not overwritten unseen', async () => {
+  const { wire, phone, tablet, server, planId } = await newHousehold();
+  await tablet.write({ type: 'updatePlan', planId, body: { name: 'Theirs' } });
+  await tablet.sync();
+  const putBack = await copyAccount(wire.api, phone.session.user.id);
+  await phone.write({ type: 'updatePlan', planId, body: { name: 'Mine' } });
+  for (const device of [phone, tablet]) await device.sync();
+  await setTimeout(5).then(putBack);
+  for (const device of [phone, tablet]) await device.sync();
+
+  await phone.answer('discard');
+  await tablet.sync();
+  expect((await server.ok('GET', '/changes')).plans).toMatchObject([{ name: 'Theirs' }]);
+  expect(tablet.reviews).toMatchObject([
+    { cause: 'superseded', excerpts: [{ values: { name: 'Mine' } }], standing: { name: 'Theirs' } },
+  ]);
+});
