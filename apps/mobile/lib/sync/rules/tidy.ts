@@ -9,15 +9,29 @@ import {
   type QueuedWrite,
   targetOf,
 } from '@/lib/store/queuedWrite';
+import { undoBlindDeletes } from './crossings';
 import { dependentsOf } from './dependencies';
 import { excerptsOf } from './excerpts';
 import { widerFinderOf } from './finder';
 import { keepDeleted, type Stamps, withoutAnswered } from './keep';
+import { newsBeneath } from './news';
+import { takeBackSaves } from './takeBackSaves';
 
 function without(state: DeviceState, dropped: ReadonlySet<QueuedWrite>): DeviceState {
   return dropped.size === 0
     ? state
     : { ...state, queue: state.queue.filter((it) => !dropped.has(it)) };
+}
+
+/** A lost save is never sent to be found stale, yet it can hide a newer one from a plan's delete. */
+function withBlindDeletesUndone(state: DeviceState, stamps: Stamps): DeviceState {
+  return state.queue.reduce((all, { id, write, rejection }) => {
+    if (write.type !== 'saveSchedule' || rejection?.code !== 'server_lost') return all;
+    if (write.body.baseRevision === all.confirmed.plan.get(write.planId)?.revision) return all;
+    const keeping = { ...stamps, find: widerFinderOf(all) };
+    const undone = undoBlindDeletes(all, newsBeneath(id, all), keeping);
+    return undone === all ? all : takeBackSaves(undone, id, 'offeredAsDraft');
+  }, state);
 }
 
 /**
@@ -91,6 +105,6 @@ function withoutStrayDrafts(state: DeviceState): DeviceState {
 
 /** Clears away what belongs to something deleted, once whatever was entered for it is kept. */
 export function tidy(state: DeviceState, stamps: Stamps): DeviceState {
-  const settled = withDeletedKept(withoutDeleted(state), stamps);
+  const settled = withDeletedKept(withoutDeleted(withBlindDeletesUndone(state, stamps)), stamps);
   return withoutAnswered(withoutStrayDrafts(withoutUnusedPhotos(settled)));
 }

@@ -141,29 +141,32 @@ test('a drafted pin is shown when its process goes with what the server lost', a
   expect(schedule.shown('cleaning').pinnedStart).toBe('2027-06-01');
 });
 
-test('a plan is not deleted over a pin that a save behind the lost one has hidden', async () => {
-  const { phone, tablet, server, planId, rollBack } = await backedUp();
-  const [mine, theirs] = [scheduleOn(phone, planId), scheduleOn(tablet, planId)];
-  await mine.pin('flooring', '2027-06-01');
-  await mine.save();
-  await phone.sync();
-  await rollBack();
-  await theirs.pick('cleaning');
-  await theirs.pin('cleaning', '2027-07-01');
-  await theirs.save();
-  await tablet.sync();
-  await mine.save();
-  await phone.sync();
-  expect(mine.shown('cleaning')).toBeUndefined();
+test.each(['resent', 'withheld'])(
+  'no plan is deleted over a pin that a %s save hides',
+  async (how) => {
+    const { phone, tablet, server, planId, rollBack } = await backedUp();
+    const [mine, theirs] = [scheduleOn(phone, planId), scheduleOn(tablet, planId)];
+    await mine.pin('flooring', '2027-06-01');
+    await mine.save();
+    await phone.sync();
+    await rollBack();
+    await theirs.pick('cleaning');
+    await theirs.pin('cleaning', '2027-07-01');
+    await theirs.save();
+    await tablet.sync();
+    await mine.save();
+    await phone.sync();
+    expect(mine.shown('cleaning')).toBeUndefined();
 
-  await phone.engine.retry(phone.reviews[0].id);
-  await phone.write({ type: 'deletePlan', planId });
-  await phone.sync();
-  expect(phone.reviews).toMatchObject([
-    { cause: 'removalUndone', excerpts: [{ values: { pinnedStart: '2027-07-01' } }] },
-  ]);
-  expect((await server.ok('GET', '/changes')).plans).toHaveLength(1);
-});
+    if (how === 'resent') await phone.engine.retry(phone.reviews[0].id);
+    await phone.write({ type: 'deletePlan', planId });
+    await phone.sync();
+    expect(phone.reviews).toMatchObject([
+      { cause: 'removalUndone', excerpts: [{ values: { pinnedStart: '2027-07-01' } }] },
+    ]);
+    expect((await server.ok('GET', '/changes')).plans).toHaveLength(1);
+  },
+);
 
 test('a replaced value that a restore brings back is not overwritten unseen', async () => {
   const { wire, phone, tablet, server, planId } = await newHousehold();
