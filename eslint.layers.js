@@ -14,6 +14,7 @@ const LAYERS = [
   'constants',
   ...LIB.map((name) => `lib/${name}`),
   'components/ui',
+  'components/photos',
   'components/sync',
   ...SCREENS.map((name) => `components/screens/${name}`),
   'components/shell',
