@@ -24,7 +24,9 @@ function reading(text: string): TypedKrw | null {
 function working({ terms, vatKrw }: TypedKrw, { t, digits }: Format): string {
   const parts = terms.map(({ krw, counts }) => [digits(krw), ...counts].join(' × '));
   if (vatKrw > 0) parts.push(t('input.vat', { amount: digits(vatKrw) }));
-  return parts.length > 1 || terms[0]?.counts.length ? parts.join(' + ') : '';
+  return parts.length > 1 || terms[0]?.counts.length
+    ? parts.join(' + ').replaceAll('+ -', '− ')
+    : '';
 }
 
 /** Holds the text as typed, and says how it reads it. It keeps the full keyboard, for 만 and 억. */
@@ -81,14 +83,8 @@ export function AmountField({ hint, large, taxable, trailing, ...field }: Props)
       />
       {read && inMan ? (
         <View style={chipRow}>
-          <Chip
-            label={t('input.yesMan', { amount: krw(inMan) })}
-            onPress={() => choose(digits(inMan))}
-          />
-          <Chip
-            label={t('input.noMan', { amount: krw(read.value) })}
-            onPress={() => choose(krw(read.value))}
-          />
+          <Chip label={krw(inMan)} onPress={() => choose(digits(inMan))} />
+          <Chip label={krw(read.value)} onPress={() => choose(krw(read.value))} />
         </View>
       ) : null}
     </View>

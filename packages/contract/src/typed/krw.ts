@@ -8,6 +8,7 @@ export type KrwError =
   | 'empty'
   | 'negative'
   | 'range'
+  | 'range_or_discount'
   | 'not_whole'
   | 'too_large'
   | 'missing_unit'
@@ -17,7 +18,7 @@ export type KrwError =
   | 'wrong_total'
   | 'vat_unclear';
 
-/** An amount, times any counts: `35만 x 2명 x 3일`. */
+/** An amount, times any counts: `35만 x 2명 x 3일`. A discount is below zero. */
 export interface KrwTerm {
   krw: number;
   counts: number[];
@@ -49,6 +50,8 @@ const RATE_WORD = /^(?:[평일품개인롤자]당|단가)\s*:?\s*/;
 const COUNTER = String.raw`(?:품|명|인|일|평|개|자|롤|박스|장|회|대|칸|통|m2?|ea|days?|people)`;
 const COUNT = new RegExp(String.raw`^(\d+(?:\.\d+)?)\s*${COUNTER}$`);
 const UNSIGNED_COUNT = new RegExp(String.raw`([만원])\s*(?=\d+(?:\.\d+)?\s*${COUNTER}(?:\s|$))`);
+const MINUS = /(?<=[\d만억].*)[-−–](?=[^-−–]*[\d만])/;
+const DISCOUNT_WORD = /\(?(?:할인|네고|차감|discount|off)\)?:?/;
 const TIMES = /[x×*✕✖]\uFE0F?/;
 // Korean Windows keyboards send a backslash for ₩, and quotes are written "금 …원정" or "…원-".
 const CURRENCY = /^(?:₩|\\|krw|일?금)\s*|\s*(?:원\s*정?|won|krw|₩)-?$/g;
@@ -67,7 +70,7 @@ function readFactor(text: string): Factor | Refused {
   if (count) return { value: Number(count), kind: 'count' };
   const figure = text.replace(CURRENCY, '');
   if (/^[-−–]\s*₩?\s*\d|^\(.*\d.*\)$/.test(figure)) return { error: 'negative' };
-  if (/[\d십백천만억원]\s*(?:[~〜–-]\s*₩?\d|[~〜]$)/.test(figure)) return { error: 'range' };
+  if (/[\d십백천만억원]\s*[~〜]\s*(?:₩?\d|$)/.test(figure)) return { error: 'range' };
   const parsed = parseFigure(figure);
   if ('error' in parsed) return MENTIONS_VAT.test(text) ? { error: 'vat_unclear' } : parsed;
   const isMoney = figure !== text || KOREAN_UNIT.test(figure) || parsed.value >= LEAST_BARE_KRW;
@@ -93,21 +96,41 @@ function readTerm(text: string): KrwTerm | Refused {
   return { krw: amount.value, counts };
 }
 
+function sumOf(...terms: KrwTerm[]): number {
+  return terms.reduce((all, it) => all + it.counts.reduce((a, b) => a * b, it.krw), 0);
+}
+
+/** A dash also writes a range, so it takes off only what is far too small to be a range's end. */
+function readDiscount(text: string, before: KrwTerm[]): KrwTerm | Refused {
+  const term = readTerm(text.replace(DISCOUNT_WORD, ''));
+  const isNamed = DISCOUNT_WORD.test(text);
+  // The "7품" of "35만x6-7품" is no amount.
+  if ('error' in term) return COUNT.test(text.trim()) ? { error: 'range' } : term;
+  const discount = { ...term, krw: -term.krw };
+  if (isNamed) return sumOf(...before, discount) < 0 ? { error: 'negative' } : discount;
+  if (sumOf(term) >= sumOf(...before)) return { error: 'range' };
+  const last = before.findLast(({ krw }) => krw > 0) ?? term;
+  const mayEndRange =
+    term.krw >= last.krw || 2 * sumOf(term) >= sumOf(last) || term.krw < LEAST_BARE_KRW;
+  return mayEndRange ? { error: 'range_or_discount' } : discount;
+}
+
 function readSum(text: string): TypedKrw | Refused {
   const { sum, vat } = splitVat(text);
   const terms: KrwTerm[] = [];
-  const parts = sum.split('+');
-  for (const part of parts) {
-    const term = readTerm(part);
-    if ('error' in term) return term;
-    terms.push(term);
+  let lacksUnit = false;
+  for (const added of sum.split('+')) {
+    for (const [index, part] of added.split(MINUS).entries()) {
+      const term = index === 0 ? readTerm(part) : readDiscount(part, terms);
+      if ('error' in term) return term;
+      terms.push(term);
+      lacksUnit ||= term.krw !== 0 && Math.abs(term.krw) < MAN && !NAMES_UNIT.test(part);
+    }
   }
   // "180+250만" says its 만 once.
-  const lacksUnit = ({ krw }: KrwTerm, index: number): boolean =>
-    krw > 0 && krw < MAN && !NAMES_UNIT.test(parts[index] ?? '');
-  if (/[만억]/.test(sum) && terms.some(lacksUnit)) return { error: 'missing_unit' };
+  if (/[만억]/.test(sum) && lacksUnit) return { error: 'missing_unit' };
 
-  const exact = terms.reduce((all, it) => all + it.counts.reduce((a, b) => a * b, it.krw), 0);
+  const exact = sumOf(...terms);
   const withVat = (net: number): number =>
     Math.round(vat === 'extra' ? (Math.round(net) * (100 + VAT_PERCENT)) / 100 : net);
   const value = withVat(exact);
@@ -117,7 +140,7 @@ function readSum(text: string): TypedKrw | Refused {
   return { value, terms, vat, vatKrw: value - Math.round(exact), inMan };
 }
 
-/** Reads won as people type it and crews send it: `350만`, `35만x6+20만`, `350만 부가세 별도`. */
+/** Reads won as people type it and crews send it: `350만`, `35만x6-20만`, `350만 부가세 별도`. */
 export function readKrw(text: string): TypedKrw | Refused {
   const typed = plain(text).replace(/\s+/g, ' ');
   if (typed === '') return { error: 'empty' };

@@ -12,12 +12,11 @@ export const input = defineMessages(
     addVat: '+VAT',
     meantMan: 'Did you mean {{amount}}?',
     whichAmount: 'Choose which amount you meant',
-    yesMan: 'Yes, {{amount}}',
-    noMan: 'No, {{amount}}',
     krw: {
       empty: 'Enter an amount',
       negative: 'An amount cannot be negative',
       range: 'That is a range; enter one amount',
+      range_or_discount: 'That may be a range; for a discount say so, as in 350만 - 200만 off',
       not_amount: 'That is not an amount; try 3,500,000 or 350만',
       not_whole: 'Enter whole won, with no decimals',
       ambiguous_point: 'Is that dot a decimal point? For thousands use a comma, as in 3,500',
@@ -48,12 +47,12 @@ export const input = defineMessages(
     addVat: '+부가세',
     meantMan: '혹시 {{amount}}인가요?',
     whichAmount: '어느 금액인지 골라 주세요',
-    yesMan: '네, {{amount}}',
-    noMan: '아니요, {{amount}}',
     krw: {
       empty: '금액을 입력해 주세요',
       negative: '금액은 0원 이상이어야 해요',
       range: '범위 말고 금액 하나만 입력해 주세요',
+      range_or_discount:
+        '범위인지 할인인지 알 수 없어요. 할인이면 350만 - 할인 200만처럼 써 주세요',
       not_amount: '금액을 읽을 수 없어요. 예: 3,500,000 또는 350만',
       not_whole: '소수점 없이 원 단위로 입력해 주세요',
       ambiguous_point: '소수점인지 알 수 없어요. 천 단위는 3,500처럼 쉼표를 써 주세요',
