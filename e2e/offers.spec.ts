@@ -82,7 +82,7 @@ test('a longer job can cost one call instead of eleven, also from the warnings',
   page,
   openPlan,
 }) => {
-  await openPlan({ ...WHOLE_HOME, pins: { bathroom: '2027-04-01' } });
+  await openPlan({ ...WHOLE_HOME, pins: { bathroom: '2027-04-01' }, moveInDate: '2027-04-26' });
   await app.inProcess('Tiling', async () => {
     await app.button('Work days: one more').click();
     await app.button('Work days: one more').click();
@@ -93,8 +93,8 @@ test('a longer job can cost one call instead of eleven, also from the warnings',
   await app.sheetButton('Call 1 crew instead of 11').click();
   const repairs = page.getByRole('dialog', { name: 'After the slip' });
   await expect(repairs.getByRole('radio')).toHaveText([
-    /Call 1 crew; the finish stays/,
-    /Call 11 crews; 5 days later/,
+    /Call 1 crew; the finish staysIn time for move-in/,
+    /Call 11 crews; 5 days later2 days after move-in/,
   ]);
   await expect(repairs.getByRole('listitem')).toHaveText([
     /Bathroom fixturesThu 1 Apr → .*Pin changes/,

@@ -8,6 +8,9 @@ export const offers = defineMessages(
     switches:
       'The plan becomes flexible: dates stay put, and other work may use a wait. You can undo it.',
     noisySaturday: 'Noisy work falls on a Saturday: {{names}}. Ask your building first.',
+    makesMoveIn: 'In time for move-in',
+    missesMoveIn: '{{count}} days after move-in',
+    missesMoveIn_one: '1 day after move-in',
     sooner: {
       link: 'Finish up to {{count}} days sooner',
       link_one: 'Finish 1 day sooner',
@@ -26,9 +29,6 @@ export const offers = defineMessages(
       readyOn: 'Ready on {{date}}',
       crewsMove: '{{count}} crews move',
       crewsMove_one: '1 crew moves',
-      makesMoveIn: 'In time for move-in',
-      missesMoveIn: '{{count}} days after move-in',
-      missesMoveIn_one: '1 day after move-in',
       saturday: 'Works Saturday',
       limits: 'Pins stay, and items not yet ordered keep their lead time.',
       none: 'No other dates would be ready sooner.',
@@ -67,6 +67,8 @@ export const offers = defineMessages(
     switches:
       '유연한 일정으로 바뀌어요. 정한 날짜는 그대로 있고, 대기 기간에 다른 공정이 들어갈 수 있어요. 되돌릴 수 있어요.',
     noisySaturday: '토요일에 소음 공사가 있어요: {{names}}. 관리사무소에 먼저 확인하세요.',
+    makesMoveIn: '입주일에 맞아요',
+    missesMoveIn: '입주일보다 {{count}}일 늦어요',
     sooner: {
       link: '최대 {{count}}일 더 빨리 끝내기',
       whyLate: '입주일을 못 맞추는 이유',
@@ -82,8 +84,6 @@ export const offers = defineMessages(
       saved: '{{count}}일 단축',
       readyOn: '{{date}}부터 입주 가능',
       crewsMove: '{{count}}팀 일정 변경',
-      makesMoveIn: '입주일에 맞아요',
-      missesMoveIn: '입주일보다 {{count}}일 늦어요',
       saturday: '토요일 작업',
       limits: '고정한 날짜는 그대로 두고, 아직 주문하지 않은 품목은 제작 기간을 지켜요.',
       none: '지금보다 더 빨리 끝나는 일정은 없어요.',

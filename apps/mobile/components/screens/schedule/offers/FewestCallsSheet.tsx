@@ -8,6 +8,7 @@ import type { Format } from '@/lib/i18n/format';
 import { useFormat } from '@/lib/i18n/useFormat';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import type { Searched } from '@/lib/schedule/useSearch';
+import { MoveInVerdict } from './MoveInVerdict';
 import { OfferChoice } from './OfferChoice';
 import { OfferDetails } from './OfferDetails';
 import { OfferFooter } from './OfferFooter';
@@ -62,6 +63,10 @@ export function FewestCallsSheet({ view, found, onClose }: Props): ReactNode {
                 onPress={() => setChosen(way)}
               >
                 <Text variant="detail">{costOf(repairs[way], format)}</Text>
+                <MoveInVerdict
+                  readyOn={repairs[way].readyOn}
+                  moveInDate={view.schedule.moveInDate}
+                />
               </OfferChoice>
             ))}
           </View>

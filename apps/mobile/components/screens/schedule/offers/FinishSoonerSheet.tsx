@@ -1,11 +1,4 @@
-import {
-  daysBetween,
-  type IsoDate,
-  leadingOffer,
-  readyDay,
-  type SoonerOffer,
-  toDay,
-} from '@chagok/scheduler';
+import { type IsoDate, leadingOffer, readyDay, type SoonerOffer, toDay } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { layout } from '@/components/ui/layout';
@@ -16,6 +9,7 @@ import { useFormat } from '@/lib/i18n/useFormat';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import type { Searched } from '@/lib/schedule/useSearch';
 import { InTheWayBanner } from './InTheWayBanner';
+import { MoveInVerdict } from './MoveInVerdict';
 import { OfferChoice } from './OfferChoice';
 import { OfferDetails } from './OfferDetails';
 import { OfferFooter } from './OfferFooter';
@@ -36,21 +30,12 @@ function Outcome({
 }): ReactNode {
   const { t, date } = useFormat();
   const { kind, daysSaved, readyOn, moves, result } = offer;
-  const daysLate = moveInDate ? daysBetween(moveInDate, readyOn) : 0;
   return (
     <>
-      <View style={layout.wrap}>
-        <Text variant="label" ink="good">
-          {t('offers.sooner.saved', { count: daysSaved })}
-        </Text>
-        {moveInDate ? (
-          <Text variant="label" ink={daysLate > 0 ? 'bad' : 'good'}>
-            {daysLate > 0
-              ? t('offers.sooner.missesMoveIn', { count: daysLate })
-              : t('offers.sooner.makesMoveIn')}
-          </Text>
-        ) : null}
-      </View>
+      <Text variant="label" ink="good">
+        {t('offers.sooner.saved', { count: daysSaved })}
+      </Text>
+      <MoveInVerdict readyOn={readyOn} moveInDate={moveInDate} />
       <Text variant="detail">
         {dotted(
           t('offers.sooner.readyOn', { date: date(readyOn) }),
