@@ -19,7 +19,7 @@ test('a half-written defect is shown with its photos when its plan is deleted el
   await device.foreground();
 
   await app.button('1 edit needs attention').click();
-  await expect(app.sheet).toContainText('Location: Under the sink');
+  await expect(app.sheet).toContainText(/Location: Under the sink.*Photos added:/s);
   await expect.poll(() => loadedImages(app.sheet)).toBe(2);
   await expect(app.sheetButton('Retry')).toBeHidden();
   await app.sheetButton('Photo 1').click();

@@ -32,12 +32,13 @@ export function ExcerptView({
           {[t('sync.standing'), ...standingLines].join(' · ')}
         </Text>
       ) : null}
+      {paths.length > 0 ? <Text>{t('sync.photosAdded')}</Text> : null}
       {paths.length > 0 ? (
         <View style={layout.wrap}>
           {paths.map((path, index) => (
             <Touchable
               key={path}
-              aria-label={t('sync.enlarge', { number: index + 1 })}
+              aria-label={t('defects.photos.one', { number: index + 1 })}
               aria-expanded={path === enlarged}
               onPress={() => setEnlarged(path === enlarged ? undefined : path)}
             >

@@ -72,9 +72,9 @@ export function describeRecord(excerpt: Excerpt, format: Format): string {
   const job = naming.code ? format.processName(naming as Job) : '';
   if (excerpt.kind === 'process') return job || kind;
   if (excerpt.kind === 'tick') return dotted(kind, nameOfTick(String(naming.key), job, format));
-  // An amount or a date is not said twice.
-  const figures = ['amountKrw', 'date'].filter((field) => !(field in excerpt.values));
-  const fields = ['category', ...figures, 'type', 'location', 'crewName', 'label'];
+  // A memo, an amount or a date is not said twice.
+  const unsaid = ['memo', 'amountKrw', 'date'].filter((field) => !(field in excerpt.values));
+  const fields = ['category', ...unsaid, 'type', 'location', 'crewName', 'label'];
   const own = [...(job ? [] : ['name']), ...fields].map((field) =>
     describeValue(field, naming[field], excerpt, format),
   );

@@ -41,7 +41,7 @@ const NAMING_FIELDS: Record<RecordRef['kind'], readonly string[]> = {
   user: [],
   plan: ['name'],
   process: JOB,
-  expense: ['category', 'amountKrw', 'date'],
+  expense: ['category', 'amountKrw', 'date', 'memo'],
   defect: ['type', 'location'],
   share: [],
   offDay: ['date'],

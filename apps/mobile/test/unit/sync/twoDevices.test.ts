@@ -33,6 +33,22 @@ describe('edits', () => {
     });
   });
 
+  test('to one amount name their expense by its memo, as the list does', async () => {
+    const { phone, tablet, planId } = await newHousehold();
+    const expense = newExpense(planId);
+    await phone.write(expense);
+    await phone.sync();
+    await tablet.sync();
+    const edit = { type: 'updateExpense', planId, id: expense.body.id };
+    await tablet.write({ ...edit, body: { amountKrw: 9000 } });
+    await phone.write({ ...edit, body: { amountKrw: 7000 } });
+    await tablet.sync();
+    await phone.sync();
+    expect(phone.reviewTexts).toEqual([
+      ['Expense · Food · Snacks · Mon 26 Apr 2027', 'Amount: ₩9,000'],
+    ]);
+  });
+
   test('that are still queued are not overwritten by a refresh', async () => {
     const { wire, phone, tablet, planId } = await newHousehold();
     await tablet.write({
