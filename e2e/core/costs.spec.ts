@@ -17,11 +17,16 @@ test('an amount shows its working, takes VAT in a tap, and asks about a missing 
   await app.field('Tiling').fill('3천5백');
   await expect(app.text('Choose which amount you meant')).toBeVisible();
   expect(await stored()).toBe(2_310_000);
-  await app.button('Yes, ₩35,000,000').click();
+  await app.button('₩35,000,000').click();
   await expect.poll(stored).toBe(35_000_000);
 
   await app.field('Tiling').fill('35,000,00');
   await expect.poll(stored).toBe(3_500_000);
+
+  await app.field('Tiling').fill('350만-300만');
+  await expect(app.text('That may be a range')).toBeVisible();
+  await app.button('Done').click();
+  await expect(app.sheet).toContainText('Everything else is saved');
 });
 
 test('a chosen quote prices the process, and paying more offers to raise it', async ({
@@ -76,6 +81,47 @@ test('money paid for removed work stays in view, and returns with its trade', as
   await app.menu('Pick processes');
   await app.arrange('Flooring');
   await expect.poll(async () => (await account.processes(plan.id))[4]?.paidKrw).toBe(500_000);
+});
+
+test('Discard names the records of an own process that it removes, and Budget keeps them', async ({
+  app,
+  openPlan,
+  page,
+}) => {
+  await openPlan();
+  await app.button('Add your own process or a visit').click();
+  await app.field('Process name').fill('Blinds');
+  await app.sheetButton('Add').click();
+  await app.inProcess('Blinds', async () => {
+    await app.button(/^Quotes and payments/).click();
+    await app.button('Add payment').click();
+    await app.field('Amount').fill('35만 - 5만');
+    await expect(app.text('350,000 − 50,000 = ₩300,000')).toBeVisible();
+    await app.sheetButton('Save').click();
+    await app.sheetButton('Close').click();
+  });
+  await app.button('Discard').click();
+  await expect(app.sheet).toContainText(
+    'The records of Blinds (1 payment, ₩300,000 paid) stay in Budget. Added anew, it starts without',
+  );
+  await app.sheetButton('Discard').click();
+  await page.getByRole('tab', { name: 'Budget' }).click();
+  await expect(app.text('₩300,000 that you paid is in no estimate')).toBeVisible();
+});
+
+test('a payment is not called uncounted while its process’s removal is unsaved', async ({
+  app,
+  openPlan,
+  page,
+}) => {
+  await openPlan({ details: { flooring: { estimateKrw: 3_000_000, paidKrw: 500_000 } } }, 'pick');
+  await app.checkbox('Flooring').click();
+  await expect(app.sheet).toContainText('Picked again, it gets its records back.');
+  await app.sheetButton('Remove').click();
+  await app.arrange();
+  await page.getByRole('tab', { name: 'Budget' }).click();
+  await expect(app.button(/^Payments to crews/)).toContainText('₩500,000 paid');
+  await expect(app.text('is in no estimate')).toBeHidden();
 });
 
 test('plan B is copied offline, and compared', async ({ app, openPlan, account, device, page }) => {
@@ -142,7 +188,7 @@ test('editing the budget from Budget returns to Budget', async ({ app, openPlan,
   await expect(app.button('Use 135 m²')).toBeVisible();
   await app.field('Area').fill('84');
   await app.button('Save').click();
-  await app.button('Yes, ₩35,000,000').click();
+  await app.button('₩35,000,000').click();
   await app.button('Save').click();
   await expect(page.getByRole('group', { name: 'Total budget ₩35,000,000' })).toBeVisible();
 });

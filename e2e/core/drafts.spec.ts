@@ -70,7 +70,7 @@ test('a draft survives a restart, moves no saved date, and is discarded', async 
   expect(await account.processes(plan.id)).toEqual(plan.processes);
 
   await again.button('Discard').click();
-  await expect(again.sheet).toContainText('What you entered for Lights and switches is lost too');
+  await expect(again.sheet).toContainText('This draft added Lights and switches, so any price');
   await again.sheetButton('Discard').click();
   await expect(again.rows).toHaveCount(5);
   await expect(again.button('Save')).toBeHidden();

@@ -6,7 +6,7 @@ import { useLeaveGuard } from './useLeaveGuard';
 /** Wraps a screen whose fields store themselves, and asks before one's unstored text is dropped. */
 export function AutoSaveScope({ children }: { children: ReactNode }): ReactNode {
   const { hold, isHeld } = useHolds();
-  const { guardSheet } = useLeaveGuard(isHeld);
+  const { guardSheet } = useLeaveGuard(isHeld, 'field');
   return (
     <HoldScreenContext value={hold}>
       {children}

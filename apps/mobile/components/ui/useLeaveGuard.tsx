@@ -16,8 +16,8 @@ interface LeaveGuard {
   allowLeaving: () => void;
 }
 
-/** Asks before Back, a swipe or a link drops what was typed. */
-export function useLeaveGuard(dirty: boolean): LeaveGuard {
+/** Asks before Back, a swipe or a link drops what was typed: all of a form, or one field's text. */
+export function useLeaveGuard(dirty: boolean, loses: 'all' | 'field' = 'all'): LeaveGuard {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const allowed = useRef(false);
@@ -37,8 +37,8 @@ export function useLeaveGuard(dirty: boolean): LeaveGuard {
     allowLeaving,
     guardSheet: held && (
       <ConfirmSheet
-        title={t('common.unsaved.title')}
-        message={t('common.unsaved.message')}
+        title={t(loses === 'all' ? 'common.unsaved.title' : 'common.unsaved.fieldTitle')}
+        message={t(loses === 'all' ? 'common.unsaved.message' : 'common.unsaved.fieldMessage')}
         confirmLabel={t('common.discard')}
         onConfirm={() => {
           allowLeaving();

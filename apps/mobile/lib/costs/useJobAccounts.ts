@@ -1,4 +1,5 @@
-import { type JobAccount, jobAccounts, OWN_CODE } from '@chagok/scheduler';
+import { processOfItem } from '@chagok/contract';
+import { type JobAccount, jobAccounts, OWN_CODE, type Schedule } from '@chagok/scheduler';
 import type { Format } from '@/lib/i18n/format';
 import { usePlanData } from '@/lib/plan/usePlanData';
 import { useScheduleView } from '@/lib/schedule/useScheduleView';
@@ -7,6 +8,11 @@ import { useScheduleView } from '@/lib/schedule/useScheduleView';
 export function useJobAccounts(): JobAccount[] {
   const { quotes, payments } = usePlanData();
   return jobAccounts(useScheduleView().schedule.processes, { quotes, payments });
+}
+
+/** Until a job's removal is saved, its estimate still counts, and Discard would bring it back. */
+export function isRemovalUnsaved(account: JobAccount, stored: Schedule): boolean {
+  return !account.process && processOfItem(account, stored.processes) !== undefined;
 }
 
 export function jobName({ job }: JobAccount, { t, processName }: Format): string {

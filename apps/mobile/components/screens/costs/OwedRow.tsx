@@ -3,18 +3,23 @@ import { type ReactNode, useState } from 'react';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { useJobAccounts } from '@/lib/costs/useJobAccounts';
+import { isRemovalUnsaved, useJobAccounts } from '@/lib/costs/useJobAccounts';
 import { dotted } from '@/lib/i18n/dotted';
 import { useFormat } from '@/lib/i18n/useFormat';
+import { useScheduleView } from '@/lib/schedule/useScheduleView';
 import { OwedSheet } from './OwedSheet';
 
 /** It appears with the first payment, or with records that a removed process has left. */
 export function OwedRow({ planId }: { planId: string }): ReactNode {
   const { t, krw } = useFormat();
   const accounts = useJobAccounts();
+  const { stored } = useScheduleView();
   const [isOpen, setOpen] = useState(false);
   if (!isOpen && accounts.every((it) => it.process && it.payments.length === 0)) return null;
-  const uncountedKrw = totalOf(accounts, 'overpaidKrw');
+  const uncountedKrw = totalOf(
+    accounts.filter((it) => !isRemovalUnsaved(it, stored)),
+    'overpaidKrw',
+  );
   return (
     <>
       <Row

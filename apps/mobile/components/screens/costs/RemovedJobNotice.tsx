@@ -1,10 +1,10 @@
-import { processOfItem } from '@chagok/contract';
 import { type ReactNode, useState } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { movePaidToExpenses } from '@/lib/costs/costActions';
-import { jobName } from '@/lib/costs/useJobAccounts';
+import { ifAddedAgain } from '@/lib/costs/keptRecords';
+import { isRemovalUnsaved, jobName } from '@/lib/costs/useJobAccounts';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { useScheduleView } from '@/lib/schedule/useScheduleView';
 import type { CostProps } from './costProps';
@@ -13,14 +13,12 @@ export function RemovedJobNotice({ planId, account }: CostProps): ReactNode {
   const format = useFormat();
   const { t } = format;
   const { stored, today } = useScheduleView();
-  // Until its removal is saved, its estimate still counts, and Discard would bring it back.
-  const isStillSaved = processOfItem(account, stored.processes) !== undefined;
   const [confirming, setConfirming] = useState(false);
   const name = jobName(account, format);
   const amount = format.krw(account.paidKrw);
   return (
-    <Banner text={t('costs.gone.note', { name })}>
-      {account.paidKrw > 0 && !isStillSaved ? (
+    <Banner text={`${t('costs.gone.note', { name })} ${ifAddedAgain(account, format)}`}>
+      {account.paidKrw > 0 && !isRemovalUnsaved(account, stored) ? (
         <Button
           kind="outlined"
           label={t('costs.gone.toExpense', { amount })}

@@ -63,12 +63,17 @@ export function figureLines([first, second]: Options, format: Format): Compariso
     title,
     cells: [cell(first, second, format), cell(second, first, format)],
   });
+  const arrangement = line(t('site.arrangement.title'), ({ schedule }) => ({
+    text: t(`site.arrangement.${schedule.arrangement}`),
+  }));
   return [
     line(t('options.start'), ({ schedule }) => ({
       text: format.date(spanOf(schedule.processes)?.start ?? schedule.startDate),
     })),
     line(t('options.finish'), finishCell),
     line(t('options.spare'), (own) => spareCell(own, format)),
+    // It is why two plans with the same processes can end on different days.
+    ...(first.schedule.arrangement === second.schedule.arrangement ? [] : [arrangement]),
     line(t('estimates.total'), totalCell),
   ];
 }

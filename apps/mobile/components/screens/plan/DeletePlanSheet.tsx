@@ -13,9 +13,10 @@ interface Props {
 
 export function DeletePlanSheet({ data, onClose, onDeleting }: Props): ReactNode {
   const { t } = useTranslation();
-  const { plan, processes, expenses, defects, payments } = data;
+  const { plan, processes, expenses, defects, quotes, payments } = data;
   const contents = [
     processes.length > 0 && t('common.processes', { count: processes.length }),
+    quotes.length > 0 && t('costs.quote.count', { count: quotes.length }),
     payments.length > 0 && t('costs.payment.count', { count: payments.length }),
     expenses.length > 0 && t('plans.delete.expenses', { count: expenses.length }),
     defects.length > 0 && t('plans.delete.defects', { count: defects.length }),

@@ -2,6 +2,7 @@ import type { ScheduledProcess } from '@chagok/contract';
 import { type EnteredField, enteredFields, hasDetails, type JobAccount } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { keptRecords } from '@/lib/costs/keptRecords';
 import { useJobAccounts } from '@/lib/costs/useJobAccounts';
 import { useFormat } from '@/lib/i18n/useFormat';
 
@@ -18,11 +19,10 @@ interface Props {
 }
 
 export function RemoveProcessSheet({ process, onConfirm, onClose }: Props): ReactNode {
-  const { t, krw, date, processName } = useFormat();
+  const format = useFormat();
+  const { t, krw, date, processName } = format;
   const { id, status, pinnedStart, estimateKrw } = process;
   const account = useJobAccounts().find(({ processId }) => processId === id);
-  const { quotes = [], payments = [], paidKrw = 0 } = account ?? {};
-  const listed = (...parts: (string | false)[]): string => parts.filter(Boolean).join(', ');
   // Null where one of the other sentences says it.
   const wording: Record<EnteredField, string | null> = {
     estimateKrw: t('picker.remove.estimate', { amount: krw(estimateKrw ?? 0) }),
@@ -36,18 +36,13 @@ export function RemoveProcessSheet({ process, onConfirm, onClose }: Props): Reac
     actualEnd: null,
   };
   const entered: string[] = enteredFields(process);
-  const lost = Object.entries(wording).filter(([field]) => entered.includes(field));
-  const details = listed(...new Set(lost.map(([, text]) => text ?? false)));
-  const records = listed(
-    quotes.length > 0 && t('costs.quote.count', { count: quotes.length }),
-    payments.length > 0 && t('costs.payment.count', { count: payments.length }),
-    paidKrw > 0 && t('costs.paidAmount', { amount: krw(paidKrw) }),
-  );
+  const lost = Object.entries(wording).filter(([field, text]) => text && entered.includes(field));
+  const details = [...new Set(lost.map(([, text]) => text))].join(', ');
   const sentences = [
     status !== 'todo' && t(`picker.remove.${status}`),
     status === 'todo' && pinnedStart && t('picker.remove.pinned', { date: date(pinnedStart) }),
     details && t('picker.remove.details', { details }),
-    records && t('costs.gone.kept', { records }),
+    keptRecords(account, format),
     t('picker.remove.undoable'),
   ];
   return (

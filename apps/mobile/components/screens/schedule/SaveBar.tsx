@@ -1,39 +1,22 @@
-import { hasDetails, type IsoDate } from '@chagok/scheduler';
+import type { IsoDate } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
-import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { layout } from '@/components/ui/layout';
 import { Footer } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { leftToTell } from '@/lib/crews/leftToTell';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { draftSummary } from '@/lib/schedule/draftSummary';
-import { discardDraft, saveSchedule } from '@/lib/schedule/scheduleActions';
+import { saveSchedule } from '@/lib/schedule/scheduleActions';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import { planDataOf } from '@/lib/store/accountData';
 import { currentAccount } from '@/lib/store/useAccount';
 import { TellCrewsSheet } from '../crews/TellCrewsSheet';
+import { DiscardSheet } from './DiscardSheet';
 import { FewestCallsLink } from './offers/FewestCallsLink';
 import { WarningSheet } from './risks/WarningSheet';
 import { UndoButtons } from './UndoButtons';
-
-function DiscardSheet({ view, onClose }: { view: ScheduleView; onClose: () => void }): ReactNode {
-  const { t, processName } = useFormat();
-  const names = (view.draft.change?.added ?? []).filter(hasDetails).map(processName).join(', ');
-  return (
-    <ConfirmSheet
-      title={t('schedule.discard.title')}
-      message={names ? t('schedule.discard.withDetails', { names }) : t('schedule.discard.message')}
-      confirmLabel={t('common.discard')}
-      onClose={onClose}
-      onConfirm={() => {
-        onClose();
-        void discardDraft(view.plan.id);
-      }}
-    />
-  );
-}
 
 /**
  * Says what is unsaved, and runs a save: warnings first, then who has to be told. With nothing to

@@ -40,7 +40,7 @@ export const budget = defineMessages(
     estimates: '예상 비용 합계',
     expenses: '기타 지출',
     openEstimates: '공정별 예상 비용',
-    unpriced: '견적 미입력 공정이 {{count}}개 있어요',
+    unpriced: '예상 비용을 넣지 않은 공정이 {{count}}개 있어요',
     allPriced: '모든 공정에 예상 비용을 넣었어요',
     unsavedNote: '저장한 일정 기준이에요. 바꾼 일정을 저장하면 남은 예산은 {{amount}}이에요.',
     count: '{{count}}건',

@@ -84,7 +84,7 @@ export const schedule = defineMessages(
       title: 'Discard this draft?',
       message: 'The schedule goes back to its saved dates.',
       withDetails:
-        'What you entered for {{names}} is lost too, as it was picked in this draft. The schedule goes back to its saved dates.',
+        'The schedule goes back to its saved dates. This draft added {{names}}, so any price, contact and notes there are lost too.',
     },
     refusal: {
       tooManyProcesses: 'A plan holds at most {{processesPerPlan}} processes',
@@ -111,7 +111,7 @@ export const schedule = defineMessages(
     tab: {
       timeline: '타임라인',
       calendar: '달력',
-      bars: '공정표',
+      bars: '막대그래프',
     },
     empty: '아직 고른 공정이 없어요',
     emptyHint: '필요한 공정을 고르면 순서대로 일정을 짜 드려요.',
@@ -125,7 +125,7 @@ export const schedule = defineMessages(
     skips: '{{holiday}}에는 쉬어요',
     weekend: '주말',
     freeDays: '다음 공정까지 평일 {{count}}일이 비어요',
-    noPrice: '견적 미입력',
+    noPrice: '비용 미입력',
     pinned: '날짜 고정',
     overdue: '지연',
     risk: '주의',
@@ -184,7 +184,7 @@ export const schedule = defineMessages(
       title: '변경안을 버릴까요?',
       message: '마지막으로 저장한 일정으로 돌아가요.',
       withDetails:
-        '이번에 추가한 {{names}}에 입력한 내용도 함께 사라져요. 마지막으로 저장한 일정으로 돌아가요.',
+        '마지막으로 저장한 일정으로 돌아가요. 이번에 추가한 {{names}}의 예상 비용, 연락처, 메모도 함께 사라져요.',
     },
     refusal: {
       tooManyProcesses: '공정은 한 계획에 {{processesPerPlan}}개까지 넣을 수 있어요',
