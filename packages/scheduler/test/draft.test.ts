@@ -62,6 +62,24 @@ describe('undo', () => {
     expect(get(draftedSchedule(stored, draft, calendar, today), 'film').start).toBe(today);
   });
 
+  describe('in a flexible plan', () => {
+    // Waterproofing on the 8th, and tiling from the 11th.
+    const planned = scheduleOf(['waterproofing', 'tiling'], { arrangement: 'flexible' });
+    const later = [pin('tiling', '2027-03-17')];
+
+    test('gives back the very dates that were left, also in a real cure', () => {
+      const cured = withFacts(planned, 'waterproofing', '2027-03-08', '2027-03-08');
+      const inCure = walk(cured, [[pin('tiling', '2027-03-10')], [pin('tiling', null)]]);
+      expect(shown(cured, walk(cured, [later, 'undo'], inCure))).toEqual(shown(cured, inCure));
+    });
+
+    test('keeps clear of a fact that was recorded since', () => {
+      const late = withFacts(planned, 'waterproofing', '2027-03-08', '2027-03-10');
+      const undone = shown(late, walk(late, ['undo'], walk(planned, [later])));
+      expect(get(undone, 'tiling')).toMatchObject({ start: '2027-03-15', pinnedStart: null });
+    });
+  });
+
   const stored = withDetails(scheduleOf(FIVE), 'wallpaper', {
     estimateKrw: 2_000_000,
     contactPhone: '010-0000-0000',
