@@ -2,14 +2,19 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
   addDays,
+  compareSchedules,
+  datesFrom,
   draftedSchedule,
   editSchedule,
   EMPTY_DRAFT,
   fixAll,
   isFixableByPin,
   needsReview,
+  spanOf,
   stepDraft,
+  toDay,
 } from '../src';
+import { startingOn } from '../src/rules/dated';
 import { byDate, keptOrder } from '../src/rules/keptOrder';
 import { obstacleOf } from '../src/rules/obstacles';
 import {
@@ -57,9 +62,10 @@ test('an edit moves only free work that something got in the way of, and only la
     fc.pre(step.type !== 'plan');
     const after = editSchedule(before, [step], calendar, today);
     const subject = get(after, step.id);
+    const isOnDayOff = subject && !calendar.isWorkDay(toDay(get(before, step.id)?.start ?? today));
     const shrinks =
       step.type === 'remove' ||
-      (step.type === 'pin' && !step.date) ||
+      (step.type === 'pin' && !step.date && !isOnDayOff) ||
       (step.type === 'workDays' && subject?.end <= get(before, step.id)?.end);
     const site = { order: keptOrder(byDate(after.processes)), sharesDays: after.sharesDays };
 
@@ -94,6 +100,29 @@ test('with no pins, no edit leaves a warning', () => {
   holds(anyValid, fc.array(anyEdit, { maxLength: 6, size: 'max' }), (schedule, edits) => {
     expect(risksOf(edit(schedule, ...edits.filter(({ type }) => type !== 'pin')))).toEqual([]);
   });
+});
+
+test('unpinning leaves no warning, and moves others only from a day off with no gap after it', () => {
+  const outcomes = { stayed: 0, alone: 0, pushed: 0 };
+  holds(anyValid, fc.nat(), fc.integer({ min: 1, max: 9 }), (schedule, choice, later) => {
+    const { id, start } = schedule.processes[choice % schedule.processes.length];
+    const date = addDays(start, later);
+    const pinned = edit(schedule, pin(id, date));
+    const after = edit(pinned, pin(id, null));
+    const { moved } = compareSchedules(pinned, after);
+    expect([risksOf(after), moved.length > 0]).toEqual([[], !calendar.isWorkDay(toDay(date))]);
+    outcomes[['stayed', 'alone'][moved.length] ?? 'pushed'] += 1;
+    if (moved.length < 2) return;
+    const site = { order: keptOrder(pinned.processes), sharesDays: pinned.sharesDays };
+    const others = pinned.processes.filter((it) => it.id !== id);
+    for (const day of datesFrom(date, spanOf(after.processes).end).map(toDay)) {
+      const job = startingOn(get(after, id), calendar.firstWorkDay(day), calendar);
+      expect(others.some((it) => obstacleOf(it, job, site) || obstacleOf(job, it, site))).toBe(
+        true,
+      );
+    }
+  });
+  expect(Math.min(...Object.values(outcomes))).toBeGreaterThan(5);
 });
 
 test('pinning later leaves no warning', () => {

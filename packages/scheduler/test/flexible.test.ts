@@ -107,6 +107,27 @@ describe('what moves', () => {
     expect(moves(late, after)).toEqual({});
   });
 
+  describe('unpinned from a day off', () => {
+    const unpinned = (pinned, id) => moves(pinned, edit(pinned, pin(id, null)));
+
+    test('a job takes a day on which nobody else has to move', () => {
+      const pinned = edit(
+        flexibleOf(['wallpaper', 'built_ins', 'lighting', 'silicone']),
+        pin('silicone', '2027-03-19'),
+        pin('lighting', '2027-03-13'),
+        pin('built_ins', '2027-03-15'),
+        pin('built_ins', null),
+      );
+      expect(unpinned(pinned, 'lighting')).toEqual({ lighting: '03-16' });
+    });
+
+    test('with no such day it pushes what needs it, as a later pin would', () => {
+      const pinned = edit(flexibleOf(['wallpaper', 'flooring']), pin('wallpaper', '2027-03-14'));
+      expect(unpinned(pinned, 'wallpaper')).toEqual({ wallpaper: '03-15', flooring: '03-18' });
+      expect(risksOf(edit(pinned, pin('wallpaper', null)))).toEqual([]);
+    });
+  });
+
   test('a pick takes its first valid day, and pushes only what follows it', () => {
     expect(moves(plan, edit(plan, pick('film')))).toEqual({
       film: '03-22',

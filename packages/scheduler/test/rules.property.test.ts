@@ -3,8 +3,11 @@ import { expect, test } from 'vitest';
 import {
   acceptRisks,
   addDays,
+  byRank,
   earliestSafeStart,
+  editSchedule,
   explainStart,
+  findRisks,
   fixAll,
   isFixableByPin,
   moveInOutlook,
@@ -16,6 +19,7 @@ import {
   workCalendar,
   catalogueEntry,
 } from '../src';
+import { anyPlanUnderWay } from './anyPlan';
 import {
   anyDate,
   anySchedule,
@@ -144,6 +148,22 @@ test('"Fix all" moves only unstarted work, only later, and leaves nothing it cou
     }
   });
   expect(fixedCount).toBeGreaterThan(100);
+});
+
+test('"Fix all" gives the pins of fixing each warning in turn from the top', () => {
+  holds(anyPlanUnderWay, ({ stored, today }) => {
+    const schedule = { ...stored, arrangement: 'inOrder', processes: byRank(stored.processes) };
+    const byHand = [];
+    let fixed = schedule;
+    for (const { id } of schedule.processes) {
+      const risks = findRisks(fixed, calendar, today).filter(isFixableByPin);
+      if (!risks.some(({ process }) => process.id === id)) continue;
+      byHand.push(pin(id, earliestSafeStart(fixed, get(fixed, id), calendar, today)));
+      fixed = editSchedule(fixed, byHand.slice(-1), calendar, today);
+    }
+    expect(fixAll(schedule, calendar, today).edits).toEqual(byHand);
+    expect(editSchedule(schedule, byHand, calendar, today)).toEqual(fixed);
+  });
 });
 
 test('"Fix all" skips accepted warnings', () => {

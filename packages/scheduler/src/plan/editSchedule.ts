@@ -2,7 +2,7 @@ import { PROCESS_DEFAULTS, type ScheduledProcess } from '@chagok/contract';
 import { byRank } from '../arrange';
 import { catalogueEntry, OWN_CODE } from '../catalogue';
 import type { IsoDate } from '../days';
-import { isStarted } from '../rules/dated';
+import { crewCanStart, isStarted } from '../rules/dated';
 import type { Occasion } from '../rules/policy';
 import type { WorkCalendar } from '../workCalendar';
 import { inUsualPlace, pickedProcess, placeAt, visitNumber } from './order';
@@ -135,11 +135,30 @@ function withStarts(
   return { ...schedule, arrangement: 'flexible', sharesDays, processes };
 }
 
+/** Whether arranging after the next pin alone gives the same dates, which keeps a run of them quick. */
+function canWaitForNext(
+  { arrangement, processes }: Schedule,
+  edit: ScheduleEdit,
+  next: ScheduleEdit | undefined,
+  calendar: WorkCalendar,
+): boolean {
+  if (edit.type !== 'pin' || next?.type !== 'pin') return false;
+  if (arrangement === 'inOrder') return true;
+  const process = processes.find(({ id }) => id === edit.id);
+  return (
+    !!process &&
+    (edit.date ?? process.start) === process.start &&
+    !process.worksDaysOff &&
+    crewCanStart(process, calendar)
+  );
+}
+
 function afterEdit(
   before: Schedule,
   edit: ScheduleEdit,
   calendar: WorkCalendar,
-  today?: IsoDate,
+  today: IsoDate | undefined,
+  next: ScheduleEdit | undefined,
 ): Schedule {
   if (edit.type === 'place') return withOwnDates(withStarts(before, edit), calendar);
   if (edit.type === 'plan') {
@@ -148,6 +167,7 @@ function afterEdit(
   }
   const firstOpenDate = today && today > before.startDate ? today : before.startDate;
   const { processes, ...occasion } = editedProcesses(before, edit, firstOpenDate);
+  if (canWaitForNext(before, edit, next, calendar)) return { ...before, processes };
   return rearrange({ ...before, processes }, calendar, { ...occasion, today, before });
 }
 
@@ -158,5 +178,8 @@ export function editSchedule(
   calendar: WorkCalendar,
   today?: IsoDate,
 ): Schedule {
-  return edits.reduce((current, edit) => afterEdit(current, edit, calendar, today), schedule);
+  return edits.reduce(
+    (current, edit, index) => afterEdit(current, edit, calendar, today, edits[index + 1]),
+    schedule,
+  );
 }

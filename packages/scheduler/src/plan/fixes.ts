@@ -5,6 +5,7 @@ import { makeRoom } from '../rules/makeRoom';
 import type { WorkCalendar } from '../workCalendar';
 import { editSchedule } from './editSchedule';
 import { findRisks, type Risk } from './risks';
+import { rowsFromTheTop } from './rowsFromTheTop';
 import { policyOf, type Schedule } from './schedule';
 import type { ScheduleEdit } from './scheduleEdit';
 
@@ -43,28 +44,25 @@ const pinEdit = ({ process, date }: PinFix): ScheduleEdit => ({
   date,
 });
 
-function fixableIn(schedule: Schedule, calendar: WorkCalendar, today: IsoDate): Set<string> {
-  const risks = findRisks(schedule, calendar, today).filter(isFixableByPin);
-  return new Set(risks.map(({ process }) => process.id));
-}
-
-/** From the top, as a later pin never troubles a row above it. */
 function fixInOrder(schedule: Schedule, calendar: WorkCalendar, today: IsoDate): Fixes {
-  const pins: PinFix[] = [];
-  let fixed = schedule;
-  let fixable = fixableIn(fixed, calendar, today);
-  schedule.processes.forEach((process, index) => {
-    if (!fixable.has(process.id)) return;
-    const date = earliestSafeStart(fixed, fixed.processes[index] ?? process, calendar, today);
-    pins.push({ process, date });
-    fixed = editSchedule(fixed, [pinEdit({ process, date })], calendar, today);
-    fixable = fixableIn(fixed, calendar, today);
-  });
+  // Saved dates may await a review. The first pin answers them, and has the rest arranged anew.
+  const first = findRisks(schedule, calendar, today).find(isFixableByPin)?.process;
+  if (!first) return { pins: [], edits: [] };
+  const pins = [{ process: first, date: earliestSafeStart(schedule, first, calendar, today) }];
+  const arranged = editSchedule(schedule, pins.map(pinEdit), calendar, today);
+  const firstIndex = schedule.processes.indexOf(first);
+  for (const row of rowsFromTheTop(arranged, calendar, today)) {
+    if (row.index > firstIndex && row.risks().some(isFixableByPin)) {
+      const process = schedule.processes[row.index] as ScheduledProcess;
+      pins.push({ process, date: row.pin(row.earliestSafeStart()) });
+    }
+  }
   return { pins, edits: pins.map(pinEdit) };
 }
 
 function fixFlexible(schedule: Schedule, calendar: WorkCalendar, today: IsoDate): Fixes {
-  const fixable = fixableIn(schedule, calendar, today);
+  const risks = findRisks(schedule, calendar, today).filter(isFixableByPin);
+  const fixable = new Set(risks.map(({ process }) => process.id));
   const moved = makeRoom(withOverruns(schedule, calendar, today), fixable, calendar, today);
   const pins = moved.flatMap(({ id, pinnedStart: date }) => {
     const process = schedule.processes.find((it) => it.id === id);

@@ -1,9 +1,12 @@
 import type { ScheduledProcess } from '@chagok/contract';
 import { type IsoDate, toDate } from '../days';
+import { isStarted } from '../rules/dated';
 import { shifted } from '../rules/pushLater';
+import { breachOf } from '../rules/siteRules';
 import type { WorkCalendar } from '../workCalendar';
 import { editSchedule } from './editSchedule';
-import { findRisks } from './risks';
+import { findRisks, type Risk } from './risks';
+import { rowsFromTheTop } from './rowsFromTheTop';
 import type { Schedule } from './schedule';
 import type { EditOf, ScheduleEdit } from './scheduleEdit';
 
@@ -19,9 +22,65 @@ export interface PinsAlong {
   edits: ScheduleEdit[];
 }
 
-function clashingIn(schedule: Schedule, calendar: WorkCalendar): Set<string> {
-  const clashes = findRisks(schedule, calendar).filter(({ kind }) => kind !== 'noise');
-  return new Set(clashes.map(({ process }) => process.id));
+/** The date for the pin of a process that would start on `free` without one, if it has a pin. */
+type ChoosePin = (id: string, free: IsoDate, fits: (date: IsoDate) => boolean) => IsoDate | null;
+
+const pinEdit = (id: string, date: IsoDate | null): ScheduleEdit => ({ type: 'pin', id, date });
+
+const isClash = ({ kind }: Risk): boolean => kind !== 'noise';
+
+function repinInOrder(
+  before: Schedule,
+  edit: EditOf<'plan'>,
+  choose: ChoosePin,
+  calendar: WorkCalendar,
+  today: IsoDate,
+): ScheduleEdit[] {
+  const edits: ScheduleEdit[] = [edit];
+  for (const row of rowsFromTheTop(editSchedule(before, edits, calendar, today), calendar, today)) {
+    const date = choose(row.id, row.pin(null), (tried) => {
+      row.pin(tried);
+      return !row.risks().some(isClash);
+    });
+    row.pin(date);
+    if (date) edits.push(pinEdit(row.id, date));
+  }
+  return edits;
+}
+
+/** Each pin may push the work after it, so the plan is arranged again for each. */
+function repinFlexible(
+  before: Schedule,
+  edit: EditOf<'plan'>,
+  choose: ChoosePin,
+  calendar: WorkCalendar,
+  today: IsoDate,
+): ScheduleEdit[] {
+  const pinned = before.processes.filter((it) => it.pinnedStart && !isStarted(it));
+  // With the pins lifted, the rest keeps its order instead of working round them.
+  const lifts = pinned.map(({ id }) => pinEdit(id, null));
+  let after = editSchedule(before, [...lifts, edit], calendar, today);
+
+  for (const { id } of pinned) {
+    const { processes } = after;
+    const place = processes.findIndex((it) => it.id === id);
+    const pinnedTo = (date: IsoDate | null): Schedule =>
+      editSchedule(after, [pinEdit(id, date)], calendar, today);
+    let fitted: Schedule | undefined;
+    const date = choose(id, processes[place]?.start ?? today, (wanted) => {
+      if (wanted < (processes[place - 1]?.start ?? wanted)) return false;
+      const tried = pinnedTo(wanted);
+      const process = tried.processes[place];
+      const fits =
+        process?.id === id &&
+        !tried.processes.some((it) => it !== process && breachOf(process, it));
+      if (fits) fitted = tried;
+      return fits;
+    });
+    after = fitted ?? pinnedTo(date);
+  }
+  const starts = Object.fromEntries(after.processes.map(({ id, start }) => [id, start]));
+  return [edit, { type: 'place', starts }];
 }
 
 /**
@@ -35,33 +94,22 @@ export function withPinsAlong(
   today: IsoDate,
 ): PinsAlong {
   const { startDate = before.startDate } = edit;
-  if (startDate <= before.startDate) return { moves: [], edits: [edit] };
-  const pinned = before.processes.flatMap((process) =>
-    process.status === 'todo' && process.pinnedStart ? { process, from: process.pinnedStart } : [],
-  );
-  const pin = (id: string, date: IsoDate | null): ScheduleEdit => ({ type: 'pin', id, date });
-
-  // With the pins lifted, the rest keeps its order instead of working round them.
-  const edits = [...pinned.map(({ process }) => pin(process.id, null)), edit];
-  let after = editSchedule(before, edits, calendar, today);
   const moves: PinMove[] = [];
-  const clashed = clashingIn(before, calendar);
-  for (const { process, from } of pinned) {
-    const { id } = process;
+  if (startDate <= before.startDate) return { moves, edits: [edit] };
+  const clashes = findRisks(before, calendar).filter(isClash);
+
+  const choose: ChoosePin = (id, free, fits) => {
+    const process = before.processes.find((it) => it.id === id);
+    const from = process?.pinnedStart;
+    if (!from) return null;
     // A clash that the user had accepted moves along as a whole.
-    const hadClash = clashed.has(id);
+    const hadClash = clashes.some((it) => it.process === process);
     const follows = from < startDate || (hadClash && moves.length > 0);
     const wanted = follows ? toDate(shifted(from, before.startDate, startDate, calendar)) : from;
-    const place = after.processes.findIndex((it) => it.id === id);
-    const unpinned = after.processes[place]?.start ?? wanted;
-    const tried = editSchedule(after, [pin(id, wanted)], calendar, today);
-    const fits = (): boolean =>
-      tried.processes[place]?.id === id && !clashingIn(tried, calendar).has(id);
-    const to = hadClash || wanted >= unpinned || fits() ? wanted : unpinned;
-
+    const to = hadClash || wanted >= free || fits(wanted) ? wanted : free;
     if (to !== from) moves.push({ process, from, to });
-    edits.push(pin(id, to));
-    after = to === wanted ? tried : editSchedule(after, [pin(id, to)], calendar, today);
-  }
-  return { moves, edits };
+    return to;
+  };
+  const repin = before.arrangement === 'flexible' ? repinFlexible : repinInOrder;
+  return { moves, edits: repin(before, edit, choose, calendar, today) };
 }

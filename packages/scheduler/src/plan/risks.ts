@@ -80,41 +80,47 @@ function curesOver(process: ScheduledProcess, { processes }: Schedule): Schedule
   );
 }
 
-/** In the schedule's order. Done work is past warning about. With `today`, overruns count. */
-export function findRisks(schedule: Schedule, calendar: WorkCalendar, today?: IsoDate): Risk[] {
-  const asOfToday = withOverruns(schedule, calendar, today);
-  const warnings = policyOf(schedule).warnings(asOfToday);
-  const byId = new Map(asOfToday.processes.map((it) => [it.id, it]));
-  // An acceptance holds the dates on screen, so that it does not lapse each day of an overrun.
-  const shown = new Map(schedule.processes.map((it) => [it.id, it]));
+/** The warnings on one process as risks. `asOfToday` is the schedule with its overruns. */
+export function risksOn(
+  process: ScheduledProcess,
+  warnings: readonly Warning[],
+  { schedule, asOfToday }: { schedule: Schedule; asOfToday: Schedule },
+  calendar: WorkCalendar,
+): Risk[] {
+  if (process.status === 'done') return [];
 
-  function riskOf(process: ScheduledProcess, { kind, otherId, daysEarly }: Warning): Risk {
-    const other = byId.get(otherId) as ScheduledProcess;
+  function riskOf({ kind, otherId, daysEarly }: Omit<Warning, 'processId'>): Risk {
+    const index = schedule.processes.findIndex(({ id }) => id === otherId);
+    const other = asOfToday.processes[index] as ScheduledProcess;
     const cause = causeOf(process, other, schedule);
-    const warning = { kind, process, other: shown.get(otherId) ?? other };
+    // An acceptance holds the dates on screen, so that it does not lapse each day of an overrun.
+    const warning = { kind, process, other: schedule.processes[index] ?? other };
     const settled = (cause.type === 'order' ? isOrderAccepted : isAccepted)(warning);
     return { kind, process, other, daysEarly, cause, settled };
   }
 
   /** Accepting one wait does not hide another that has really begun. */
   function orUnseenCure(risk: Risk): Risk {
-    const { kind, process, settled } = risk;
+    const { kind, settled } = risk;
     if (kind !== 'short_wait' || !settled) return risk;
     const real = curesOver(process, asOfToday)
       .filter(isStarted)
-      .map(({ id, waitUntil }) => {
-        const daysEarly = daysBetween(process.start, waitUntil);
-        return riskOf(process, { processId: process.id, kind, otherId: id, daysEarly });
-      });
+      .map(({ id, waitUntil }) =>
+        riskOf({ kind, otherId: id, daysEarly: daysBetween(process.start, waitUntil) }),
+      );
     return real.find((it) => !it.settled) ?? risk;
   }
 
+  return [...warnings.map(riskOf).map(orUnseenCure), ...noiseRisks(process, calendar)];
+}
+
+/** In the schedule's order. Done work is past warning about. With `today`, overruns count. */
+export function findRisks(schedule: Schedule, calendar: WorkCalendar, today?: IsoDate): Risk[] {
+  const asOfToday = withOverruns(schedule, calendar, today);
+  const warnings = policyOf(schedule).warnings(asOfToday);
   return schedule.processes.flatMap((process) => {
-    if (process.status === 'done') return [];
-    const clashes = warnings
-      .filter(({ processId }) => processId === process.id)
-      .map((warning) => orUnseenCure(riskOf(process, warning)));
-    return [...clashes, ...noiseRisks(process, calendar)];
+    const own = warnings.filter(({ processId }) => processId === process.id);
+    return risksOn(process, own, { schedule, asOfToday }, calendar);
   });
 }
 

@@ -9,6 +9,12 @@ export function isStarted({ status }: Pick<ScheduledProcess, 'status'>): boolean
   return status !== 'todo';
 }
 
+/** Whether the process could stay on its start without a pin, as far as its crew goes. */
+export function crewCanStart(process: ScheduledProcess, calendar: WorkCalendar): boolean {
+  const { start, freeFrom } = process;
+  return start >= (freeFrom ?? start) && crewCalendar(process, calendar).isWorkDay(toDay(start));
+}
+
 /** The process as it would be from this day. */
 export function startingOn(
   process: ScheduledProcess,

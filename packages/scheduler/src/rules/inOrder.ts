@@ -9,9 +9,9 @@ import {
   startedOf,
 } from '../arrange';
 import { catalogueEntry, needs } from '../catalogue';
-import { addDays, toDate, toDay } from '../days';
+import { addDays, type Day, toDate, toDay } from '../days';
 import { findWarnings, warningsOn } from '../findWarnings';
-import { crewCalendar } from '../workCalendar';
+import { crewCalendar, type WorkCalendar } from '../workCalendar';
 import { firstClearStart, isStarted } from './dated';
 import type { Policy } from './policy';
 import { arePaired, isEarlierVisit, isShort } from './trades';
@@ -44,8 +44,10 @@ function standsAside(process: ScheduledProcess, sharesDays: boolean): boolean {
   return isStarted(process) && (!pinnedStart || start < pinnedStart);
 }
 
-/** The constraints of processes in rank order, as `arrange` and `findWarnings` take them. */
-export function withPrerequisites(processes: readonly ScheduledProcess[]): Arranged[] {
+/** Gives the constraints of the process in a row. Its pin and dates may differ from the list's. */
+export function constraintsIn(
+  processes: readonly ScheduledProcess[],
+): (process: ScheduledProcess, index: number) => Arranged {
   // A process keeps the id of a removed partner, which Undo may bring back.
   const paired = processes.flatMap(({ id, sharesDayWith }) =>
     sharesDayWith.flatMap((otherId) =>
@@ -53,7 +55,7 @@ export function withPrerequisites(processes: readonly ScheduledProcess[]): Arran
     ),
   );
   const sharers = processes.filter((it) => isVisit(it) || paired.includes(it.id));
-  return processes.map((process, index) => {
+  return (process, index) => {
     const { id, rank, workDays, waitDays, waitIsCalendar, start, end, waitUntil } = process;
     const { pinnedStart, freeFrom, worksSaturdays, awayDates, worksDaysOff } = process;
     const mustFollow = processes
@@ -63,7 +65,7 @@ export function withPrerequisites(processes: readonly ScheduledProcess[]): Arran
     while (processes[above]?.shortVisit) above -= 1;
     const previous = processes[above];
     if (previous && !catalogueEntry(previous.code)) mustFollow.push(previous.id);
-    const isSharer = sharers.includes(process);
+    const isSharer = sharers.some((it) => it.id === id);
 
     return {
       id,
@@ -87,18 +89,39 @@ export function withPrerequisites(processes: readonly ScheduledProcess[]): Arran
       end,
       waitUntil,
     };
-  });
+  };
 }
 
-function inputsAround(
-  processes: readonly ScheduledProcess[],
-  id: string,
-): { inputs: Arranged[]; input: Arranged; index: number } {
-  const inputs = withPrerequisites(processes);
+/** Processes in rank order, as `arrange` and `findWarnings` take them. */
+export function withPrerequisites(processes: readonly ScheduledProcess[]): Arranged[] {
+  return processes.map(constraintsIn(processes));
+}
+
+function rowOf(
+  { id }: ScheduledProcess,
+  inputs: readonly Arranged[],
+): { input: Arranged; index: number } {
   const index = inputs.findIndex((it) => it.id === id);
   const input = inputs[index];
   if (!input) throw new RangeError(`Not in this schedule: ${id}`);
-  return { inputs, input, index };
+  return { input, index };
+}
+
+/** The first day from `from` on which the process in a row would clash with nothing that stays. */
+export function safeStartOfRow(
+  process: ScheduledProcess,
+  inputs: readonly Arranged[],
+  from: Day,
+  calendar: WorkCalendar,
+): Day {
+  const { input, index } = rowOf(process, inputs);
+  // Unstarted work further down follows the process wherever it goes.
+  const staying = inputs.filter((it, place) => place < index || it.keptDates);
+  const safe = firstClearStart(process, from, calendar, ({ start, end }) => {
+    const early = warningsOn({ ...input, start, end }, staying).map((it) => it.daysEarly);
+    return early.length > 0 ? addDays(start, Math.max(...early)) : undefined;
+  });
+  return toDay(safe.start);
 }
 
 /** One process after another, by rank. */
@@ -123,19 +146,12 @@ export const inOrder: Policy = {
     (process, other) =>
       processes[processes.indexOf(process) - 1] === other || isPrerequisite(other, process),
 
-  safeStart({ processes }, process, from, calendar) {
-    const { inputs, input, index } = inputsAround(processes, process.id);
-    // Unstarted work further down follows the process wherever it goes.
-    const staying = inputs.filter((it, place) => place < index || it.keptDates);
-    const safe = firstClearStart(process, from, calendar, ({ start, end }) => {
-      const early = warningsOn({ ...input, start, end }, staying).map((it) => it.daysEarly);
-      return early.length > 0 ? addDays(start, Math.max(...early)) : undefined;
-    });
-    return toDay(safe.start);
-  },
+  safeStart: ({ processes }, process, from, calendar) =>
+    safeStartOfRow(process, withPrerequisites(processes), from, calendar),
 
   explain({ processes, startDate }, process, calendar, today) {
-    const { inputs, input, index } = inputsAround(processes, process.id);
+    const inputs = withPrerequisites(processes);
+    const { input, index } = rowOf(process, inputs);
     const earlier = inputs.slice(0, index).map((it) => placed(it, it));
     const {
       day,

@@ -4,7 +4,7 @@ import type { Schedule } from '../plan/schedule';
 import type { WorkCalendar } from '../workCalendar';
 import { firstClearStart, isStarted } from './dated';
 import { type KeptOrder, keptOrder } from './keptOrder';
-import { entersWait, handOverDate, meet, needs, sharesDay } from './siteRules';
+import { entersWait, handOverDate, isClearOf, meet, needs, sharesDay } from './siteRules';
 
 type Process = ScheduledProcess;
 
@@ -37,6 +37,7 @@ export function obstacleOf(
   other: Process,
   { order, sharesDays }: Site,
 ): Obstacle | null {
+  if (isClearOf(process, other)) return null;
   if (needs(process, other)) {
     const from = handOverDate(process, other);
     const cause = other.waitDays > 0 ? 'wait' : from > other.end ? 'previous' : 'sameDay';

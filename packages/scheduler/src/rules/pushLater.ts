@@ -1,9 +1,9 @@
 import type { ScheduledProcess } from '@chagok/contract';
 import { type Day, type IsoDate, toDay } from '../days';
 import type { Schedule } from '../plan/schedule';
-import { crewCalendar, type WorkCalendar } from '../workCalendar';
+import type { WorkCalendar } from '../workCalendar';
 import { isAccepted } from './acceptance';
-import { isStarted } from './dated';
+import { crewCanStart, isStarted } from './dated';
 import { byDate, defaultOrder, keptOrder } from './keptOrder';
 import { followersOf, obstacleOf, onFirstValidDay, type Site } from './obstacles';
 import type { Occasion } from './policy';
@@ -37,11 +37,6 @@ function intendedOrder(
 export function shifted(start: IsoDate, from: IsoDate, to: IsoDate, calendar: WorkCalendar): Day {
   const offset = calendar.workDaysBetween(toDay(from), toDay(start));
   return calendar.addWorkDays(calendar.firstWorkDay(toDay(to)), offset);
-}
-
-function crewCanStart(process: Process, calendar: WorkCalendar): boolean {
-  const { start, freeFrom } = process;
-  return start >= (freeFrom ?? start) && crewCalendar(process, calendar).isWorkDay(toDay(start));
 }
 
 export function pushLater(
@@ -85,10 +80,11 @@ export function pushLater(
   function placed(process: Process): Process {
     const from = (day: Day, others = settled): Process =>
       onFirstValidDay(process, day, others, site, calendar);
-    if (process.id === newId) {
+    const inGapFrom = (day: Day): Process => {
       const followers = followersOf(process, order);
-      return from(firstOpenDay, [...settled, ...waiting.filter(({ id }) => !followers.has(id))]);
-    }
+      return from(day, [...settled, ...waiting.filter(({ id }) => !followers.has(id))]);
+    };
+    if (process.id === newId) return inGapFrom(firstOpenDay);
     if (process.id === moved?.id) {
       const passed = before.processes[moved.index] ?? process;
       const first = from(Math.max(firstOpenDay, toDay(passed.start)));
@@ -99,8 +95,13 @@ export function pushLater(
         Math.max(firstOpenDay, shifted(process.start, before.startDate, startDate, calendar)),
       );
     }
-    const stays =
-      crewCanStart(process, calendar) && !settled.some((it) => hasGotInTheWay(it, process));
+    const canStart = crewCanStart(process, calendar);
+    if (!canStart && earlier.get(process.id)?.pinnedStart) {
+      // Only its pin held it on a day off. Unpinning moves no other crew if that can be helped.
+      const inGap = inGapFrom(toDay(process.start));
+      if (![...settled, ...waiting].some((it) => hasGotInTheWay(inGap, it))) return inGap;
+    }
+    const stays = canStart && !settled.some((it) => hasGotInTheWay(it, process));
     return stays ? process : from(toDay(process.start));
   }
 

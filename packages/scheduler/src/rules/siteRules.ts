@@ -59,6 +59,11 @@ export function meet(first: Process, second: Process): boolean {
   return first.start <= second.end && second.start <= first.end;
 }
 
+/** No rule reaches a process from work that is over, wait and all, before it begins. */
+export function isClearOf(process: Process, earlier: Process): boolean {
+  return earlier.end < process.start && earlier.waitUntil <= process.start;
+}
+
 export function entersWait(process: Process, curing: Process): boolean {
   return (
     process.end > curing.end && process.start < curing.waitUntil && waitKeepsOut(curing, process)
@@ -80,6 +85,7 @@ export interface Breach {
 
 /** The rule that a process breaks against another, if any. It is what the user is warned of. */
 export function breachOf(process: Process, other: Process): Breach | null {
+  if (isClearOf(process, other)) return null;
   // Two crews that have both begun are past warning about, apart from a cure.
   const bothBegan = isStarted(process) && isStarted(other);
   const isNeeded = needs(process, other);
