@@ -61,7 +61,12 @@ async function signedInRoutes(api: Api): Promise<void> {
 }
 
 async function apiRoutes(api: Api, options: ServerOptions): Promise<void> {
-  await api.register(compress, { globalDecompression: false, encodings: ['gzip'] });
+  await api.register(compress, {
+    globalDecompression: false,
+    encodings: ['gzip'],
+    // Ids hardly compress, so the usual level 6 takes twice as long to save 7% more.
+    zlibOptions: { level: 3 },
+  });
   if (options.rateLimitPerMinute) await rateLimits(api, options.rateLimitPerMinute);
   api.register(signInRoutes, { allowExpoGo: options.isStandIn === true });
   api.register(sharedPageRoutes).register(deletionPageRoutes).register(signedInRoutes);

@@ -5,13 +5,22 @@ import { changesSchema, ITEM_KINDS, LIMITS } from '@chagok/contract';
 import { expect, test } from 'vitest';
 import { PAGE_ROWS } from '../src/database/pages';
 import { readChanges } from '../src/services/changes';
+import { readSharedDefects } from '../src/services/sharedDefects';
 import { Client } from '../testing/client';
 import { furnish } from '../testing/furnish';
+import { send } from '../testing/signIn';
 import { furnishedBackend, signedIn, startCommand } from './support/backend';
 import { addCopies, fill } from './support/fill';
 
 const NOTES = '가'.repeat(LIMITS.notesLength);
 const NEVER = '2099-01-01T00:00:00.000Z';
+
+async function addDefects(db, row, count) {
+  const ids = await addCopies(db, 'defects', row, count);
+  const photos = ids.map((id) => ({ defectId: id, position: 0, photoId: id, userId: row.userId }));
+  await db.insertInto('defectPhotos').values(photos).execute();
+  return ids;
+}
 
 /** Copies each of a furnished plan's records up to its limit, with the longest text. */
 async function fillPlan(db, planId) {
@@ -21,10 +30,7 @@ async function fillPlan(db, planId) {
   );
   await addCopies(db, 'expenses', { ...expense, memo: NOTES }, LIMITS.expensesPerPlan - 1);
   const long = { ...defect, notes: NOTES };
-  const defectIds = await addCopies(db, 'defects', long, LIMITS.defectsPerPlan - 1);
-  const { userId } = defect;
-  const photos = defectIds.map((id) => ({ defectId: id, position: 0, photoId: id, userId }));
-  await db.insertInto('defectPhotos').values(photos).execute();
+  const defectIds = await addDefects(db, long, LIMITS.defectsPerPlan - 1);
   const wide = { ...link, defectIds: JSON.stringify(defectIds) };
   await addCopies(db, 'shares', wide, LIMITS.linksPerUser / LIMITS.plans - 1, (id) => ({
     id: id.slice(-22),
@@ -47,7 +53,10 @@ test('a server with a 128 MB heap gives a full account whole, while stalled read
   const stall = async (path) => (await once(get(url + path, { headers }), 'response'))[0];
 
   const expenses = `/plans/${plan.id}/expenses`;
-  const stalled = await Promise.all([expenses, expenses, ...Array(4).fill('/changes')].map(stall));
+  const wide = (await owner.ok('GET', '/shares')).find(({ defectIds }) => defectIds.length > 1);
+  const pages = Array(16).fill(`/s/${wide.token}`);
+  const paths = [expenses, expenses, ...Array(4).fill('/changes'), ...pages];
+  const stalled = await Promise.all(paths.map(stall));
   await furnish(await signedIn(url, 'Neighbour'));
   const changes = changesSchema.parse(await new Client(url, owner.token).ok('GET', '/changes'));
 
@@ -108,4 +117,41 @@ test('a long answer breaks off if its account is erased meanwhile', async () => 
   await owner.ok('DELETE', '/me');
 
   await expect(rest()).rejects.toThrow('no longer exists');
+});
+
+/** A link to three pages of defects, of which the second was deleted. */
+async function longLink() {
+  const backend = await furnishedBackend();
+  const { db } = backend;
+  const row = await db.selectFrom('defects').selectAll().executeTakeFirst();
+  const ids = await addDefects(db, row, 2 * PAGE_ROWS + 1);
+  await db
+    .updateTable('shares')
+    .set({ defectIds: JSON.stringify(ids) })
+    .execute();
+  await db.deleteFrom('defects').where('id', 'in', ids.splice(PAGE_ROWS, PAGE_ROWS)).execute();
+  return { ...backend, ids };
+}
+
+test('a long link shows each defect that is left once, in the chosen order', async () => {
+  const { api, visitor, share, ids } = await longLink();
+  const path = `/s/${share.token}`;
+
+  const html = await visitor.ok('GET', path);
+  const asJson = await send(api, path, { headers: { accept: 'application/json' } });
+
+  expect(html).toContain(`${ids.length} defects`);
+  expect(html.match(/(?<=href="\S+\/photos\/)[\w-]+/g)).toEqual(ids);
+  expect(html).toMatch(/<\/html>$/);
+  expect((await asJson.json()).defects.map(({ id }) => id)).toEqual(ids);
+});
+
+test('a long link that is revoked while it is read shows no more', async () => {
+  const { api, owner, share } = await longLink();
+  const { defects } = await readSharedDefects(api.context, share.token);
+  expect((await defects.next()).value).toHaveLength(PAGE_ROWS);
+
+  await owner.ok('DELETE', `/shares/${share.token}`);
+
+  await expect(defects.next()).rejects.toThrow('This link has expired');
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { changesSchema } from '@chagok/contract';
 import { describe, expect, test } from 'vitest';
-import { newDefect, newExpense, newPlan, newSave } from '../testing/samples';
+import { newDefect, newExpense, newPlan, newSave, plainJpeg } from '../testing/samples';
 import { furnishedBackend, refusal } from './support/backend';
 
 const NOTHING = {
@@ -57,6 +57,19 @@ describe('changes', () => {
         { kind: 'share', id: share.token },
       ],
     });
+  });
+
+  test('a photo that a defect names is listed as missing, past any cursor, until it is up', async () => {
+    const { owner, plan } = await furnishedBackend();
+    const photoId = randomUUID();
+    await owner.ok('POST', `/plans/${plan.id}/defects`, newDefect([`/photos/${photoId}`]));
+    const { cursor } = await owner.ok('GET', '/changes');
+    await owner.ok('PATCH', '/me', { notificationsOn: true });
+    const missing = async () => (await owner.ok('GET', `/changes?cursor=${cursor}`)).missingPhotos;
+
+    expect(await missing()).toEqual([photoId]);
+    await owner.upload(await plainJpeg(), photoId);
+    expect(await missing()).toEqual([]);
   });
 
   test('a cursor from another account, from the future or from nowhere gives everything', async () => {

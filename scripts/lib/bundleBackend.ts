@@ -10,7 +10,7 @@ export async function bundleBackend(
     entryPoints,
     outdir,
     bundle: true,
-    // The S3 and PostgreSQL clients stay in files of their own, read only when they are configured.
+    // The S3 client and each command stay in files of their own, read only when they are used.
     splitting: true,
     platform: 'node',
     format: 'esm',

@@ -37,10 +37,24 @@ export async function readList<Item>(
 ): Promise<List<Item>> {
   let items = await read({});
   async function* pages(): AsyncGenerator<Item[]> {
-    while (items.length > 0) {
-      yield items;
-      items = await read({ after: items.at(-1) });
-    }
+    yield items;
+    while (items.length === PAGE_ROWS) yield (items = await read({ after: items.at(-1) }));
   }
   return items.length < PAGE_ROWS ? items : pages();
+}
+
+/** Those of `ids` that `read` finds, in that order. Past one page, each is read when asked for. */
+export async function readByIds<Item extends { id: string }>(
+  ids: string[],
+  read: (ids: string[]) => Promise<Item[]>,
+): Promise<List<Item>> {
+  async function pageFrom(first: number): Promise<Item[]> {
+    const wanted = ids.slice(first, first + PAGE_ROWS);
+    const found = new Map((await read(wanted)).map((item) => [item.id, item]));
+    return wanted.flatMap((id) => found.get(id) ?? []);
+  }
+  async function* pages(): AsyncGenerator<Item[]> {
+    for (let first = 0; first < ids.length; first += PAGE_ROWS) yield pageFrom(first);
+  }
+  return ids.length <= PAGE_ROWS ? pageFrom(0) : pages();
 }

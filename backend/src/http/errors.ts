@@ -11,7 +11,7 @@ const UNREACHABLE =
 const PG_CONNECTION_LOST =
   /^(Connection terminated|Client has encountered|timeout exceeded|Query read timeout)/;
 
-export function toRefusal(error: FastifyError): Refusal {
+function toRefusal(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
   const { code = '', statusCode = 500, message, validationContext } = error;
   if (hasZodFastifySchemaValidationErrors(error)) {

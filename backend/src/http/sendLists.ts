@@ -1,35 +1,30 @@
-import { Readable } from 'node:stream';
 import type { FastifyReply } from 'fastify';
+import { JsonText } from '../database/JsonText';
+import type { List } from '../database/pages';
+import { listPart, sendParts, type Part } from './sendParts';
 
-function isPaged(value: unknown): value is AsyncIterable<unknown[]> {
-  return Symbol.asyncIterator in Object(value);
+function isList(value: unknown): value is List<unknown> {
+  return Array.isArray(value) || Symbol.asyncIterator in Object(value);
 }
 
-function holdsPages(value: unknown): value is object {
-  return isPaged(value) || (value instanceof Object && Object.values(value).some(isPaged));
+function jsonOf(value: unknown): string {
+  return value instanceof JsonText ? value.text : JSON.stringify(value);
 }
 
-async function* jsonParts(value: unknown): AsyncGenerator<string> {
-  if (!holdsPages(value)) return yield JSON.stringify(value);
-  let before = isPaged(value) ? '[' : '{';
-  if (isPaged(value)) {
-    for await (const page of value) {
-      yield before + JSON.stringify(page).slice(1, -1);
-      before = ',';
-    }
-    return yield ']';
-  }
-  for (const [name, field] of Object.entries(value)) {
-    yield `${before}${JSON.stringify(name)}:`;
-    yield* jsonParts(field);
-    before = ',';
-  }
-  yield '}';
+function valueParts(value: unknown): Part[] {
+  return isList(value) ? ['[', listPart(value, jsonOf, ','), ']'] : [jsonOf(value)];
 }
 
-/** Sends a `List`, or an object of them, as one JSON text. Long ones go at the reader's pace. */
-export function sendLists(reply: FastifyReply, value: unknown): FastifyReply {
-  if (!holdsPages(value)) return reply.send(value);
-  const json = Readable.from(jsonParts(value), { objectMode: false });
-  return reply.type('application/json; charset=utf-8').send(json);
+function objectParts(object: object): Part[] {
+  const fields = Object.entries(object).flatMap(([name, value], index) => [
+    `${index > 0 ? ',' : ''}${jsonOf(name)}:`,
+    ...valueParts(value),
+  ]);
+  return ['{', ...fields, '}'];
+}
+
+/** Sends a `List`, or an object that holds some, as one JSON text. */
+export function sendLists(reply: FastifyReply, value: object): FastifyReply {
+  reply.type('application/json; charset=utf-8');
+  return sendParts(reply, isList(value) ? valueParts(value) : objectParts(value));
 }

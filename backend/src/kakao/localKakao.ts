@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { LIMITS, textSchema } from '@chagok/contract';
 import formbody from '@fastify/formbody';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Api } from '../http/Api';
 import { bearerToken } from '../http/authentication';
@@ -23,6 +23,8 @@ export const ANY_NAME_ROUTES = [`${PREFIX}/oauth/authorize`, CALLBACK_PATH];
 const nameSchema = textSchema(LIMITS.labelLength).min(1);
 const authorizeSchema = z.object({ redirect_uri: z.string(), state: z.string() });
 
+type Authorize = z.infer<typeof authorizeSchema>;
+
 const encode = (name: string): string => Buffer.from(name).toString('base64url');
 const decode = (code: string): string => Buffer.from(code, 'base64url').toString();
 
@@ -42,13 +44,22 @@ export function localKakaoClient(api: Api): KakaoClient {
 
 function callback(
   { origin }: FastifyRequest,
-  { redirect_uri, state }: z.infer<typeof authorizeSchema>,
+  { redirect_uri, state }: Authorize,
   answer: { code: string } | { error: string },
 ): string {
   if (redirect_uri !== origin + CALLBACK_PATH) {
     throw new Refusal('invalid', 'redirect_uri: is not registered', 'redirect_uri');
   }
   return `${redirect_uri}?${new URLSearchParams({ ...answer, state })}`;
+}
+
+function askName(reply: FastifyReply, query: Authorize, refusedName?: string): FastifyReply {
+  return sendPage(reply, localSignInPage, {
+    action: reply.request.url,
+    cancelUrl: callback(reply.request, query, { error: 'access_denied' }),
+    name: refusedName ?? '',
+    invalid: refusedName !== undefined,
+  });
 }
 
 interface LocalKakaoOptions {
@@ -64,29 +75,17 @@ export async function localKakaoRoutes(api: Api, { onlyNames }: LocalKakaoOption
     const onlyName = onlyNames?.[languageOf(request)];
     if (onlyName)
       return reply.redirect(callback(request, request.query, { code: encode(onlyName) }));
-    const cancelUrl = callback(request, request.query, { error: 'access_denied' });
-    return sendPage(reply, localSignInPage, {
-      action: request.url,
-      cancelUrl,
-      name: '',
-      invalid: false,
-    });
+    return askName(reply, request.query);
   });
 
   api.post(
     `${PREFIX}/oauth/authorize`,
     { schema: { ...authorize, body: z.object({ name: z.string() }) } },
     (request, reply) => {
-      const { query, body, url } = request;
+      const { query, body } = request;
       const { data: name } = nameSchema.safeParse(body.name);
       if (name) return reply.redirect(callback(request, query, { code: encode(name) }), 303);
-      const cancelUrl = callback(request, query, { error: 'access_denied' });
-      return sendPage(reply.code(400), localSignInPage, {
-        action: url,
-        cancelUrl,
-        name: body.name,
-        invalid: true,
-      });
+      return askName(reply.code(400), query, body.name);
     },
   );
 

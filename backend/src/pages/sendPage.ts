@@ -1,5 +1,6 @@
 import { Eta } from 'eta';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { sendParts, type Part } from '../http/sendParts';
 import { LANGUAGES, MESSAGES, type Language, type Messages } from './messages';
 import { STYLES } from './styles';
 
@@ -8,7 +9,7 @@ export type Page<Data> = (
   data: Data,
   t: Messages,
   language: Language,
-) => { title: string; main: string; preview?: string };
+) => { title: string; main: string | Part[]; preview?: string };
 
 const eta = new Eta({ autoEscape: true, rmWhitespace: true });
 
@@ -18,7 +19,7 @@ export function template(source: string): (data: object) => string {
   return (data) => eta.render(compiled, data);
 }
 
-const frame = template(`<!doctype html>
+const opening = template(`<!doctype html>
 <html lang="<%= it.language %>">
 <head>
   <meta charset="utf-8">
@@ -35,9 +36,9 @@ const frame = template(`<!doctype html>
 </head>
 <body>
   <header><div><%= it.product %></div></header>
-  <main><%~ it.main %></main>
-</body>
-</html>`);
+  <main>`);
+
+const CLOSING = '</main></body></html>';
 
 const NO_SCRIPTS = [
   "default-src 'none'",
@@ -55,8 +56,10 @@ export function languageOf(request: FastifyRequest): Language {
 export function sendPage<Data>(reply: FastifyReply, page: Page<Data>, data: Data): FastifyReply {
   const language = languageOf(reply.request);
   const t = MESSAGES[language];
-  return reply
+  const { main, ...head } = page(data, t, language);
+  reply
     .type('text/html; charset=utf-8')
-    .headers({ 'cache-control': 'no-store', 'content-security-policy': NO_SCRIPTS })
-    .send(frame({ ...page(data, t, language), language, product: t.product, styles: STYLES }));
+    .headers({ 'cache-control': 'no-store', 'content-security-policy': NO_SCRIPTS });
+  const before = opening({ ...head, language, product: t.product, styles: STYLES });
+  return sendParts(reply, [before, main, CLOSING].flat());
 }

@@ -1,19 +1,10 @@
-import {
-  defectCreateSchema,
-  defectPatchSchema,
-  defectSchema,
-  idSchema,
-  type Defect,
-} from '@chagok/contract';
+import { defectCreateSchema, defectPatchSchema, defectSchema, idSchema } from '@chagok/contract';
 import { z } from 'zod';
-import { readList } from '../database/pages';
 import type { Api } from '../http/Api';
-import { sendLists } from '../http/sendLists';
 import { createDefect, deleteDefect, listDefects, updateDefect } from '../services/defects';
-import { requireOwn } from '../services/records';
 import { write } from '../services/write';
 import { planParams } from './plans';
-import { noContent, sendWritten, written } from './replies';
+import { noContent, sendPlanList, sendWritten, written } from './replies';
 
 const params = planParams.extend({ defectId: idSchema });
 
@@ -30,13 +21,7 @@ export async function defectRoutes(api: Api): Promise<void> {
         response: { 200: z.array(defectSchema) },
       },
     },
-    async ({ caller: { userId }, params: { id } }, reply) => {
-      await requireOwn({ db, userId }, { kind: 'plan', id });
-      return sendLists(
-        reply,
-        await readList<Defect>((page) => listDefects(db, { userId, planId: id }, page)),
-      );
-    },
+    ({ params: { id } }, reply) => sendPlanList(reply, id, listDefects),
   );
 
   api.post(

@@ -1,19 +1,10 @@
-import {
-  expenseCreateSchema,
-  expensePatchSchema,
-  expenseSchema,
-  idSchema,
-  type Expense,
-} from '@chagok/contract';
+import { expenseCreateSchema, expensePatchSchema, expenseSchema, idSchema } from '@chagok/contract';
 import { z } from 'zod';
-import { readList } from '../database/pages';
 import type { Api } from '../http/Api';
-import { sendLists } from '../http/sendLists';
 import { createExpense, deleteExpense, listExpenses, updateExpense } from '../services/expenses';
-import { requireOwn } from '../services/records';
 import { write } from '../services/write';
 import { planParams } from './plans';
-import { noContent, sendWritten, written } from './replies';
+import { noContent, sendPlanList, sendWritten, written } from './replies';
 
 const params = planParams.extend({ expenseId: idSchema });
 
@@ -30,13 +21,7 @@ export async function expenseRoutes(api: Api): Promise<void> {
         response: { 200: z.array(expenseSchema) },
       },
     },
-    async ({ caller: { userId }, params: { id } }, reply) => {
-      await requireOwn({ db, userId }, { kind: 'plan', id });
-      return sendLists(
-        reply,
-        await readList<Expense>((page) => listExpenses(db, { userId, planId: id }, page)),
-      );
-    },
+    ({ params: { id } }, reply) => sendPlanList(reply, id, listExpenses),
   );
 
   api.post(

@@ -9,16 +9,14 @@ import {
   type ItemPatch,
 } from '@chagok/contract';
 import { z } from 'zod';
-import { readList } from '../database/pages';
+import type { JsonText } from '../database/JsonText';
 import type { Api } from '../http/Api';
-import { sendLists } from '../http/sendLists';
 import type { Caller } from '../services/Context';
+import { changePayment } from '../services/paidSums';
 import { createItem, deleteItem, listItems, updateItem } from '../services/planItems';
-import { changePayment } from '../services/processes';
-import { requireOwn } from '../services/records';
 import { write, type Write } from '../services/write';
 import { planParams } from './plans';
-import { noContent, sendWritten, written } from './replies';
+import { noContent, sendPlanList, sendWritten, written } from './replies';
 
 const params = planParams.extend({ itemId: idSchema });
 
@@ -47,15 +45,10 @@ function routesOf(api: Api, kind: ItemKind): void {
         response: { 200: z.array(record) },
       },
     },
-    async ({ caller: { userId }, params: { id } }, reply) => {
-      await requireOwn({ db, userId }, { kind: 'plan', id });
-      return sendLists(
-        reply,
-        await readList<ItemOf[ItemKind]>((page) =>
-          listItems(db, kind, { userId, planId: id }, page),
-        ),
-      );
-    },
+    ({ params: { id } }, reply) =>
+      sendPlanList<JsonText<ItemOf[ItemKind]>>(reply, id, (db, selection, page) =>
+        listItems(db, kind, selection, page),
+      ),
   );
 
   api.post(

@@ -1,15 +1,17 @@
 import { idSchema, processPatchSchema, processSchema, scheduleSaveSchema } from '@chagok/contract';
 import { z } from 'zod';
 import type { Api } from '../http/Api';
+import { sendLists } from '../http/sendLists';
 import {
   listProcesses,
-  readScheduleJson,
-  saveSchedule,
+  listProcessTexts,
+  readSchedule,
   updateProcess,
 } from '../services/processes';
+import { saveSchedule } from '../services/saveSchedule';
 import { write } from '../services/write';
 import { planParams } from './plans';
-import { sendJsonText, sendWritten, written } from './replies';
+import { sendWritten, written } from './replies';
 
 export async function processRoutes(api: Api): Promise<void> {
   const { context } = api;
@@ -19,10 +21,8 @@ export async function processRoutes(api: Api): Promise<void> {
   api.get(
     '/plans/:id/processes',
     { schema: { summary: "List a plan's processes in rank order", params: planParams, response } },
-    async ({ caller: { userId }, params: { id } }, reply) => {
-      const json = await readScheduleJson({ db, userId }, id);
-      return sendJsonText(reply, json);
-    },
+    async ({ caller: { userId }, params: { id } }, reply) =>
+      sendLists(reply, await readSchedule({ db, userId }, id)),
   );
 
   api.put(
@@ -35,9 +35,9 @@ export async function processRoutes(api: Api): Promise<void> {
         response,
       },
     },
-    async ({ caller, params: { id }, body }) => {
+    async ({ caller, params: { id }, body }, reply) => {
       await write(context, caller, (tx) => saveSchedule(tx, id, body));
-      return listProcesses(db, { userId: caller.userId, planId: id });
+      return sendLists(reply, await listProcessTexts(db, { userId: caller.userId, planId: id }));
     },
   );
 

@@ -1,5 +1,9 @@
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
+import type { Database } from '../database/openDatabase';
+import { readList, type Page } from '../database/pages';
+import { sendLists } from '../http/sendLists';
+import { requireOwn, type Selection } from '../services/records';
 
 export const noContent = z.undefined().describe('No content');
 
@@ -19,6 +23,14 @@ export function sendWritten(
   return reply.code(record ? status : 204).send(record);
 }
 
-export function sendJsonText(reply: FastifyReply, json: string): FastifyReply {
-  return reply.type('application/json; charset=utf-8').send(json);
+/** Sends one of a plan's lists, if the plan is the caller's. */
+export async function sendPlanList<Item>(
+  reply: FastifyReply,
+  planId: string,
+  read: (db: Database, selection: Selection, page: Page<Item>) => Promise<Item[]>,
+): Promise<void> {
+  const { db } = reply.server.context;
+  const { userId } = reply.request.caller;
+  await requireOwn({ db, userId }, { kind: 'plan', id: planId });
+  await sendLists(reply, await readList<Item>((page) => read(db, { userId, planId }, page)));
 }

@@ -3,10 +3,11 @@ import type { FastifyError, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Api } from '../http/Api';
 import { refuse } from '../http/errors';
+import { sendLists } from '../http/sendLists';
 import { noticePage } from '../pages/noticePage';
 import { sendPage } from '../pages/sendPage';
 import { sharedDefectsPage } from '../pages/sharedDefectsPage';
-import { readSharedDefects, readSharedPhoto } from '../services/shares';
+import { readSharedDefects, readSharedPhoto } from '../services/sharedDefects';
 import { jpegResponse } from './photos';
 
 const params = z.object({ token: z.string() });
@@ -60,7 +61,9 @@ export async function sharedPageRoutes(api: Api): Promise<void> {
     },
     async (request, reply) => {
       const shared = await readSharedDefects(context, request.params.token);
-      return wantsJson(request) ? shared : sendPage(reply, sharedDefectsPage, shared);
+      if (!wantsJson(request)) return sendPage(reply, sharedDefectsPage, shared);
+      const { planName, expiresAt, defects } = shared;
+      return sendLists(reply, { planName, expiresAt, defects });
     },
   );
 

@@ -1,24 +1,30 @@
-import { ITEM_KINDS, type Changes } from '@chagok/contract';
+import { ITEM_KINDS, type Changes, type ItemKind, type RECORD_LISTS } from '@chagok/contract';
 import { instant } from '../clock';
+import type { JsonText } from '../database/JsonText';
 import { inSnapshot, type Database } from '../database/openDatabase';
-import { inOrder, readList, type List, type Page } from '../database/pages';
+import { inOrder, PAGE_ROWS, readList, type List, type Page } from '../database/pages';
 import { Refusal } from '../Refusal';
 import type { Caller, Context } from './Context';
-import { listDefects, listMissingPhotos } from './defects';
+import { listMissingPhotos } from './defectPhotos';
+import { listDefects } from './defects';
 import { listExpenses } from './expenses';
 import { cursorOf, forkOf, versionOf } from './history';
 import { listOffDays } from './offDays';
 import { listItems } from './planItems';
 import { listPlans } from './plans';
-import { listProcesses } from './processes';
+import { listProcessTexts } from './processes';
 import { matching, type Selection } from './records';
 import { listActiveShares } from './shares';
 import { loadUserRow, toUser } from './users';
 
 type Deletion = Changes['deleted'][number];
 
+type StoredAsJson = (typeof RECORD_LISTS)['process' | ItemKind];
+
 type PagedChanges = {
-  [Name in keyof Changes]: Changes[Name] extends (infer Item)[] ? List<Item> : Changes[Name];
+  [Name in keyof Changes]: Changes[Name] extends (infer Item)[]
+    ? List<Name extends StoredAsJson ? JsonText<Item> : Item>
+    : Changes[Name];
 };
 
 function listDeletions(
@@ -70,7 +76,7 @@ export async function readChanges(
         if (!page.after) return read(trx, page);
         const items = await read(db, page);
         // If the account was erased meanwhile, the answer must break off and not look whole.
-        await loadUserRow(db, userId);
+        if (items.length < PAGE_ROWS) await loadUserRow(db, userId);
         return items;
       });
 
@@ -79,7 +85,7 @@ export async function readChanges(
       full,
       user: toUser(account),
       plans: await listPlans(trx, changed),
-      processes: await listProcesses(trx, changed),
+      processes: await listProcessTexts(trx, changed),
       expenses: await list((from, page) => listExpenses(from, changed, page)),
       defects: await list((from, page) => listDefects(from, changed, page)),
       shares: await list((from, page) => listActiveShares(from, changed, instant(clock), page)),

@@ -1,7 +1,6 @@
 import {
   LIMITS,
   patchedDefect,
-  photoIdOf,
   photoPathOf,
   type Defect,
   type DefectCreate,
@@ -11,7 +10,7 @@ import { sql } from 'kysely';
 import type { Database } from '../database/openDatabase';
 import { inOrder, type Page } from '../database/pages';
 import { Refusal } from '../Refusal';
-import { defectsNamingPhoto, trashPhotos } from './photoTrash';
+import { attachPhotos, trashPhotosOf } from './defectPhotos';
 import {
   bury,
   countOf,
@@ -60,50 +59,6 @@ export async function listDefects(
   }));
 }
 
-/** Any device that holds one of these can send it. */
-export async function listMissingPhotos(db: Database, userId: string): Promise<string[]> {
-  const rows = await db
-    .selectFrom('defects')
-    .innerJoin('defectPhotos', 'defectId', 'defects.id')
-    .leftJoin('photos', 'photos.id', 'photoId')
-    .select('photoId')
-    .where('defects.userId', '=', userId)
-    .where('photos.id', 'is', null)
-    .execute();
-  return rows.map(({ photoId }) => photoId);
-}
-
-async function attachPhotos(write: Write, defectId: string, photoPaths: string[]): Promise<void> {
-  const { db, userId, now } = write;
-  const photoIds = photoPaths.map(photoIdOf);
-  const foreign = await db
-    .selectFrom('photos')
-    .select('id')
-    .where('id', 'in', photoIds)
-    .where('userId', '!=', userId)
-    .executeTakeFirst();
-  if (foreign) {
-    const field = `photoPaths.${photoIds.indexOf(foreign.id)}`;
-    throw new Refusal('not_found', 'There is no such photo.', field);
-  }
-  // A photo taken off is kept for a while, since another device's queued edit may still name it.
-  await db
-    .updateTable('photos')
-    .set({ touchedAt: now, takenOffId: defectId })
-    .where(
-      'id',
-      'in',
-      db.selectFrom('defectPhotos').select('photoId').where('defectId', '=', defectId),
-    )
-    .where('userId', '=', userId)
-    .execute();
-  await db.deleteFrom('defectPhotos').where('defectId', '=', defectId).execute();
-  await db
-    .insertInto('defectPhotos')
-    .values(photoIds.map((photoId, position) => ({ defectId, position, photoId, userId })))
-    .execute();
-}
-
 export async function createDefect(
   write: Write,
   planId: string,
@@ -144,19 +99,9 @@ export async function updateDefect(
   }
 }
 
-/** Deletes the defects' rows, and their photos, past or present, that no other defect names. */
 export async function deleteDefectsWithPhotos(write: Write, selection: Selection): Promise<void> {
-  const { db, userId, now } = write;
-  const defectIds = db.selectFrom('defects').select('id').where(matching(selection));
-  const named = db.selectFrom('defectPhotos').select('photoId').where('defectId', 'in', defectIds);
-  await trashPhotos(db, now, (eb) =>
-    eb.and([
-      eb('userId', '=', userId),
-      eb.or([eb('id', 'in', named), eb('takenOffId', 'in', defectIds)]),
-      eb.not(eb.exists(defectsNamingPhoto(eb).where('defectId', 'not in', defectIds))),
-    ]),
-  );
-  await db.deleteFrom('defects').where(matching(selection)).execute();
+  await trashPhotosOf(write, selection);
+  await write.db.deleteFrom('defects').where(matching(selection)).execute();
 }
 
 export async function deleteDefect(write: Write, planId: string, id: string): Promise<void> {

@@ -10,33 +10,44 @@ import { createItem, deleteItem, updateItem } from './planItems';
 import { isUnused } from './records';
 import type { Write } from './write';
 
-// A process's `paidKrw` is the sum of its paid payments. A caller may read it, or set it.
-
-/** Its own, and those that its trade left behind when it was removed before. Oldest first. */
-export async function paymentsOf({ db }: Write, process: PlanProcess): Promise<Payment[]> {
-  const { id, planId } = process;
+/** Each process's own payments, and those that its trade left when it was removed. Oldest first. */
+export async function paymentsOf(
+  { db }: Write,
+  planId: string,
+  processes: PlanProcess[],
+): Promise<Map<PlanProcess, Payment[]>> {
+  const byProcess = new Map(processes.map((process): [PlanProcess, Payment[]] => [process, []]));
+  if (processes.length === 0) return byProcess;
+  const ids = processes.map(({ id }) => id);
   const present = db.selectFrom('processes').select('id').where('planId', '=', planId);
   const rows = await db
     .selectFrom('planItems')
     .select('json')
     .where((eb) => eb.and({ planId, kind: 'payment' }))
-    .where((eb) => eb('processId', '=', id).or('processId', 'not in', present))
+    .where((eb) => eb('processId', 'in', ids).or('processId', 'not in', present))
     .orderBy('createdAt')
     .orderBy('id')
     .execute();
-  return rows
-    .map(({ json }): Payment => JSON.parse(json))
-    .filter((payment) => processOfItem(payment, [process]));
+  for (const { json } of rows) {
+    const payment: Payment = JSON.parse(json);
+    const process = processOfItem(payment, processes);
+    if (process) byProcess.get(process)?.push(payment);
+  }
+  return byProcess;
 }
 
-/** More goes to the payment without a date; less comes off it first, and then off the newest. */
+/**
+ * Makes a process's paid payments add up to `paidKrw`. More goes to the payment without a date;
+ * less comes off it first, and then off the newest.
+ */
 export async function setPaidSum(
   write: Write,
   process: PlanProcess,
   paidKrw: number,
 ): Promise<void> {
   const place = { kind: 'payment', planId: process.planId } as const;
-  const paid = (await paymentsOf(write, process))
+  const [payments = []] = (await paymentsOf(write, process.planId, [process])).values();
+  const paid = payments
     .filter(({ isPaid }) => isPaid)
     .reverse()
     .sort((first, second) => Number(first.date !== null) - Number(second.date !== null));

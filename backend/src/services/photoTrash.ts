@@ -26,12 +26,19 @@ export function defectsNamingPhoto(
     .whereRef('defectPhotos.userId', '=', 'photos.userId');
 }
 
-/** Deletes photos' rows and notes their files for `emptyTrash`. Call it in a transaction. */
+/** Deletes photos' rows and notes their files for `emptyTrash`. Lock the account first. */
 export async function trashPhotos(trx: Database, now: string, which: PhotoFilter): Promise<void> {
-  const photos = await trx.deleteFrom('photos').where(which).returning('fileKey').execute();
-  for (const { fileKey } of photos) {
-    await trx.insertInto('photoTrash').values({ fileKey, dueAt: now }).execute();
-  }
+  await trx
+    .insertInto('photoTrash')
+    .columns(['fileKey', 'dueAt'])
+    .expression(
+      trx
+        .selectFrom('photos')
+        .select((eb) => ['fileKey', eb.val(now).as('dueAt')])
+        .where(which),
+    )
+    .execute();
+  await trx.deleteFrom('photos').where(which).execute();
 }
 
 /** Erases one batch of files that are due, and says whether there were any. */

@@ -8,7 +8,9 @@ import { PHOTO_SIZES, photoFileName } from './photoTrash';
 import { renderPhoto } from './renderPhoto';
 import { lockAccount } from './write';
 
-const noSuchPhoto = (): Refusal => new Refusal('not_found', 'There is no such photo.');
+export function noSuchPhoto(field?: string): Refusal {
+  return new Refusal('not_found', 'There is no such photo.', field);
+}
 
 async function isUploaded(db: Database, userId: string, id: string): Promise<boolean> {
   const photo = await db

@@ -5,6 +5,7 @@ import {
   type ItemOf,
   type ItemPatch,
 } from '@chagok/contract';
+import { JsonText } from '../database/JsonText';
 import type { Database } from '../database/openDatabase';
 import { inOrder, type Page } from '../database/pages';
 import { Refusal } from '../Refusal';
@@ -28,17 +29,17 @@ export interface ItemPlace<Kind extends ItemKind = ItemKind> {
 export async function listItems<Kind extends ItemKind>(
   db: Database,
   kind: Kind,
-  selection: Selection & { processId?: string },
-  page?: Page<ItemOf[Kind]>,
-): Promise<ItemOf[Kind][]> {
+  selection: Selection,
+  page?: Page<JsonText<ItemOf[Kind]>>,
+): Promise<JsonText<ItemOf[Kind]>[]> {
   const rows = await db
     .selectFrom('planItems')
     .select('json')
     .where(matching(selection))
     .where('kind', '=', kind as ItemKind)
-    .$call(inOrder(['createdAt', 'id'], page))
+    .$call(inOrder(['createdAt', 'id'], page && { after: page.after?.parse() }))
     .execute();
-  return rows.map(({ json }) => JSON.parse(json));
+  return rows.map(({ json }) => new JsonText(json));
 }
 
 function columnsOf(item: ItemOf[ItemKind]): { processId: string | null; json: string } {
@@ -73,7 +74,7 @@ export async function updateItem<Kind extends ItemKind>(
   for (const item of await listItems(write.db, kind, { planId, id })) {
     await write.db
       .updateTable('planItems')
-      .set({ ...columnsOf({ ...item, ...patch }), version: write.stamp.version })
+      .set({ ...columnsOf({ ...item.parse(), ...patch }), version: write.stamp.version })
       .where('id', '=', id)
       .execute();
   }

@@ -36,13 +36,15 @@ export interface Owner {
 /** Picks records by owner, plan or id. `since` keeps those changed after that account version. */
 export type Selection = ({ userId: string; planId?: string } | { planId: string }) & {
   id?: string;
+  ids?: string[];
   since?: number;
 };
 
-export function matching({ since, ...columns }: Selection): Expression<SqlBool> {
+export function matching({ ids, since, ...columns }: Selection): Expression<SqlBool> {
   const conditions = Object.entries(columns).map(
     ([column, value]) => sql`${sql.ref(column)} = ${value}`,
   );
+  if (ids) conditions.push(sql`id in (${sql.join(ids)})`);
   if (since !== undefined) conditions.push(sql`version > ${since}`);
   return sql<SqlBool>`${sql.join(conditions, sql` and `)}`;
 }
@@ -121,12 +123,12 @@ export async function bury({ db, stamp }: Write, kind: RecordKind, ids: string[]
 export async function countOf(
   db: Database,
   kind: RecordKind,
-  parent: { userId: string } | { planId: string },
+  selection: Selection,
 ): Promise<number> {
   const { count } = await db
     .selectFrom(TABLE_OF[kind])
     .select((eb) => eb.fn.countAll<number>().as('count'))
-    .where(matching(parent))
+    .where(matching(selection))
     .$if(sharesTable(kind), (query) => query.where(sql`kind`, '=', kind))
     .executeTakeFirstOrThrow();
   return count;

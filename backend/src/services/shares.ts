@@ -1,21 +1,13 @@
-import { LIMITS, photoIdOf, type Defect, type PhotoSize, type ShareLink } from '@chagok/contract';
-import { DAY, instant } from '../clock';
+import { LIMITS, type ShareLink } from '@chagok/contract';
+import { DAY } from '../clock';
 import type { Database } from '../database/openDatabase';
 import { inOrder, type Page } from '../database/pages';
 import type { ShareRow } from '../database/tables';
 import { Refusal } from '../Refusal';
 import { randomToken } from '../secrets';
 import type { Caller, Context } from './Context';
-import { listDefects } from './defects';
-import { readPhoto } from './photos';
 import { bury, isStillThere, matching, type Owner, type Selection } from './records';
 import { write, type Write } from './write';
-
-export interface SharedDefects {
-  planName: string;
-  expiresAt: string;
-  defects: Omit<Defect, 'planId'>[];
-}
 
 export const SHARE_TOKEN = /^[\w-]{22}$/;
 
@@ -117,7 +109,7 @@ export async function createShare(
         defectIds: JSON.stringify([...new Set(defectIds)]),
         writeId,
         createdAt: write.now,
-        expiresAt: instant(() => new Date(write.now), LIMITS.shareDays * DAY),
+        expiresAt: new Date(Date.parse(write.now) + LIMITS.shareDays * DAY).toISOString(),
       })
       .execute();
   });
@@ -132,53 +124,4 @@ export async function createShare(
 
 export async function revokeShare(write: Write, token: string): Promise<void> {
   if (await isStillThere(write, { kind: 'share', id: token })) await bury(write, 'share', [token]);
-}
-
-/** Expired, revoked and unknown links are refused alike. */
-async function liveShare(
-  { db, clock }: Context,
-  token: string,
-): Promise<ShareLink & { userId: string; planName: string }> {
-  const share =
-    SHARE_TOKEN.test(token) &&
-    (await db
-      .selectFrom('shares')
-      .innerJoin('plans', 'plans.id', 'shares.planId')
-      .selectAll('shares')
-      .select('plans.name as planName')
-      .where('shares.id', '=', token)
-      .where('expiresAt', '>', instant(clock))
-      .executeTakeFirst());
-  if (!share) throw new Refusal('link_expired', 'This link has expired');
-  return { ...toLink(share), userId: share.userId, planName: share.planName };
-}
-
-export async function readSharedDefects(context: Context, token: string): Promise<SharedDefects> {
-  const { planId, planName, expiresAt, defectIds } = await liveShare(context, token);
-  const ofPlan = new Map((await listDefects(context.db, { planId })).map((one) => [one.id, one]));
-  const defects = defectIds
-    .flatMap((id) => ofPlan.get(id) ?? [])
-    .map(({ id, type, location, notes, status, createdAt, photoPaths }) => ({
-      ...{ id, type, location, notes, status, createdAt },
-      photoPaths: photoPaths.map((path) => `/s/${token}/photos/${photoIdOf(path)}`),
-    }));
-  return { planName, expiresAt, defects };
-}
-
-export async function readSharedPhoto(
-  context: Context,
-  token: string,
-  photoId: string,
-  size: PhotoSize,
-): Promise<Buffer> {
-  const { userId, defectIds } = await liveShare(context, token);
-  const holders = await context.db
-    .selectFrom('defectPhotos')
-    .select('defectId')
-    .where('photoId', '=', photoId)
-    .execute();
-  if (!holders.some(({ defectId }) => defectIds.includes(defectId))) {
-    throw new Refusal('not_found', 'There is no such photo.');
-  }
-  return readPhoto(context, userId, photoId, size);
 }

@@ -4,10 +4,9 @@ import { instant } from '../clock';
 import type { Database } from '../database/openDatabase';
 import type { UserRow } from '../database/tables';
 import type { KakaoProfile } from '../kakao/kakaoClient';
-import { Refusal } from '../Refusal';
 import type { Context } from './Context';
 import { newEpoch } from './history';
-import { write, type Write } from './write';
+import { accountGone, write, type Write } from './write';
 
 export function toUser({ id, kakaoId, nickname, notificationsOn, createdAt }: UserRow): User {
   return { id, kakaoId, nickname, notificationsOn: notificationsOn === 1, createdAt };
@@ -15,7 +14,7 @@ export function toUser({ id, kakaoId, nickname, notificationsOn, createdAt }: Us
 
 export async function loadUserRow(db: Database, id: string): Promise<UserRow> {
   const row = await db.selectFrom('users').selectAll().where('id', '=', id).executeTakeFirst();
-  if (!row) throw new Refusal('account_deleted', 'This account no longer exists.');
+  if (!row) throw accountGone();
   return row;
 }
 

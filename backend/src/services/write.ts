@@ -13,6 +13,10 @@ export interface Write {
   now: string;
 }
 
+export function accountGone(): Refusal {
+  return new Refusal('account_deleted', 'This account no longer exists.');
+}
+
 /**
  * Holds the account's row until the transaction ends. One user's writes thus run one at a time on
  * any number of instances, so counts can be trusted and versions commit in order.
@@ -24,7 +28,7 @@ export async function lockAccount(trx: Database, userId: string): Promise<Moment
     .where('id', '=', userId)
     .returning(['version', 'epoch'])
     .executeTakeFirst();
-  if (!account) throw new Refusal('account_deleted', 'This account no longer exists.');
+  if (!account) throw accountGone();
   return account;
 }
 
