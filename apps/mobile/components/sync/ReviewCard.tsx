@@ -49,8 +49,10 @@ export function ReviewCard({
       ) : null}
       <View style={layout.row}>
         <Button
-          kind={isRemoval ? 'outlined' : 'danger'}
-          label={t(isRemoval ? 'sync.answer.keep' : 'common.discard')}
+          kind={isRemoval || standing ? 'outlined' : 'danger'}
+          label={t(
+            isRemoval ? 'sync.answer.keep' : standing ? 'sync.answer.keepNew' : 'common.discard',
+          )}
           onPress={isRemoval ? () => void withEngine((engine) => engine.discard(id)) : onDiscard}
           style={layout.fill}
         />

@@ -22,7 +22,7 @@ export function SyncSheet({ condition, onClose }: Props): ReactNode {
   const reviews = reviewsOf(useDeviceState((state) => state));
   const summary = useSyncSummary(condition);
   const [isSyncing, setSyncing] = useState(false);
-  const [doomed, setDoomed] = useState<readonly Review[]>([]);
+  const [discarding, setDiscarding] = useState<readonly Review[]>([]);
   // A write that is being retried is waiting again, and all is not yet well.
   const state = condition ?? (summary ? 'sending' : 'upToDate');
 
@@ -32,9 +32,9 @@ export function SyncSheet({ condition, onClose }: Props): ReactNode {
     setSyncing(false);
   };
   const discard = (): Promise<boolean> => {
-    setDoomed([]);
+    setDiscarding([]);
     return withEngine(async (engine) => {
-      for (const { id } of doomed) await engine.discard(id);
+      for (const { id } of discarding) await engine.discard(id);
     });
   };
 
@@ -52,7 +52,11 @@ export function SyncSheet({ condition, onClose }: Props): ReactNode {
       footer={
         <>
           {reviews.length > 1 ? (
-            <Button kind="danger" label={t('sync.discardAll')} onPress={() => setDoomed(reviews)} />
+            <Button
+              kind="danger"
+              label={t('sync.discardAll')}
+              onPress={() => setDiscarding(reviews)}
+            />
           ) : null}
           {condition ? <Button label={t('sync.syncNow')} busy={isSyncing} onPress={sync} /> : null}
           <Button kind="outlined" label={t('common.done')} onPress={onClose} />
@@ -64,15 +68,21 @@ export function SyncSheet({ condition, onClose }: Props): ReactNode {
         keyExtractor={({ id }) => id}
         contentContainerStyle={layout.stack}
         ListHeaderComponent={condition || reviews.length === 0 ? status : null}
-        renderItem={({ item }) => <ReviewCard review={item} onDiscard={() => setDoomed([item])} />}
+        renderItem={({ item }) => (
+          <ReviewCard review={item} onDiscard={() => setDiscarding([item])} />
+        )}
       />
-      {doomed.length > 0 ? (
+      {discarding.length > 0 ? (
         <ConfirmSheet
           title={t('sync.confirm.title')}
-          message={t('sync.confirm.message')}
+          message={t(
+            discarding.every(({ standing }) => standing)
+              ? 'sync.confirm.replaced'
+              : 'sync.confirm.message',
+          )}
           confirmLabel={t('common.discard')}
           onConfirm={discard}
-          onClose={() => setDoomed([])}
+          onClose={() => setDiscarding([])}
         />
       ) : null}
     </Sheet>

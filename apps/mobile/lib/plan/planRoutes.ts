@@ -1,6 +1,7 @@
 import type { Href } from 'expo-router';
 
-type PlanPage = 'schedule' | 'budget' | 'edit' | 'edit?then=back' | 'pick' | 'estimates';
+type PlanPage =
+  'schedule' | 'budget' | 'defects' | 'edit' | 'edit?then=back' | 'pick' | 'estimates';
 
 export function planRoute(planId: string, page: PlanPage): Href {
   return `/plan/${planId}/${page}`;

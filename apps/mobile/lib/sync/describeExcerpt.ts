@@ -30,7 +30,7 @@ function describeValue(field: string, value: unknown, { kind }: Excerpt, format:
     if (field === 'areaM2') return t('common.area', { area: value });
     return field.endsWith('Krw') ? format.krw(value) : String(value);
   }
-  if (field === 'removedPhotos') return t('defects.photos.count', { count: (value as []).length });
+  if (field === 'removedPhotos') return String((value as []).length);
   if (Array.isArray(value)) return value.map((date) => format.date(date)).join(', ');
   const text = String(value);
   const statuses = kind === 'defect' ? 'defects.statuses' : 'common.status';

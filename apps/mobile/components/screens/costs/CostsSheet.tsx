@@ -33,7 +33,7 @@ export function CostsSheet({ planId, processId, onClose }: Props): ReactNode {
           ]}
         />
       ) : (
-        <RemovedJobNotice {...props} />
+        <RemovedJobNotice account={account} />
       )}
       <OverpaidNotice {...props} />
       <QuoteList {...props} />

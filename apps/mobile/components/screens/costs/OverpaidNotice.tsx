@@ -2,7 +2,7 @@ import { LIMITS } from '@chagok/contract';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { replaceDetails } from '@/lib/costs/costActions';
+import { replaceDetails } from '@/lib/costs/replaceDetails';
 import { useFormat } from '@/lib/i18n/useFormat';
 import type { CostProps } from './costProps';
 

@@ -9,7 +9,7 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
-import { replaceDetails } from '@/lib/costs/costActions';
+import { replaceDetails } from '@/lib/costs/replaceDetails';
 import { dotted } from '@/lib/i18n/dotted';
 import { useFormat } from '@/lib/i18n/useFormat';
 import type { CostProps } from './costProps';

@@ -2,14 +2,15 @@ import { type ReactNode, useState } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { movePaidToExpenses } from '@/lib/costs/costActions';
 import { ifAddedAgain } from '@/lib/costs/keptRecords';
+import { paidAsExpenses } from '@/lib/costs/paidAsExpenses';
 import { isRemovalUnsaved, jobName } from '@/lib/costs/useJobAccounts';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { useScheduleView } from '@/lib/schedule/useScheduleView';
+import { commit } from '@/lib/store/commit';
 import type { CostProps } from './costProps';
 
-export function RemovedJobNotice({ planId, account }: CostProps): ReactNode {
+export function RemovedJobNotice({ account }: Pick<CostProps, 'account'>): ReactNode {
   const format = useFormat();
   const { t } = format;
   const { stored, today } = useScheduleView();
@@ -33,7 +34,7 @@ export function RemovedJobNotice({ planId, account }: CostProps): ReactNode {
           onClose={() => setConfirming(false)}
           onConfirm={() => {
             setConfirming(false);
-            void movePaidToExpenses(planId, account, name, today);
+            void commit({ writes: paidAsExpenses(account.payments, name, today) });
           }}
         />
       ) : null}

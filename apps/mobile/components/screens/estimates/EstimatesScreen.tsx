@@ -35,9 +35,9 @@ export function EstimatesScreen(): ReactNode {
   const [inputs] = useState(() => new Map<string, { focus: () => void } | null>());
   const back = planRoute(plan.id, 'schedule');
 
-  const shareText = (amount: number): string | false =>
+  const shareOfBudget =
     plan.budgetKrw > 0 &&
-    t('estimates.share', { percent: Math.round((amount * 100) / plan.budgetKrw) });
+    t('estimates.share', { percent: Math.round((sums.estimatesKrw * 100) / plan.budgetKrw) });
 
   return (
     <AutoSaveScope>
@@ -58,7 +58,7 @@ export function EstimatesScreen(): ReactNode {
       >
         <View style={layout.card}>
           <LargeAmount
-            label={dotted(t('estimates.total'), shareText(sums.estimatesKrw))}
+            label={dotted(t('estimates.total'), shareOfBudget)}
             value={krw(sums.estimatesKrw)}
           />
           <Meter share={sums.estimatesKrw / Math.max(1, plan.budgetKrw)} />

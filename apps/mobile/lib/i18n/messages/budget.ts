@@ -45,7 +45,7 @@ export const budget = defineMessages(
     unsavedNote: '저장한 일정 기준이에요. 바꾼 일정을 저장하면 남은 예산은 {{amount}}이에요.',
     count: '{{count}}건',
     empty: '아직 지출이 없어요',
-    emptyHint: '자재나 간식처럼 공정 비용에 들어가지 않는 비용을 적어 두세요.',
+    emptyHint: '자재나 간식처럼 어느 공정에도 속하지 않는 비용을 적어 두세요.',
     add: '지출 추가',
     edit: '지출 수정',
     limit: '지출은 계획마다 {{limit}}건까지 적을 수 있어요',

@@ -4,7 +4,7 @@ export const site = defineMessages(
   {
     crew: {
       title: 'Crew’s days',
-      usual: 'Saturdays, days away or a shared day',
+      usual: 'Set Saturdays, days away or a shared day',
       saturdays: 'Works Saturdays',
       daysOff: 'Works through weekends and holidays',
       daysOffHint: 'Every day from its pin on',
@@ -53,7 +53,7 @@ export const site = defineMessages(
   {
     crew: {
       title: '작업자 일정',
-      usual: '토요일 작업, 못 오는 날, 같은 날 작업',
+      usual: '토요일 작업, 못 오는 날, 같은 날 작업 설정',
       saturdays: '토요일에도 작업',
       daysOff: '주말과 공휴일에도 이어서 작업',
       daysOffHint: '고정한 날부터 매일 작업해요',

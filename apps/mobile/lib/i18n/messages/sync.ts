@@ -52,6 +52,7 @@ export const sync = defineMessages(
     confirm: {
       title: 'Discard for good?',
       message: 'What is shown here exists only on this device, and will be lost.',
+      replaced: 'The new value stays. The one that it replaced is kept nowhere else.',
     },
     kind: {
       user: 'Settings',
@@ -66,7 +67,13 @@ export const sync = defineMessages(
       tick: 'To-do',
       call: 'Call to a crew',
     },
-    answer: { restore: 'Restore', remove: 'Remove anyway', keep: 'Keep it', send: 'Send again' },
+    answer: {
+      restore: 'Restore',
+      remove: 'Remove anyway',
+      keep: 'Keep it',
+      keepNew: 'Keep new value',
+      send: 'Send again',
+    },
     standing: 'Now',
     showMore: 'Show {{count}} more',
     photosAdded: 'Photos added:',
@@ -130,7 +137,8 @@ export const sync = defineMessages(
       superseded: 'This device had this, and a later edit took its place.',
       removalUndone:
         'You removed this {{kind}} before seeing what another device entered, so it is still there.',
-      server_lost: 'The server went back to an earlier state. This device still has what it lost.',
+      server_lost:
+        'The server went back to an earlier state. This device still has what it lost, apart from any newer links: make those again.',
       old_copy:
         'These edits came back with this phone’s backup. They may be out of date, so they were not sent.',
       photo_limit:
@@ -216,6 +224,7 @@ export const sync = defineMessages(
     confirm: {
       title: '정말 버릴까요?',
       message: '여기 보이는 내용은 이 기기에만 있어서, 버리면 사라져요.',
+      replaced: '지금 값은 그대로 두고, 바뀌기 전 내용만 지워요. 다시 되살릴 수 없어요.',
     },
     kind: {
       user: '설정',
@@ -230,7 +239,13 @@ export const sync = defineMessages(
       tick: '할 일',
       call: '작업자 연락',
     },
-    answer: { restore: '되살리기', remove: '그래도 삭제', keep: '남겨 두기', send: '다시 보내기' },
+    answer: {
+      restore: '되살리기',
+      remove: '그래도 삭제',
+      keep: '남겨 두기',
+      keepNew: '지금 값 유지',
+      send: '다시 보내기',
+    },
     standing: '지금 값',
     showMore: '{{count}}건 더 보기',
     photosAdded: '넣은 사진:',
@@ -294,7 +309,8 @@ export const sync = defineMessages(
       superseded: '이 기기에 있던 내용이에요. 나중에 고친 내용으로 바뀌었어요.',
       removalUndone:
         '다른 기기에서 적은 아래 내용을 보기 전에 이 {{kind, object}} 삭제해서, 지우지 않고 남겨 두었어요.',
-      server_lost: '서버가 예전 상태로 돌아갔어요. 서버에서 사라진 내용이 이 기기에 남아 있어요.',
+      server_lost:
+        '서버가 예전 상태로 돌아갔어요. 사라진 내용은 이 기기에 남아 있어요. 그사이 만든 공유 링크는 다시 만들어 주세요.',
       old_copy: '휴대폰 백업에서 복원된 변경이에요. 오래된 내용일 수 있어 보내지 않았어요.',
       photo_limit:
         '다른 기기에서 올린 사진까지 {{photos}}장이 넘어요. 몇 장을 뺀 뒤 다시 시도해 주세요.',
