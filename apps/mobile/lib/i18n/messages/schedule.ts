@@ -111,7 +111,7 @@ export const schedule = defineMessages(
     tab: {
       timeline: '타임라인',
       calendar: '달력',
-      bars: '막대그래프',
+      bars: '공정표',
     },
     empty: '아직 고른 공정이 없어요',
     emptyHint: '필요한 공정을 고르면 순서대로 일정을 짜 드려요.',
