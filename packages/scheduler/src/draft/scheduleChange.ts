@@ -91,6 +91,18 @@ export function composeChanges(first: ScheduleChange, second: ScheduleChange): S
   };
 }
 
+/** The change with none of its starts before the one that is given for that process. */
+export function withStartsFrom<Change extends ScheduleChange>(
+  change: Change,
+  earliest: ReadonlyMap<string, IsoDate>,
+): Change {
+  const changed = Object.entries(change.changed).map(([id, fields]) => {
+    const start = earliest.get(id) ?? '';
+    return [id, fields.start && fields.start < start ? { ...fields, start } : fields];
+  });
+  return { ...change, changed: Object.fromEntries(changed) };
+}
+
 /** Both devices may have picked one trade. Neither side's choices or typed details are dropped. */
 function withAdded(processes: ScheduledProcess[], added: ScheduledProcess): ScheduledProcess[] {
   const same = processes.find(({ id }) => id === added.id);

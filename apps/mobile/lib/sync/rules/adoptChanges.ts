@@ -1,4 +1,4 @@
-import { type Changes, LIMITS, PROTOCOL_VERSION, type RecordKind } from '@chagok/contract';
+import { LIMITS, PROTOCOL_VERSION, type RecordKind } from '@chagok/contract';
 import {
   type DeviceState,
   filterMap,
@@ -52,19 +52,6 @@ function unreadAfter({ unread }: DeviceState, changes: ReadChanges): DeviceState
   return new Map([...still, ...changes.unread].map((it) => [it.id, it]));
 }
 
-function noticesAfter(state: DeviceState, { plans }: Changes): DeviceState['notices'] {
-  const ownRevisions = state.queue.map(
-    ({ write }) => write.type === 'saveSchedule' && write.body.revision,
-  );
-  const savedElsewhere = plans.filter(({ id, status, revision }) => {
-    const known = state.confirmed.plan.get(id);
-    const isNews = known && known.revision !== revision && !ownRevisions.includes(revision);
-    return isNews && status === 'saved' && !state.notices.has(id);
-  });
-  const notices = savedElsewhere.map(({ id }) => [id, 'savedElsewhere'] as const);
-  return notices.length === 0 ? state.notices : new Map([...state.notices, ...notices]);
-}
-
 /** Updates the server's copy from a refresh, which is null when nothing changed. It began after every accepted write. */
 export function adoptChanges(state: DeviceState, changes: ReadChanges | null): DeviceState {
   const unsettled = state.queue.filter((queued) => queued.state !== 'accepted');
@@ -81,6 +68,5 @@ export function adoptChanges(state: DeviceState, changes: ReadChanges | null): D
     protocol: changes.full ? PROTOCOL_VERSION : state.protocol,
     unread: unreadAfter(state, changes),
     queue: unsettled.map((it) => (hasRoom && isOverPlanLimit(it) ? asWaiting(it) : it)),
-    notices: noticesAfter(state, changes),
   };
 }

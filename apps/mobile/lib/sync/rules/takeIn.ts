@@ -4,15 +4,17 @@ import { uploadIdsOf } from '@/lib/store/queuedWrite';
 import type { Write } from '@/lib/store/write';
 import { adoptChanges } from './adoptChanges';
 import { keepReplaced, undoBlindDeletes, undoBlindRemovals } from './crossings';
+import { mergeExcerpts } from './excerpts';
 import { widerFinderOf } from './finder';
 import type { Stamps } from './keep';
 import { withholdLost } from './lostHistory';
 import { newsBeneath, newsIn } from './news';
 import { keepOrphanedDrafts, keepOrphanedEdits } from './orphans';
 import type { ReadChanges } from './readChanges';
+import { noteSavesElsewhere } from './savedElsewhere';
 import { takeBackSaves } from './takeBackSaves';
 import { tidy } from './tidy';
-import { yieldWithheld } from './withheld';
+import { beneathResent, yieldWithheld } from './withheld';
 
 export interface Refresh {
   /** Null when nothing changed. */
@@ -66,10 +68,11 @@ export function takeIn(before: DeviceState, refresh: Refresh, stamps: Stamps): D
   if (latest) {
     const hasUnsent = state.queue.length > 0 || [...state.drafts.values()].some((it) => it.change);
     const news = hasUnsent ? newsIn(latest, before) : [];
+    state = noteSavesElsewhere(state, before, latest);
     state = yieldWithheld(state, latest, keeping);
     state = undoBlindDeletes(state, news, keeping);
     state = undoBlindRemovals(state, news, keeping);
-    state = keepReplaced(state, news, keeping);
+    state = keepReplaced(state, mergeExcerpts([...news, ...beneathResent(state, latest)]), keeping);
     state = keepOrphanedEdits(state, before, forms, keeping);
   }
   if (staleId) {

@@ -1,12 +1,15 @@
-import type { Changes } from '@chagok/contract';
+import { type Changes, PROCESS_DEFAULTS } from '@chagok/contract';
 import type { DeviceState } from '@/lib/store/deviceState';
+import type { Excerpt } from '@/lib/store/kept';
 import { isCreate, isDelete, isWithheld, type QueuedWrite, refOf } from '@/lib/store/queuedWrite';
+import { actionOf } from '@/lib/store/write';
 import {
   ENTERED_FIELDS,
   excerptsOf,
   keyOfRef,
   lackedBy,
   mergeExcerpts,
+  replacedBy,
   valuesOf,
 } from './excerpts';
 import { keepFields, type Keeping } from './keep';
@@ -60,4 +63,21 @@ export function yieldWithheld(state: DeviceState, changes: Changes, keeping: Kee
     },
     { ...state, queue: state.queue.filter((queued) => !overtaken.has(queued)) },
   );
+}
+
+/**
+ * What an edit that is being sent again would overwrite, on a record that has been written since.
+ * That is no news if another device chose to keep the very value that the restore brought back.
+ */
+export function beneathResent({ queue }: DeviceState, changes: Changes): Excerpt[] {
+  const resent = queue
+    .filter(({ isResent, write }) => isResent && actionOf(write) === 'update')
+    .flatMap(({ write }) => excerptsOf(write));
+  const patches = new Map(mergeExcerpts(resent).map((it) => [keyOfRef(it), it.values]));
+  return recordsIn(changes).flatMap(({ record, ...ref }) => {
+    const patch = patches.get(keyOfRef(ref));
+    if (!patch) return [];
+    const entered = ref.kind === 'process' ? lackedBy(PROCESS_DEFAULTS, record) : record;
+    return { ...ref, values: replacedBy(patch, entered) };
+  });
 }

@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { Client } from '@chagok/backend/testing';
 import { photoPathOf } from '@chagok/contract';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { newDefect, newExpense, PHOTO, scheduleOn, withHouseholds } from './support/household';
 import { copyAccount, forgetAccount } from './support/serverCopy';
 
@@ -168,20 +168,58 @@ test.each(['resent', 'withheld'])(
   },
 );
 
-test('a replaced value that a restore brings back is not overwritten unseen', async () => {
-  const { wire, phone, tablet, server, planId } = await newHousehold();
-  await tablet.write({ type: 'updatePlan', planId, body: { name: 'Theirs' } });
-  await tablet.sync();
-  const putBack = await copyAccount(wire.api, phone.session.user.id);
-  await phone.write({ type: 'updatePlan', planId, body: { name: 'Mine' } });
-  for (const device of [phone, tablet]) await device.sync();
-  await setTimeout(5).then(putBack);
-  for (const device of [phone, tablet]) await device.sync();
+describe('a replaced value that a restore brings back is not overwritten unseen', () => {
+  /** The phone has let its lost edit go, and the tablet still offers to send it again. */
+  async function discardedOnPhone() {
+    const { wire, phone, tablet, server, planId } = await newHousehold();
+    await tablet.write({ type: 'updatePlan', planId, body: { name: 'Theirs' } });
+    await tablet.sync();
+    const putBack = await copyAccount(wire.api, phone.session.user.id);
+    await phone.write({ type: 'updatePlan', planId, body: { name: 'Mine' } });
+    for (const device of [phone, tablet]) await device.sync();
+    await setTimeout(5).then(putBack);
+    for (const device of [phone, tablet]) await device.sync();
+    await phone.answer('discard');
+    return { tablet, nameOnServer: async () => (await server.ok('GET', '/changes')).plans[0].name };
+  }
 
-  await phone.answer('discard');
-  await tablet.sync();
-  expect((await server.ok('GET', '/changes')).plans).toMatchObject([{ name: 'Theirs' }]);
-  expect(tablet.reviews).toMatchObject([
-    { cause: 'superseded', excerpts: [{ values: { name: 'Mine' } }], standing: { name: 'Theirs' } },
-  ]);
+  test('when the other device refreshes first', async () => {
+    const { tablet, nameOnServer } = await discardedOnPhone();
+    await tablet.sync();
+    expect(await nameOnServer()).toBe('Theirs');
+    expect(tablet.reviews).toMatchObject([
+      {
+        cause: 'superseded',
+        excerpts: [{ values: { name: 'Mine' } }],
+        standing: { name: 'Theirs' },
+      },
+    ]);
+  });
+
+  test('when it sends the lost edit again first', async () => {
+    const { tablet, nameOnServer } = await discardedOnPhone();
+    await tablet.answer('retry');
+    expect(await nameOnServer()).toBe('Mine');
+    expect(tablet.reviews).toMatchObject([
+      { cause: 'replaced', excerpts: [{ values: { name: 'Theirs' } }], standing: { name: 'Mine' } },
+    ]);
+  });
 });
+
+test.each([
+  [false, []],
+  [true, ['savedElsewhere']],
+])(
+  'a restore is taken for another device’s save only if there was one: %s',
+  async (saves, notices) => {
+    const { phone, tablet, planId, rollBack } = await backedUp();
+    const [mine, theirs] = [scheduleOn(phone, planId), scheduleOn(tablet, planId)];
+    await mine.pin('flooring', '2027-06-01');
+    await mine.save();
+    await phone.sync();
+    await rollBack();
+    if (saves) await theirs.pick('cleaning').then(theirs.save);
+    for (const device of [tablet, phone]) await device.sync();
+    expect([...phone.state.notices.values()]).toEqual(notices);
+  },
+);

@@ -210,3 +210,23 @@ describe('a third plan made offline', () => {
     expect(phone.photoFiles.size).toBe(0);
   });
 });
+
+test.each(['drafted', 'saved'])(
+  'a flexible push that was %s does not pull back work that another device moved further',
+  async (how) => {
+    const { phone, tablet, planId } = await newHousehold();
+    const [mine, theirs] = [scheduleOn(phone, planId), scheduleOn(tablet, planId)];
+    await mine.step([{ type: 'plan', arrangement: 'flexible' }]);
+    await mine.save();
+    for (const device of [phone, tablet]) await device.sync();
+    await theirs.pin('wallpaper', '2027-05-17');
+    await theirs.save();
+    await tablet.sync();
+
+    await mine.step([{ type: 'workDays', id: mine.shown('wallpaper').id, workDays: 4 }]);
+    if (how === 'saved') await mine.save();
+    await phone.sync();
+    expect(mine.shown('wallpaper')).toMatchObject({ start: '2027-05-17', workDays: 4 });
+    expect(mine.shown('flooring').start).toBe(theirs.shown('flooring').start);
+  },
+);
