@@ -87,15 +87,16 @@ test('a longer job can cost one call instead of eleven, also from the warnings',
     await app.button('Work days: one more').click();
     await app.button('Work days: one more').click();
   });
-  await expect(app.button('Call 1 crew instead of 11')).toBeVisible();
+  await expect(app.button('Call 1 other crew instead of 11')).toBeVisible();
   await inspectScreen(page, 'slip');
   await app.button('Save').click();
-  await app.sheetButton('Call 1 crew instead of 11').click();
+  await app.sheetButton('Call 1 other crew instead of 11').click();
   const repairs = page.getByRole('dialog', { name: 'After the slip' });
   await expect(repairs.getByRole('radio')).toHaveText([
-    /Call 1 crew; the finish staysIn time for move-in/,
-    /Call 11 crews; 5 days later2 days after move-in/,
+    /Call 1 other crew; the finish staysIn time for move-in/,
+    /Call 11 other crews; 5 days later2 days after move-in/,
   ]);
+  await expect(repairs).toContainText('Either way, confirm the new days for Tiling.');
   await expect(repairs.getByRole('listitem')).toHaveText([
     /Bathroom fixturesThu 1 Apr → .*Pin changes/,
   ]);

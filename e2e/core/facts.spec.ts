@@ -69,3 +69,24 @@ test('a wait that is too long is not dropped without a word', async ({ app, open
   await app.sheetButton('Done').click();
   await expect(app.text('The wait was not changed. It can be 0 to 60 days.')).toBeVisible();
 });
+
+test('starting on a floor that may still be wet is asked about first', async ({
+  app,
+  device,
+  openPlan,
+}) => {
+  await openPlan({
+    codes: ['waterproofing', 'tiling'],
+    details: { waterproofing: { status: 'doing' } },
+  });
+  await device.wakeOn('2027-03-11');
+  await app.inProcess('Tiling', async () => {
+    await app.page.getByRole('radio', { name: 'In progress' }).click();
+    await expect(app.sheet).toContainText('Waterproofing is not marked as done');
+    await app.sheetButton('Cancel').click();
+    await expect(app.page.getByRole('radio', { name: 'To do' })).toBeChecked();
+    await app.page.getByRole('radio', { name: 'In progress' }).click();
+    await app.sheetButton('Record the start anyway').dblclick();
+  });
+  await expect(app.row('Tiling')).toContainText(/In progress.*starts 3 days early/);
+});

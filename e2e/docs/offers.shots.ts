@@ -10,7 +10,7 @@ test('Fewest calls', async ({ app, page, openPlan }) => {
     await app.button('Work days: one more').click();
     await app.button('Work days: one more').click();
   });
-  await app.button(/^Call 1 crew instead/).click();
+  await app.button(/^Call 1 other crew instead/).click();
   await docShot(page, 'fewest-calls');
 });
 

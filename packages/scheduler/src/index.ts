@@ -21,6 +21,7 @@ export * from './offers/inTheWay';
 export { isSameSituation, type Offer, type Situation } from './offers/offer';
 export * from './options';
 export * from './plan/compareSchedules';
+export * from './plan/daysOffReview';
 export * from './plan/editSchedule';
 export * from './plan/explain';
 export * from './plan/facts';

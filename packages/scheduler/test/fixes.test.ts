@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import {
   acceptRisks,
+  cureEntered,
   earliestSafeStart,
   findRisks,
   finishSooner,
@@ -87,6 +88,26 @@ describe.each(['inOrder', 'flexible'])('%s', (arrangement) => {
     const fixed = edit(overrun, ...fixAll(overrun, calendar, '2027-03-11').edits);
     expect(openRisks(fixed, '2027-03-11')).toEqual([]);
     expect(openRisks(acceptRisks(overrun, calendar, '2027-03-10'), '2027-03-11')).toEqual([]);
+  });
+
+  test('a start is asked about if it is today, in a real cure that was not accepted', () => {
+    const asks = (plan, today, report = { type: 'startedToday' }, id = 'tiling') =>
+      cureEntered(plan, get(plan, id), report, calendar, today)?.other.id;
+    const inProgress = { type: 'asPlanned', status: 'doing' };
+    const cured = withFacts(overrun, 'waterproofing', '2027-03-08', '2027-03-08');
+    expect([
+      asks(overrun, '2027-03-11'),
+      asks(overrun, '2027-03-11', inProgress),
+      asks(overrun, '2027-03-16'),
+      asks(cured, '2027-03-09', inProgress),
+    ]).toEqual(Array(4).fill('waterproofing'));
+    expect([
+      asks(cured, '2027-03-11'),
+      asks(overrun, '2027-03-12', inProgress),
+      asks(overrun, '2027-03-11', undefined, 'film'),
+      asks(acceptRisks(overrun, calendar, '2027-03-10'), '2027-03-11'),
+      asks(planOf(['waterproofing', 'tiling'], arrangement), '2027-03-09'),
+    ]).toEqual(Array(5).fill(undefined));
   });
 
   test('no offer brings work onto it', () => {

@@ -6,6 +6,10 @@ import {
   type ScheduledProcess,
 } from '@chagok/contract';
 import type { IsoDate } from '../days';
+import { dated, isStarted } from '../rules/dated';
+import type { WorkCalendar } from '../workCalendar';
+import { findRisks, isCure, type Risk } from './risks';
+import type { Schedule } from './schedule';
 
 /** What the user says has happened. Saying it twice changes nothing more. */
 export type Report =
@@ -63,4 +67,27 @@ export function factsAfter(
     return { refusal: report.type === 'startedOn' ? 'startAfterFinish' : 'finishBeforeStart' };
   }
   return facts;
+}
+
+/**
+ * The real cure that a report would have a crew walk into today, unless the user has accepted it.
+ * A start on an earlier day is past stopping.
+ */
+export function cureEntered(
+  schedule: Schedule,
+  process: ScheduledProcess,
+  report: Report,
+  calendar: WorkCalendar,
+  today: IsoDate,
+): Risk | undefined {
+  const facts = reported(process, report, today);
+  if (facts.status !== 'doing' || facts.actualStart !== today || process.actualStart === today)
+    return;
+  const begun = dated({ ...process, ...facts }, calendar);
+  const processes = schedule.processes
+    .map((it) => (it.id === begun.id ? begun : it))
+    .filter(isStarted);
+  return findRisks({ ...schedule, processes }, calendar, today).find(
+    (it) => it.process === begun && isCure(it) && !it.settled,
+  );
 }

@@ -124,6 +124,11 @@ export function findRisks(schedule: Schedule, calendar: WorkCalendar, today?: Is
   });
 }
 
+/** Whether it is about a wait, and not only about work that has to end first. */
+export function isCure({ kind, other }: Risk): boolean {
+  return kind === 'short_wait' && other.waitDays > 0;
+}
+
 /** Whether a flexible plan would give no warning about these two on the same dates. */
 export function vanishesIfFlexible({ kind, process, other }: Risk): boolean {
   return kind !== 'noise' && !breachOf(process, other) && !breachOf(other, process);

@@ -1,4 +1,4 @@
-import type { Call, ItemFields, ScheduledProcess } from '@chagok/contract';
+import type { ItemFields, ScheduledProcess } from '@chagok/contract';
 import { addDays, type IsoDate } from '../days';
 import { workDates } from '../plan/workDates';
 import type { WorkCalendar } from '../workCalendar';
@@ -7,7 +7,7 @@ import type { WorkCalendar } from '../workCalendar';
 // its days records the old ones, and each tick replaces the record. None is ever edited, so two
 // devices can at worst leave two, and `lastCall` picks between them.
 
-type CallFields = ItemFields['call'];
+export type CallFields = ItemFields['call'];
 
 /** One job, as its crew knows it and as it is stored. */
 export interface Booking extends CallFields {
@@ -23,10 +23,10 @@ function jobOf(process: ScheduledProcess): Omit<CallFields, 'toldDates' | 'toldO
 }
 
 /** The last telling; before any, the first days that were recorded. `calls` is oldest first. */
-export function lastCall(calls: readonly Call[], processId: string): Call | undefined {
+export function lastCall(calls: readonly CallFields[], processId: string): CallFields | undefined {
   return calls
     .filter((call) => call.processId === processId)
-    .reduce<Call | undefined>(
+    .reduce<CallFields | undefined>(
       (last, call) => (!last || (call.toldOn && call.toldOn >= (last.toldOn ?? '')) ? call : last),
       undefined,
     );
@@ -40,7 +40,7 @@ function isKnown(told: IsoDate[], dates: IsoDate[], from = ''): boolean {
 
 export function bookingOf(
   process: ScheduledProcess,
-  calls: readonly Call[],
+  calls: readonly CallFields[],
   calendar: WorkCalendar,
   today: IsoDate,
 ): Booking {
@@ -56,7 +56,7 @@ export function bookingOf(
 /** The jobs whose days have ever changed, removed ones too, soonest first. */
 export function changedBookings(
   processes: readonly ScheduledProcess[],
-  calls: readonly Call[],
+  calls: readonly CallFields[],
   calendar: WorkCalendar,
   today: IsoDate,
 ): Booking[] {
@@ -75,7 +75,7 @@ export function changedBookings(
 export function knownBeforeSave(
   before: readonly ScheduledProcess[],
   after: readonly ScheduledProcess[],
-  calls: readonly Call[],
+  calls: readonly CallFields[],
   calendar: WorkCalendar,
 ): CallFields[] {
   const added = after.filter(({ id }) => !before.some((process) => process.id === id));

@@ -1,5 +1,4 @@
 import { PROCESS_STATUSES, type ProcessStatus } from '@chagok/contract';
-import type { Report } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
@@ -7,22 +6,20 @@ import { Button } from '@/components/ui/Button';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { layout } from '@/components/ui/layout';
 import { useFormat } from '@/lib/i18n/useFormat';
-import { reportProgress } from '@/lib/schedule/reportProgress';
+import { useReport } from '../schedule/useReport';
 import type { ProcessProps } from './processProps';
 
 /** Records the status on the dates shown, then offers today as the real date if that was another. */
 export function StatusControl({ process, view, today }: ProcessProps): ReactNode {
-  const format = useFormat();
-  const { t, date } = format;
+  const { t, date } = useFormat();
   const { status } = process;
   const [justMarked, setJustMarked] = useState(false);
   const planned = status === 'done' ? process.end : process.start;
-  const report = (what: Report): Promise<boolean> =>
-    reportProgress(view.plan.id, process, what, format);
+  const { report, question } = useReport(process, view);
 
   const mark = (marked: ProcessStatus): void => {
     setJustMarked(true);
-    void report({ type: 'asPlanned', status: marked });
+    report({ type: 'asPlanned', status: marked });
   };
 
   return (
@@ -40,11 +37,12 @@ export function StatusControl({ process, view, today }: ProcessProps): ReactNode
             kind="outlined"
             label={t(`schedule.now.${status}`)}
             onPress={() =>
-              void report({ type: status === 'done' ? 'finishedOn' : 'startedOn', date: today })
+              report({ type: status === 'done' ? 'finishedOn' : 'startedOn', date: today })
             }
           />
         </Banner>
       ) : null}
+      {question}
     </View>
   );
 }

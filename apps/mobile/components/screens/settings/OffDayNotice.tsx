@@ -1,5 +1,5 @@
 import type { OffDay } from '@chagok/contract';
-import { needsReview } from '@chagok/scheduler';
+import { needsReviewForDaysOff } from '@chagok/scheduler';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
@@ -7,7 +7,6 @@ import { Button } from '@/components/ui/Button';
 import { useToday } from '@/lib/dates/useToday';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { calendarOf } from '@/lib/schedule/namedCalendar';
-import { storedSchedule } from '@/lib/schedule/scheduleCommits';
 import type { PlanData } from '@/lib/store/accountData';
 
 interface Props {
@@ -21,9 +20,8 @@ export function OffDayNotice({ data, offDays }: Props): ReactNode {
   const { t } = format;
   const { id, name } = data.plan;
   const calendar = calendarOf(offDays);
-  const schedule = storedSchedule(data, calendar);
   const today = useToday();
-  const lines: string[] = schedule.processes
+  const lines: string[] = data.processes
     .filter(
       ({ status, pinnedStart }) =>
         status === 'todo' && offDays.some(({ date }) => date === pinnedStart),
@@ -35,7 +33,7 @@ export function OffDayNotice({ data, offDays }: Props): ReactNode {
         date: format.date(process.start),
       }),
     );
-  if (needsReview(schedule, calendar, today))
+  if (needsReviewForDaysOff(data.plan, data.processes, calendar, today))
     lines.push(t('settings.offDays.needsReview', { name }));
   if (lines.length === 0) return null;
 

@@ -40,6 +40,12 @@ export const risks = defineMessages(
     restoreOrder: 'Restore order',
     useSafeDay: 'Use the earliest safe day, {{date}}',
     saveAnyway: 'Save anyway',
+    inCure: {
+      title: 'The wait is not over',
+      unfinished:
+        '{{other}} is not marked as done, so its wait has not begun. If it has ended, record that first.',
+      confirm: 'Record the start anyway',
+    },
   },
   {
     title: '이 날짜를 확인해 주세요',
@@ -77,5 +83,11 @@ export const risks = defineMessages(
     restoreOrder: '원래 순서로',
     useSafeDay: '안전한 첫날인 {{date}}에 시작',
     saveAnyway: '그대로 저장',
+    inCure: {
+      title: '아직 대기 기간이에요',
+      unfinished:
+        '{{other, subject}} 아직 완료로 기록되지 않아서 대기 기간이 시작되지 않은 것으로 봐요. 이미 끝났다면 완료부터 기록해 주세요.',
+      confirm: '그래도 시작으로 기록',
+    },
   },
 );

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { editSchedule, runToEnd, starterSets } from '@chagok/scheduler';
 import { describe, expect, test } from 'vitest';
 import { callWrites, withCalls } from '@/lib/schedule/callWrites';
 import { changeLine, crewMessage } from '@/lib/crews/crewMessage';
 import { crewsOf } from '@/lib/crews/crewsOf';
 import { leftToTell } from '@/lib/crews/leftToTell';
+import { countedRepairs } from '@/lib/crews/repairCalls';
 import { calendar, en, pin, viewOf } from './support';
 
 const TODAY = '2027-03-01';
@@ -144,4 +146,42 @@ test('a message covers all of a crew’s jobs, and says where and when to work',
     'Address: 101-1203',
     'Working hours: 9 to 5',
   ]);
+});
+
+describe('the calls that an offer names', () => {
+  const longer = { type: 'workDays', id: 'tiling', workDays: 5 };
+
+  /** Each repair's count and the jobs beside it, and then the crews that its save lists. */
+  function offered(contacts) {
+    const saved = viewOf(starterSets.wholeHome).stored;
+    const processes = saved.processes.map((it) => ({ ...it, contactName: contacts(it.id) ?? '' }));
+    const stored = { ...saved, processes };
+    const schedule = editSchedule(stored, [longer], calendar, TODAY);
+    const data = { plan: { id: 'plan', status: 'saved' }, processes, calls: [] };
+    const repairs = runToEnd(countedRepairs({ stored, schedule, calendar, today: TODAY }, data));
+    return Object.values(repairs ?? {}).map(({ callCount, toldAnyway, result }) => {
+      const save = { writes: [{ type: 'saveSchedule', body: result }] };
+      const calls = withCalls(save, data, calendar, randomUUID)
+        .writes.slice(1)
+        .map(({ body }) => body);
+      const listed = crewsOf(leftToTell({ ...result, calls }, calendar, TODAY));
+      expect(callCount + crewsOf(toldAnyway).length).toBe(listed.length);
+      return [callCount, ...toldAnyway.map(({ code }) => code)];
+    });
+  }
+
+  test('are those that the save lists, with the crew that slipped beside them', () => {
+    expect(offered(() => '')).toEqual([
+      [1, 'tiling'],
+      [11, 'tiling'],
+    ]);
+  });
+
+  test('count a crew with several jobs once', () => {
+    const crews = { tiling: 'Kim', bathroom: 'Kim', wallpaper: 'Lee', flooring: 'Lee' };
+    expect(offered((id) => crews[id])).toEqual([
+      [0, 'tiling'],
+      [9, 'tiling'],
+    ]);
+  });
 });

@@ -1,24 +1,34 @@
 import { isNeverSaved } from '@chagok/contract';
-import { fewestCalls, type Repairs } from '@chagok/scheduler';
+import type { Sliced } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
+import { type CountedRepairs, countedRepairs } from '@/lib/crews/repairCalls';
 import type { Format } from '@/lib/i18n/format';
 import { useFormat } from '@/lib/i18n/useFormat';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import { useSearch } from '@/lib/schedule/useSearch';
-import { FewestCallsSheet } from './FewestCallsSheet';
+import { planDataOf } from '@/lib/store/accountData';
+import { currentAccount } from '@/lib/store/useAccount';
+import { FewestCallsSheet, whomOf } from './FewestCallsSheet';
 import { OfferLink } from './OfferLink';
 
-function gainOf(repairs: Repairs, { t }: Format): string {
-  const count = repairs.fewestCalls.moves.length;
-  const pushed = repairs.plainPush.moves.length;
+function gainOf({ fewestCalls, plainPush }: CountedRepairs, { t }: Format): string {
+  const [count, pushed] = [fewestCalls.callCount, plainPush.callCount];
   if (count === pushed) return t('offers.calls.linkSooner');
-  return t(count > 0 ? 'offers.calls.link' : 'offers.calls.linkNone', { count, pushed });
+  return t(`offers.calls.${whomOf(fewestCalls)}.${count > 0 ? 'link' : 'linkNone'}`, {
+    count,
+    pushed,
+  });
+}
+
+function* search(view: ScheduleView): Sliced<CountedRepairs | null> {
+  const data = planDataOf(currentAccount(), view.plan.id);
+  return data ? yield* countedRepairs(view, data) : null;
 }
 
 function Link({ view }: { view: ScheduleView }): ReactNode {
   const format = useFormat();
   const [isOpen, setIsOpen] = useState(false);
-  const found = useSearch(view, fewestCalls);
+  const found = useSearch(view, search);
   return (
     <>
       {found?.result ? (

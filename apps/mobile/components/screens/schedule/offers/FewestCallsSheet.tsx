@@ -1,9 +1,9 @@
-import type { Repair, Repairs } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { layout } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import type { CountedRepair, CountedRepairs } from '@/lib/crews/repairCalls';
 import type { Format } from '@/lib/i18n/format';
 import { useFormat } from '@/lib/i18n/useFormat';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
@@ -15,10 +15,15 @@ import { OfferFooter } from './OfferFooter';
 
 const WAYS = ['fewestCalls', 'plainPush'] as const;
 
+/** Beside a crew that has to be told anyway, the count is of other crews. */
+export function whomOf({ toldAnyway }: CountedRepair): 'crews' | 'others' {
+  return toldAnyway.length > 0 ? 'others' : 'crews';
+}
+
 /** `Call 1 crew; the finish stays` */
-function costOf({ moves, finishShift }: Repair, { t }: Format): string {
-  const calls =
-    moves.length > 0 ? t('offers.calls.call', { count: moves.length }) : t('offers.calls.callNone');
+function costOf(repair: CountedRepair, { t }: Format): string {
+  const { callCount: count, finishShift } = repair;
+  const calls = t(`offers.calls.${whomOf(repair)}.${count > 0 ? 'call' : 'callNone'}`, { count });
   const finish = finishShift === 0 ? 'stays' : finishShift > 0 ? 'later' : 'earlier';
   return t(`offers.calls.${finish}`, {
     calls,
@@ -28,15 +33,16 @@ function costOf({ moves, finishShift }: Repair, { t }: Format): string {
 
 interface Props {
   view: ScheduleView;
-  found: Searched<Repairs | null>;
+  found: Searched<CountedRepairs | null>;
   onClose: () => void;
 }
 
 export function FewestCallsSheet({ view, found, onClose }: Props): ReactNode {
   const format = useFormat();
   const { t } = format;
-  const [chosen, setChosen] = useState<keyof Repairs>('fewestCalls');
+  const [chosen, setChosen] = useState<keyof CountedRepairs>('fewestCalls');
   const repairs = found.result;
+  const toldAnyway = repairs?.[chosen].toldAnyway.map(format.processName).join(', ');
   const title = t('offers.calls.title');
 
   return (
@@ -54,6 +60,9 @@ export function FewestCallsSheet({ view, found, onClose }: Props): ReactNode {
     >
       {repairs ? (
         <>
+          {toldAnyway ? (
+            <Text ink="secondary">{t('offers.calls.toldAnyway', { names: toldAnyway })}</Text>
+          ) : null}
           <View role="radiogroup" aria-label={title} style={layout.stack}>
             {WAYS.map((way) => (
               <OfferChoice

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { layout } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { crewsOf } from '@/lib/crews/crewsOf';
 import { dotted } from '@/lib/i18n/dotted';
 import { useFormat } from '@/lib/i18n/useFormat';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
@@ -21,6 +22,10 @@ export function missedMoveIn({
   return moveInDate && readyDay(processes) > toDay(moveInDate) ? moveInDate : null;
 }
 
+function crewsMoved({ moves }: SoonerOffer): number {
+  return crewsOf(moves.map(({ after }) => after)).length;
+}
+
 function Outcome({
   offer,
   moveInDate,
@@ -29,7 +34,7 @@ function Outcome({
   moveInDate: IsoDate | null;
 }): ReactNode {
   const { t, date } = useFormat();
-  const { kind, daysSaved, readyOn, moves, result } = offer;
+  const { kind, daysSaved, readyOn, result } = offer;
   return (
     <>
       <Text variant="label" ink="good">
@@ -39,7 +44,7 @@ function Outcome({
       <Text variant="detail">
         {dotted(
           t('offers.sooner.readyOn', { date: date(readyOn) }),
-          t('offers.sooner.crewsMove', { count: moves.length }),
+          t('offers.sooner.crewsMove', { count: crewsMoved(offer) }),
         )}
       </Text>
       <Text variant="caption" ink="secondary">
@@ -95,7 +100,7 @@ export function FinishSoonerSheet({ view, found, onClose }: Props): ReactNode {
             {t('offers.sooner.limits')}
           </Text>
           <OfferDetails
-            title={t('offers.sooner.crewsMove', { count: chosen.moves.length })}
+            title={t('offers.sooner.crewsMove', { count: crewsMoved(chosen) })}
             offer={chosen}
             saturdayCrews={chosen.saturdayCrews}
           />

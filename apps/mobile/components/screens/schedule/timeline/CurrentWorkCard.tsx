@@ -1,5 +1,5 @@
 import type { ScheduledProcess } from '@chagok/contract';
-import { currentWork, daysBetween, isOverdue, type Report } from '@chagok/scheduler';
+import { currentWork, daysBetween, isCure, isOverdue } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
@@ -9,10 +9,10 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
-import { reportProgress } from '@/lib/schedule/reportProgress';
 import { riskReason } from '@/lib/schedule/wording';
 import { CatchUpButton } from '../CatchUpButton';
 import type { TabProps } from '../tabProps';
+import { useReport } from '../useReport';
 
 type Props = Omit<TabProps, 'onPin'>;
 
@@ -31,12 +31,10 @@ function CurrentProcess({
   const overdue = isOverdue(process, today);
   const due = status === 'doing' || start <= today;
   const daysAhead = daysBetween(today, start);
-  const report = (what: Report): void => void reportProgress(view.plan.id, process, what, format);
+  const { report, question } = useReport(process, view);
 
   // This card is where a crew is waved in, so it has to say if the floor is still wet.
-  const risk = view.risks.find(
-    (it) => it.process === process && it.kind === 'short_wait' && it.other.waitDays > 0,
-  );
+  const risk = view.risks.find((it) => it.process === process && isCure(it));
 
   // Most overdue work went to plan, and was only never ticked off.
   const plannedStatus = end < today ? 'done' : 'doing';
@@ -85,6 +83,7 @@ function CurrentProcess({
           />
         </View>
       ) : null}
+      {question}
     </View>
   );
 }
