@@ -16,11 +16,54 @@
       body {
         overflow: hidden;
         background: #f8fafc;
+        font-family:
+          -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
         /* Korean wraps between words, as it does on the phones. */
         word-break: keep-all;
       }
       #root {
         display: flex;
+      }
+      /* PressArea and BareText, laid out as a View and a Text are. `:where` lets their styles win. */
+      :where(button) {
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-items: stretch;
+        align-content: flex-start;
+        position: relative;
+        margin: 0;
+        padding: 0;
+        border: 0 solid;
+        background: none;
+        font: inherit;
+        text-align: start;
+        touch-action: manipulation;
+      }
+      :where(button:not([aria-disabled])) {
+        cursor: pointer;
+      }
+      button:active:not([aria-disabled]) {
+        opacity: 0.6;
+      }
+      :where([data-text]) {
+        box-sizing: border-box;
+        margin: 0;
+        border: 0 solid;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      :where([data-text='line'], [data-text='lines']) {
+        max-width: 100%;
+        overflow: hidden;
+        text-overflow: ellipsis;
+      }
+      :where([data-text='line']) {
+        white-space: nowrap;
+      }
+      :where([data-text='lines']) {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
       }
     </style>
   </head>

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useLagging } from '@/lib/feedback/useLagging';
+import { useOneAtATime } from '@/lib/feedback/useOneAtATime';
 import { useBrowserBack } from '@/lib/forms/useBrowserBack';
 import { Button } from './Button';
 import { ConfirmSheet } from './ConfirmSheet';
@@ -13,8 +13,9 @@ interface Props {
   children: ReactNode;
   /** Closing then asks first. */
   dirty: boolean;
-  busy: boolean;
-  onSave: () => void;
+  /** Holds Save back while something else is under way. */
+  busy?: boolean;
+  onSave: () => Promise<unknown>;
   saveLabel?: string;
   /** Closes without saving. */
   onClose: () => void;
@@ -26,8 +27,8 @@ interface Props {
 export function FormSheet(props: Props): ReactNode {
   const { title, children, dirty, onSave, saveLabel, onClose, deletion } = props;
   const { t } = useTranslation();
-  // The save starts first, and is usually over before the sheet would have been drawn as busy.
-  const busy = useLagging(props.busy) && props.busy;
+  const saving = useOneAtATime(onSave);
+  const busy = props.busy || saving.isBusy;
   const [question, setQuestion] = useState<'discard' | 'delete' | null>(null);
   useBrowserBack(dirty, () => setQuestion('discard'));
 
@@ -49,7 +50,7 @@ export function FormSheet(props: Props): ReactNode {
           <Button
             label={saveLabel ?? t('common.save')}
             busy={busy}
-            onPress={onSave}
+            onPress={saving.run}
             style={layout.fill}
           />
         </View>

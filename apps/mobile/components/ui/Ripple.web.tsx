@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { pressedStyle } from './Touchable';
+import { PressArea } from './PressArea';
+import type { PressAreaProps } from './pressAreaProps';
 
-interface Props extends Omit<PressableProps, 'style'> {
-  style: StyleProp<ViewStyle>;
+interface Props extends PressAreaProps {
+  borderless: boolean;
+  rippleColor: string;
 }
 
 /** It dims instead. Paper's web ripple is drawn on the main thread, ahead of the tap's result. */
-export function Ripple({ style, ...props }: Props): ReactNode {
-  return <Pressable {...props} style={({ pressed }) => [style, pressed && pressedStyle]} />;
+export function Ripple({ borderless, rippleColor, ...props }: Props): ReactNode {
+  return <PressArea {...props} />;
 }

@@ -1,7 +1,9 @@
 import { Children, type ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, tones, typography } from '@/constants/theme';
 import { SHOWN_DATE } from '@/lib/i18n/shownDate';
+import { BareText } from './BareText';
+import type { BareTextProps } from './bareTextProps';
 import { unbroken } from './unbroken';
 
 // Declared ahead, since on the web a style made while drawing costs several times as much.
@@ -24,7 +26,7 @@ export function inkColor(ink: Ink): string {
   return inks[ink].color;
 }
 
-interface Props extends TextProps {
+interface Props extends BareTextProps {
   variant?: keyof typeof typography;
   ink?: Ink;
 }
@@ -44,12 +46,8 @@ export function Text({
   ...props
 }: Props): ReactNode {
   return (
-    <NativeText
-      lineBreakStrategyIOS="hangul-word"
-      {...props}
-      style={[variants[variant], inks[ink], style]}
-    >
+    <BareText {...props} style={[variants[variant], inks[ink], style]}>
       {withWholeDates(children)}
-    </NativeText>
+    </BareText>
   );
 }

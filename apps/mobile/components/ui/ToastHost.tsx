@@ -4,21 +4,23 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space, tones } from '@/constants/theme';
 import { useIsSheetOpen } from '@/lib/feedback/sheetLayers';
-import { dismissToast, useToast } from '@/lib/feedback/toast';
+import { dismissToast, type Toast, useToast } from '@/lib/feedback/toast';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** One is at the root. A sheet covers that one, so the top sheet has its own. */
-export function ToastHost({ inSheet = false }: { inSheet?: boolean }): ReactNode {
-  const { t } = useTranslation();
-  const covered = useIsSheetOpen() && !inSheet;
-  const { top } = useSafeAreaInsets();
-  const toast = useToast((state) => (covered ? null : state.toast));
-  useEffect(() => {
-    if (toast) AccessibilityInfo.announceForAccessibility(toast.text);
-  }, [toast]);
+interface Props {
+  inSheet?: boolean;
+}
 
-  if (!toast) return null;
+function ShownToast({ toast, inSheet }: Props & { toast: Toast }): ReactNode {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const isCovered = useIsSheetOpen() && !inSheet;
+  useEffect(() => {
+    if (!isCovered) AccessibilityInfo.announceForAccessibility(toast.text);
+  }, [toast, isCovered]);
+
+  if (isCovered) return null;
   const { key, text, outcome, onUndo } = toast;
   // A tall sheet has its close button just beneath the header, where Undo must not lie.
   return (
@@ -44,6 +46,12 @@ export function ToastHost({ inSheet = false }: { inSheet?: boolean }): ReactNode
       </View>
     </View>
   );
+}
+
+/** One is at the root. A sheet covers that one, so the top sheet has its own. */
+export function ToastHost({ inSheet }: Props): ReactNode {
+  const toast = useToast((state) => state.toast);
+  return toast && <ShownToast toast={toast} inSheet={inSheet} />;
 }
 
 // Only Undo takes touches, so that the screen beneath stays usable.

@@ -1,8 +1,13 @@
-import type { GestureResponderEvent } from 'react-native';
 import { coverSpot } from './coverSpot';
 
 /** A second touch this soon and this near is the rest of a double tap, whatever it lands on. */
 const DOUBLE_TAP = { ms: 400, reach: 24 };
+
+/** What a phone's press, a click and a touch in a browser have in common. */
+export interface PressEvent {
+  nativeEvent: { pageX: number; pageY: number; timestamp?: number };
+  timeStamp: number;
+}
 
 interface Tap {
   x: number;
@@ -36,10 +41,7 @@ export function holdLastTap(): void {
  * A press handler that drops the second half of a double tap. A `rapid` control, such as a stepper,
  * takes every tap of its own, but not the rest of one that began on another control.
  */
-export function tapHandler(
-  action: () => unknown,
-  rapid = false,
-): (event?: GestureResponderEvent) => void {
+export function tapHandler(action: () => unknown, rapid = false): (event?: PressEvent) => void {
   return (event) => {
     // A keyboard or a screen reader presses with no place.
     if (event?.nativeEvent.pageX || event?.nativeEvent.pageY) {

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 type Outcome = 'done' | 'failed';
 
-interface Toast {
+export interface Toast {
   key: number;
   text: string;
   outcome: Outcome;

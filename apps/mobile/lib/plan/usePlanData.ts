@@ -1,18 +1,22 @@
-import { useIsFocused } from 'expo-router';
 import { createContext, use } from 'react';
-import { useLagging } from '@/lib/feedback/useLagging';
 import { type PlanData, planDataOf } from '@/lib/store/accountData';
-import { useAccount } from '@/lib/store/useAccount';
+import { useScreenAccount } from '@/lib/store/useScreenAccount';
 
 /** Only the id: a context that changed with each edit would make React search every screen. */
 export const PlanIdContext = createContext('');
 
-/** The plan of the present route. A screen that lies beneath another catches up after the paint. */
-export function usePlanData(): PlanData {
+/** A part of the present route's plan, for what most edits leave alone. */
+export function usePlanPart<Part>(selector: (data: PlanData) => Part): Part {
   const planId = use(PlanIdContext);
-  const latest = useAccount((account) => planDataOf(account, planId));
-  const lagging = useLagging(latest);
-  const data = useIsFocused() ? latest : lagging;
-  if (!data) throw new Error('usePlanData is used outside a plan');
-  return data;
+  // When the plan is deleted, React asks once more before `PlanGate` takes its screens away.
+  const part = useScreenAccount((account) => {
+    const data = planDataOf(account, planId);
+    return data && selector(data);
+  });
+  if (part === undefined) throw new Error('This is used outside a plan');
+  return part;
+}
+
+export function usePlanData(): PlanData {
+  return usePlanPart((data) => data);
 }

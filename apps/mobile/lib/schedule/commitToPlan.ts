@@ -14,7 +14,7 @@ type Build = (data: PlanData, calendar: NamedCalendar, today: IsoDate) => Outcom
 export async function commitToPlan(
   planId: string,
   build: Build,
-  onStored?: () => void,
+  onShown?: () => void,
 ): Promise<boolean> {
   const refusals: ScheduleRefusal[] = [];
   const stored = await commit(
@@ -25,7 +25,7 @@ export async function commitToPlan(
       refusals.push(result.refusal);
       return {};
     },
-    () => refusals.length === 0 && onStored?.(),
+    () => refusals.length === 0 && onShown?.(),
   );
   const [refusal] = refusals;
   if (refusal) showToast(i18n.t(`schedule.refusal.${refusal}`, LIMITS), 'failed');

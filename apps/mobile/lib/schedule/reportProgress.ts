@@ -16,29 +16,30 @@ function recordedText(name: string, { after }: Recorded, { t, date, range }: For
 }
 
 /** Records what happened on site, says what was recorded, and offers the way back. */
-export async function reportProgress(
+export function reportProgress(
   planId: string,
   process: ScheduledProcess,
   report: Report,
   format: Format,
 ): Promise<boolean> {
-  let recorded = undefined as Recorded | undefined;
-  const stored = await commitToPlan(planId, (data, calendar, today) => {
-    const result = reportCommit(data, process.id, report, {
-      calendar,
-      today,
-      revision: randomUUID(),
-    });
-    recorded = result.recorded;
-    return result.outcome;
-  });
-  const fact = recorded;
-  if (stored && fact) {
+  let recorded: Recorded | undefined;
+  const offerUndo = (fact: Recorded): number =>
     showUndoToast(recordedText(format.processName(process), fact, format), () =>
       commitToPlan(planId, (data, calendar, today) =>
         takeBackCommit(data, fact, { calendar, today, revision: randomUUID() }),
       ),
     );
-  }
-  return stored;
+  return commitToPlan(
+    planId,
+    (data, calendar, today) => {
+      const result = reportCommit(data, process.id, report, {
+        calendar,
+        today,
+        revision: randomUUID(),
+      });
+      recorded = result.recorded;
+      return result.outcome;
+    },
+    () => recorded && offerUndo(recorded),
+  );
 }

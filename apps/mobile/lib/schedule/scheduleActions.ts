@@ -29,13 +29,13 @@ export function takeOffer(
   planId: string,
   offer: Offer,
   foundFor: Situation,
-  onStored: () => void,
+  onShown: () => void,
 ): Promise<boolean> {
   return commitToPlan(
     planId,
     (data, calendar, today) =>
       offerCommit(data, { offer, foundFor }, calendar, randomUUID(), today),
-    onStored,
+    onShown,
   );
 }
 

@@ -1,11 +1,19 @@
 import type { User } from '@chagok/contract';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { DeviceDatabase } from './DeviceDatabase';
 import type { DeviceState } from './deviceState';
 import { overlay, type Snapshot } from './overlay';
 
-/** One account's state in memory. A change shows only once it is in the database. */
+function changesOnlyDrafts(before: DeviceState, after: DeviceState): boolean {
+  return shallow(before, { ...after, drafts: before.drafts, notices: before.notices });
+}
+
+/**
+ * One account's state in memory. A record's change shows only once it is in the database. A draft
+ * never looks saved, so it shows at once, and is taken back if it cannot be stored.
+ */
 export class AccountStore {
   private readonly snapshots: StoreApi<Snapshot>;
   private readonly inTurn = pLimit(1);
@@ -37,19 +45,23 @@ export class AccountStore {
 
   /**
    * Changes run one at a time. One that cannot be stored rejects, and leaves all as it was.
-   * `onStored` runs in the same tick as the listeners, unlike what awaits the promise.
+   * `onShown` runs in the same tick as the listeners, unlike what awaits the promise.
    */
-  update(change: (snapshot: Snapshot) => DeviceState, onStored?: () => void): Promise<void> {
+  update(change: (snapshot: Snapshot) => DeviceState, onShown?: () => void): Promise<void> {
     return this.inTurn(async () => {
       if (this.isClosed) throw new Error('The account is closed.');
       const last = this.snapshot;
       const state = change(last);
-      if (state !== last.state) {
-        const data = overlay(state, last);
-        await this.database.save(last.state, state);
-        this.snapshots.setState({ state, data });
-      }
-      onStored?.();
+      if (state === last.state) return onShown?.();
+      const data = overlay(state, last);
+      const saving = this.database.save(last.state, state);
+      if (!changesOnlyDrafts(last.state, state)) await saving;
+      this.snapshots.setState({ state, data });
+      onShown?.();
+      await saving.catch((error: unknown) => {
+        this.snapshots.setState(last);
+        throw error;
+      });
     });
   }
 

@@ -4,7 +4,7 @@ import type { Snapshot } from './overlay';
 import type { Commit } from './write';
 
 interface ActiveAccount extends Snapshot {
-  commit(change: (data: AccountData) => Commit, onStored?: () => void): Promise<void>;
+  commit(change: (data: AccountData) => Commit, onShown?: () => void): Promise<void>;
 }
 
 /** The account that was opened last. It outlasts sign-out, as its screens draw once more to leave. */

@@ -18,13 +18,13 @@ export async function storeOrTell(action: () => Promise<void>): Promise<boolean>
 
 /**
  * Stores one user action. A function sees the result of every commit asked for before it. Close a
- * sheet in `onStored`, and it goes in the same render that shows the change.
+ * sheet in `onShown`, and it goes in the same render that shows the change.
  */
 export function commit(
   change: Commit | ((data: AccountData) => Commit),
-  onStored?: () => void,
+  onShown?: () => void,
 ): Promise<boolean> {
   return storeOrTell(() =>
-    requireAccount().commit(typeof change === 'function' ? change : () => change, onStored),
+    requireAccount().commit(typeof change === 'function' ? change : () => change, onShown),
   );
 }

@@ -57,13 +57,13 @@ export class SyncEngine {
   }
 
   /** Resolves once the change is stored on the device, and rejects if it cannot be. */
-  async commit(change: (data: AccountData) => Commit, onStored?: () => void): Promise<void> {
+  async commit(change: (data: AccountData) => Commit, onShown?: () => void): Promise<void> {
     let hasWrites = false;
     await this.store.update((snapshot) => {
       const commit = change(snapshot.data);
       hasWrites = Boolean(commit.writes?.length);
       return enqueue(snapshot, commit, this.stamps());
-    }, onStored);
+    }, onShown);
     if (hasWrites) this.world.afterPaint(() => this.edits.nudge());
   }
 

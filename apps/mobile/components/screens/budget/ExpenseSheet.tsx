@@ -48,7 +48,7 @@ export function ExpenseSheet({ planId, opened, latest, onClose }: Props): ReactN
     ),
     defaultValues: toValues(opened),
   });
-  const { isDirty, isSubmitting } = useFormState({ control });
+  const { isDirty } = useFormState({ control });
   const expense = useFollowedRecord({ getValues, resetField }, { opened, latest, toValues });
 
   const writesOf = (fields: Fields): FormWrite[] => {
@@ -73,7 +73,6 @@ export function ExpenseSheet({ planId, opened, latest, onClose }: Props): ReactN
     <FormSheet
       title={t(expense ? 'budget.edit' : 'budget.add')}
       dirty={isDirty}
-      busy={isSubmitting}
       onSave={save}
       onClose={onClose}
       deletion={

@@ -38,7 +38,7 @@ export function PaymentSheet(props: RecordFormProps<'payment'>): ReactNode {
     resolver: zodResolver(paymentFormSchema(t, today)),
     defaultValues: toValues(opened),
   });
-  const { isDirty, isSubmitting } = useFormState({ control });
+  const { isDirty } = useFormState({ control });
   const latest = account.payments.find(({ id }) => id === opened?.id);
   const payment = useFollowedRecord({ getValues, resetField }, { opened, latest, toValues });
   const form = useRecordForm('payment', { ...props, record: payment }, () =>
@@ -61,7 +61,7 @@ export function PaymentSheet(props: RecordFormProps<'payment'>): ReactNode {
   const save = handleSubmit(form.save);
 
   return (
-    <FormSheet {...form.sheet} dirty={isDirty} busy={isSubmitting} onSave={save}>
+    <FormSheet {...form.sheet} dirty={isDirty} onSave={save}>
       <View>
         <AmountField {...amount} large label={t('budget.amount')} hint={t('input.krwHint')} />
         {restKrw > 0 && amount.value === '' ? (

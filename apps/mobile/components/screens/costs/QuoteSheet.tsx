@@ -40,7 +40,7 @@ export function QuoteSheet(props: RecordFormProps<'quote'>): ReactNode {
     ),
     defaultValues: toValues(opened),
   });
-  const { isDirty, isSubmitting } = useFormState({ control });
+  const { isDirty } = useFormState({ control });
   const latest = account.quotes.find(({ id }) => id === opened?.id);
   const quote = useFollowedRecord({ getValues, resetField }, { opened, latest, toValues });
   const form = useRecordForm('quote', { ...props, record: quote }, () =>
@@ -55,7 +55,7 @@ export function QuoteSheet(props: RecordFormProps<'quote'>): ReactNode {
   });
 
   return (
-    <FormSheet {...form.sheet} dirty={isDirty} busy={isSubmitting} onSave={save}>
+    <FormSheet {...form.sheet} dirty={isDirty} onSave={save}>
       <AmountField
         {...useField(control, 'amountKrw')}
         large

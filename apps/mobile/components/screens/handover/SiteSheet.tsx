@@ -31,7 +31,7 @@ export function SiteSheet({ plan, onClose }: { plan: Plan; onClose: () => void }
     ),
     defaultValues: opened,
   });
-  const { isDirty, isSubmitting } = useFormState({ control });
+  const { isDirty } = useFormState({ control });
   const seen = useFollowedRecord(
     { getValues, resetField },
     { opened, latest: pickFields(plan, FIELDS), toValues: (site) => site },
@@ -51,13 +51,7 @@ export function SiteSheet({ plan, onClose }: { plan: Plan; onClose: () => void }
   });
 
   return (
-    <FormSheet
-      title={t('pages.site.open')}
-      dirty={isDirty}
-      busy={isSubmitting}
-      onSave={save}
-      onClose={onClose}
-    >
+    <FormSheet title={t('pages.site.open')} dirty={isDirty} onSave={save} onClose={onClose}>
       <TextField {...useField(control, 'address')} {...texts('address')} />
       <TextField {...useField(control, 'workHours')} {...texts('workHours')} />
       <TextField {...useField(control, 'siteContact')} {...texts('siteContact')} onSubmit={save} />

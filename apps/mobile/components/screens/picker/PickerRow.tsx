@@ -1,6 +1,6 @@
 import type { ProcessStatus } from '@chagok/contract';
 import { type CatalogProcess, type IsoDate, typicalWorkDays } from '@chagok/scheduler';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { CheckMark } from '@/components/ui/CheckMark';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
@@ -18,7 +18,7 @@ interface Props {
   onTick: (code: string, ticked: boolean) => void;
 }
 
-export function PickerRow(props: Props): ReactNode {
+export const PickerRow = memo(function PickerRow(props: Props): ReactNode {
   const { entry, areaM2, status, pinnedStart, onTick } = props;
   const format = useFormat();
   const { t } = format;
@@ -49,4 +49,4 @@ export function PickerRow(props: Props): ReactNode {
       onPress={() => onTick(entry.code, !ticked)}
     />
   );
-}
+});

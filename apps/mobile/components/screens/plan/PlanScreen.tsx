@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
-import { usePlanData } from '@/lib/plan/usePlanData';
+import { usePlanData, usePlanPart } from '@/lib/plan/usePlanData';
 import { PlanMenu } from './PlanMenu';
 
 interface Props {
@@ -14,16 +14,21 @@ interface Props {
   actions?: ReactNode;
 }
 
+function Menu({ onClose }: { onClose: () => void }): ReactNode {
+  const data = usePlanData();
+  return <PlanMenu data={data} onClose={onClose} onDeleting={() => router.dismissTo('/')} />;
+}
+
 /** A screen above the dock, under the plan's name and menu. */
 export function PlanScreen({ children, footer, actions }: Props): ReactNode {
   const { t } = useTranslation();
-  const data = usePlanData();
+  const name = usePlanPart(({ plan }) => plan.name);
   const [menuOpen, setMenuOpen] = useState(false);
   return (
     <Screen
       docked
       scroll={false}
-      title={data.plan.name}
+      title={name}
       back="/"
       footer={footer}
       actions={
@@ -31,20 +36,14 @@ export function PlanScreen({ children, footer, actions }: Props): ReactNode {
           {actions}
           <IconButton
             icon="ellipsis-horizontal"
-            label={t('plans.menu.open', { name: data.plan.name })}
+            label={t('plans.menu.open', { name })}
             onPress={() => setMenuOpen(true)}
           />
         </>
       }
     >
       {children}
-      {menuOpen ? (
-        <PlanMenu
-          data={data}
-          onClose={() => setMenuOpen(false)}
-          onDeleting={() => router.dismissTo('/')}
-        />
-      ) : null}
+      {menuOpen ? <Menu onClose={() => setMenuOpen(false)} /> : null}
     </Screen>
   );
 }

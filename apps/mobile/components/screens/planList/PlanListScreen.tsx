@@ -11,7 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { layout } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { useAccount } from '@/lib/store/useAccount';
+import { useScreenAccount } from '@/lib/store/useScreenAccount';
 import { syncNow } from '@/lib/sync/activeEngine';
 import { useFirstLoad } from '@/lib/sync/useDeviceState';
 import { PlanCard } from './PlanCard';
@@ -31,7 +31,7 @@ function NoPlans(): ReactNode {
 
 export function PlanListScreen(): ReactNode {
   const { t } = useTranslation();
-  const plans = useAccount((data) => data.plans);
+  const plans = useScreenAccount((data) => data.plans);
   const atLimit = plans.length >= LIMITS.plans;
   return (
     <Screen

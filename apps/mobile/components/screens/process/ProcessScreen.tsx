@@ -7,7 +7,6 @@ import { goBack } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Lagging } from '@/components/ui/Lagging';
 import { Screen } from '@/components/ui/Screen';
-import { useToday } from '@/lib/dates/useToday';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { planRoute } from '@/lib/plan/planRoutes';
 import { useScheduleView } from '@/lib/schedule/useScheduleView';
@@ -25,7 +24,7 @@ export function ProcessScreen(): ReactNode {
   const { t } = format;
   const { processId } = useLocalSearchParams<{ processId: string }>();
   const view = useScheduleView();
-  const today = useToday();
+  const { today } = view;
   const [adjusting, setAdjusting] = useState(false);
   const back = planRoute(view.plan.id, 'schedule');
   const process = view.schedule.processes.find(({ id }) => id === processId);

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { layout } from '@/components/ui/layout';
-import { useToday } from '@/lib/dates/useToday';
+import { useFormat } from '@/lib/i18n/useFormat';
 import { planRoute } from '@/lib/plan/planRoutes';
+import { usePlanPart } from '@/lib/plan/usePlanData';
 import { useScheduleView } from '@/lib/schedule/useScheduleView';
 import { ShareScheduleSheet } from '../handover/ShareScheduleSheet';
 import { PlanScreen } from '../plan/PlanScreen';
@@ -15,23 +15,27 @@ import { SaveBar } from './SaveBar';
 import { ScheduleTabs } from './ScheduleTabs';
 import { StrayPins } from './StrayPins';
 
+function ShareSheet({ onClose }: { onClose: () => void }): ReactNode {
+  return <ShareScheduleSheet view={useScheduleView()} onClose={onClose} />;
+}
+
 function ShareButton(): ReactNode {
-  const { t } = useTranslation();
-  const view = useScheduleView();
+  const { t } = useFormat();
+  const hasProcesses = usePlanPart(({ processes }) => processes.length > 0);
   const [sharing, setSharing] = useState(false);
-  if (view.stored.processes.length === 0) return null;
+  if (!hasProcesses) return null;
   return (
     <>
       <IconButton icon="share-outline" label={t('crews.share')} onPress={() => setSharing(true)} />
-      {sharing ? <ShareScheduleSheet view={view} onClose={() => setSharing(false)} /> : null}
+      {sharing ? <ShareSheet onClose={() => setSharing(false)} /> : null}
     </>
   );
 }
 
 function Body(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const view = useScheduleView();
-  const today = useToday();
+  const { today } = view;
   return (
     <>
       {view.schedule.processes.length > 0 ? (

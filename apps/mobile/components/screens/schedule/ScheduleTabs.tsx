@@ -1,10 +1,10 @@
 import type { IsoDate } from '@chagok/scheduler';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { layout } from '@/components/ui/layout';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
+import { useFormat } from '@/lib/i18n/useFormat';
 import { processRoute } from '@/lib/plan/planRoutes';
 import { pinProcess } from '@/lib/schedule/scheduleActions';
 import { BarsTab } from './bars/BarsTab';
@@ -17,7 +17,7 @@ const TABS = ['timeline', 'calendar', 'bars'] as const;
 const VIEWS = { timeline: TimelineTab, calendar: CalendarTab, bars: BarsTab };
 
 export function ScheduleTabs({ view, today }: Pick<TabProps, 'view' | 'today'>): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const [tab, setTab] = useState<(typeof TABS)[number]>('timeline');
   const planId = view.plan.id;
   const open = (id: string): void => router.push(processRoute(planId, id));

@@ -42,20 +42,14 @@ export function OffDaySheet({ calendar, onClose }: Props): ReactNode {
     ),
     defaultValues: { date: null, label: '' },
   });
-  const { isDirty, isSubmitting } = useFormState({ control });
+  const { isDirty } = useFormState({ control });
 
   const save = handleSubmit(async (fields) => {
     await commit({ writes: [{ type: 'createOffDay', body: { id, ...fields } }] }, onClose);
   });
 
   return (
-    <FormSheet
-      title={t('settings.offDays.add')}
-      dirty={isDirty}
-      busy={isSubmitting}
-      onSave={save}
-      onClose={onClose}
-    >
+    <FormSheet title={t('settings.offDays.add')} dirty={isDirty} onSave={save} onClose={onClose}>
       <DateField {...useDateField(control, 'date')} label={t('settings.offDays.date')} />
       <TextField
         {...useField(control, 'label')}

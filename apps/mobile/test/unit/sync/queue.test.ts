@@ -1,6 +1,6 @@
 import { Client } from '@chagok/backend/testing';
 import { photoPathOf } from '@chagok/contract';
-import { budgetSums } from '@chagok/scheduler';
+import { budgetSums, EMPTY_DRAFT } from '@chagok/scheduler';
 import { describe, expect, test } from 'vitest';
 import { formatFor } from '@/lib/i18n/format';
 import { describeValues } from '@/lib/sync/describeExcerpt';
@@ -250,6 +250,18 @@ describe('a full disk', () => {
     phone.disk.isFull = false;
     await phone.write(newExpense(planId));
     expect((await phone.restart()).plan(planId).expenses).toHaveLength(1);
+  });
+
+  test('takes back a draft, which was shown before it was stored', async () => {
+    const { phone, planId } = await newHousehold();
+    const { data } = phone;
+    const draft = { ...EMPTY_DRAFT, change: { plan: {}, added: [], removed: ['a'], changed: {} } };
+    const shown = [];
+    phone.engine.store.subscribe(() => shown.push(phone.plan(planId).draft));
+    phone.disk.isFull = true;
+    await expect(phone.commit(() => ({ drafts: { [planId]: draft } }))).rejects.toThrow('full');
+    expect(shown).toEqual([draft, EMPTY_DRAFT]);
+    expect(phone.data).toBe(data);
   });
 
   test('pauses syncing until there is room, and doubles nothing', async () => {

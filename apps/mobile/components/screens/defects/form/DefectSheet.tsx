@@ -1,7 +1,7 @@
 import { DEFECT_STATUSES, DEFECT_TYPES, defectFieldsSchema, photoIdOf } from '@chagok/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { FormSheet } from '@/components/ui/FormSheet';
@@ -46,7 +46,6 @@ export function DefectSheet({ opened, latest, onClose }: Props): ReactNode {
     ),
     defaultValues: opened.entry,
   });
-  const { isSubmitting } = useFormState({ control });
   const typed = useWatch({ control });
   const photos = useField(control, 'photoPaths');
   const status = useField(control, 'status');
@@ -93,7 +92,7 @@ export function DefectSheet({ opened, latest, onClose }: Props): ReactNode {
     <FormSheet
       title={t(isNew ? 'defects.add' : 'defects.edit')}
       dirty={isDirty}
-      busy={isSubmitting || isPreparing}
+      busy={isPreparing}
       onSave={save}
       onClose={discard}
       deletion={

@@ -24,18 +24,16 @@ export function Toolbar(props: Props): ReactNode {
   return (
     <View style={styles.toolbar}>
       <View style={layout.fill}>
-        <Text
-          role="heading"
-          aria-level={2}
-          variant="strong"
-          numberOfLines={1}
+        <View
           onLayout={({ nativeEvent: { layout: box } }) => {
             const scale = Math.round((box.height / typography.strong.lineHeight) * 10) / 10;
             if (scale > 0) onTextScale(scale);
           }}
         >
-          {title}
-        </Text>
+          <Text role="heading" aria-level={2} variant="strong" numberOfLines={1}>
+            {title}
+          </Text>
+        </View>
         {isTight ? null : (
           <Text variant="caption" ink="secondary" numberOfLines={1}>
             {t('bars.hint')}

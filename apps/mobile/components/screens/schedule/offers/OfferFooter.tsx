@@ -1,7 +1,8 @@
 import { isSameSituation, type Offer } from '@chagok/scheduler';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useOneAtATime } from '@/lib/feedback/useOneAtATime';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { takeOffer } from '@/lib/schedule/scheduleActions';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
@@ -13,16 +14,18 @@ interface Props {
   onClose: () => void;
 }
 
-/** Opens the offer as a draft. While the schedule has changed under it, the button waits. */
-export function OfferFooter({ offer, foundFor, view, onClose }: Props): ReactNode {
+function TakeButton({ offer, foundFor, view, onClose }: Props & { offer: Offer }): ReactNode {
   const { t } = useFormat();
-  const [taking, setTaking] = useState(false);
-  if (!offer?.edits.length) return <Button label={t('offers.keep')} onPress={onClose} />;
+  const { run, isBusy } = useOneAtATime(() => takeOffer(view.plan.id, offer, foundFor, onClose));
+  const isStale = foundFor !== view && !isSameSituation(foundFor, view);
+  return <Button label={t('offers.take')} busy={isBusy || isStale} onPress={run} />;
+}
 
-  const take = async (): Promise<void> => {
-    setTaking(true);
-    if (!(await takeOffer(view.plan.id, offer, foundFor, onClose))) setTaking(false);
-  };
+/** Opens the offer as a draft. While the schedule has changed under it, the button waits. */
+export function OfferFooter(props: Props): ReactNode {
+  const { offer, foundFor, onClose } = props;
+  const { t } = useFormat();
+  if (!offer?.edits.length) return <Button label={t('offers.keep')} onPress={onClose} />;
   return (
     <>
       {offer.result.arrangement === foundFor.schedule.arrangement ? null : (
@@ -30,11 +33,7 @@ export function OfferFooter({ offer, foundFor, view, onClose }: Props): ReactNod
           {t('offers.switches')}
         </Text>
       )}
-      <Button
-        label={t('offers.take')}
-        busy={taking || (foundFor !== view && !isSameSituation(foundFor, view))}
-        onPress={() => void take()}
-      />
+      <TakeButton {...props} offer={offer} />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useForm, useFormState } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { FormSheet } from '@/components/ui/FormSheet';
@@ -62,7 +62,6 @@ export function AddProcessSheet({
       afterId: processes.at(-1)?.id ?? FIRST,
     },
   });
-  const { isSubmitting } = useFormState({ control });
   const kind = useField(control, 'kind');
   const name = useField(control, 'name');
   const trade = useField(control, 'trade');
@@ -92,8 +91,7 @@ export function AddProcessSheet({
       title={t('schedule.add.title')}
       saveLabel={t('common.add')}
       dirty={name.value !== ''}
-      busy={isSubmitting}
-      onSave={() => void submit()}
+      onSave={submit}
       onClose={onClose}
     >
       <ChoiceField

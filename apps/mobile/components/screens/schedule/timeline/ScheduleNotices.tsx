@@ -1,16 +1,16 @@
 import { holidayYears, type IsoDate, needsReview, spanOf } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Touchable } from '@/components/ui/Touchable';
+import { useFormat } from '@/lib/i18n/useFormat';
 import { reviewSchedule } from '@/lib/schedule/scheduleActions';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import { useIsRefusedPlan } from '@/lib/sync/useDeviceState';
 import { WarningSheet } from '../risks/WarningSheet';
 
 function HolidayNotice({ view }: { view: ScheduleView }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const span = spanOf(view.schedule.processes);
   if (!span) return null;
   const { first, last, lastGazetted } = holidayYears;
@@ -31,7 +31,7 @@ export function ScheduleNotices({
   view: ScheduleView;
   today: IsoDate;
 }): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useFormat();
   const { plan, draft, schedule, calendar, risks } = view;
   const [showingRisks, setShowingRisks] = useState(false);
   const refused = useIsRefusedPlan(plan.id);

@@ -19,7 +19,7 @@ import { colors, space } from '@/constants/theme';
 import { dotted } from '@/lib/i18n/dotted';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { planRoute } from '@/lib/plan/planRoutes';
-import { usePlanData } from '@/lib/plan/usePlanData';
+import { usePlanPart } from '@/lib/plan/usePlanData';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import { FinishSoonerLink } from '../offers/FinishSoonerLink';
 
@@ -68,7 +68,7 @@ function Figure({ text, ink }: { text: string; ink: Ink }): ReactNode {
 
 function Costs({ view: { plan, schedule } }: Pick<Props, 'view'>): ReactNode {
   const { t, krw } = useFormat();
-  const { expenses } = usePlanData();
+  const expenses = usePlanPart((data) => data.expenses);
   const { estimatesKrw, remainingKrw, unpricedCount } = budgetSums(
     plan.budgetKrw,
     schedule.processes,
