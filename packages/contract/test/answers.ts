@@ -5,6 +5,7 @@ import cases from './cases/typed-input.json';
 const MORE = [
   '３５만ｘ６＋２０만',
   '35만✖️2명',
+  '35만x6품 − 10만',
   '금 삼백오십만원정',
   '\u202a3\u00a0500\u00a0000\u202c',
   ' ３일 ',
