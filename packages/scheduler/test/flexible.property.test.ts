@@ -17,6 +17,7 @@ import {
 import { startingOn } from '../src/rules/dated';
 import { byDate, keptOrder } from '../src/rules/keptOrder';
 import { obstacleOf } from '../src/rules/obstacles';
+import { anyCrew, nth } from './anyPlan';
 import {
   anyDate,
   anyEdit,
@@ -94,6 +95,26 @@ test('an edit moves only free work that something got in the way of, and only la
     }
   });
   expect(pushed).toBeGreaterThan(30);
+});
+
+test('a new start moves no pin and no started work, and nothing else stays before it', () => {
+  holds(anyFlexible, anyDate, (before, startDate) => {
+    fc.pre(startDate !== before.startDate);
+    const after = edit(before, { type: 'plan', startDate });
+    for (const { id, start, status, pinnedStart } of before.processes) {
+      const now = get(after, id).start;
+      expect(pinnedStart || status !== 'todo' ? now === start : now >= startDate).toBe(true);
+    }
+  });
+});
+
+test('a crew’s days move only free work, only later, and into no clash', () => {
+  holds(anyValid, anyCrew, (before, [index, choices]) => {
+    const after = edit(before, { type: 'crew', id: nth(before, index).id, choices });
+    const { moved } = compareSchedules(before, after);
+    expect(moved.filter((it) => it.after.start < it.before.start)).toEqual([]);
+    expect(risksOf(after).filter((it) => !it.includes('noise'))).toEqual([]);
+  });
 });
 
 test('with no pins, no edit leaves a warning', () => {

@@ -8,6 +8,8 @@ import {
   vanishesIfFlexible,
   workDates,
 } from '../src';
+import catalogueData from '../src/data/catalogue.json';
+import siteRules from '../src/data/site-rules.json';
 import real from './cases/real-schedules.json';
 import {
   calendar,
@@ -178,6 +180,46 @@ describe('what moves', () => {
       '2027-03-11',
     );
     expect(moves(begun, edit(begun, days('plumbing', 6)))).toEqual({ tiling: '03-18' });
+  });
+});
+
+describe('the trades’ own rules', () => {
+  test.each(['inOrder', 'flexible'])('sheet vinyl has no wait, unlike wood: %s', (arrangement) => {
+    const kitchenAfter = (floor) =>
+      get(scheduleOf([floor, 'kitchen'], { arrangement }), 'kitchen').start;
+    expect([kitchenAfter('sheet_vinyl'), kitchenAfter('flooring')]).toEqual([
+      '2027-03-09',
+      '2027-03-10',
+    ]);
+  });
+
+  test('the boiler shares any day after demolition, and comes before cleaning', () => {
+    const plan = flexibleOf(['demolition', 'carpentry', 'boiler', 'cleaning']);
+    const booked = edit(plan, pin('cleaning', get(plan, 'cleaning').start));
+    const risksOn = (date) => risksOf(edit(booked, pin('boiler', date)));
+    expect(['2027-03-09', '2027-03-11', '2027-03-31'].map(risksOn)).toEqual([
+      ['boiler short_wait demolition'],
+      [],
+      ['cleaning reversed_order boiler'],
+    ]);
+  });
+
+  test('site work needs consent, and only demolition and the extension need the permit', () => {
+    const early = (code) =>
+      risksOf(
+        edit(flexibleOf(['permit', code]), pin('permit', '2027-04-05'), pin(code, '2027-03-08')),
+      );
+    expect(['demolition', 'extension', 'wallpaper'].map(early)).toEqual([
+      ['demolition reversed_order permit'],
+      ['extension reversed_order permit'],
+      [],
+    ]);
+    const plan = edit(flexibleOf(['consent', 'wallpaper']), pin('wallpaper', '2027-03-05'));
+    expect(risksOf(plan)).toEqual(['wallpaper reversed_order consent']);
+  });
+
+  test('are labelled as a model’s, like the catalogue', () => {
+    for (const { about } of [siteRules, catalogueData]) expect(about).toMatch(/model-labelled/i);
   });
 });
 

@@ -88,6 +88,18 @@ describe('Finish sooner', () => {
     );
   });
 
+  test('names noisy work that it puts on a Saturday which the user gave that crew', () => {
+    const plan = edit(
+      scheduleOf(['carpentry'], { startDate: '2027-03-11', arrangement: 'flexible' }),
+      pin('carpentry', '2027-03-22'),
+      { type: 'crew', id: 'carpentry', choices: { worksSaturdays: true } },
+      pin('carpentry', null),
+    );
+    const [{ result, noisySaturdays }] = sooner(plan);
+    expect([risksOf(plan), risksOf(result)]).toEqual([[], ['carpentry noise carpentry']]);
+    expect(noisySaturdays.map(({ id }) => id)).toEqual(['carpentry']);
+  });
+
   test('leaves an accepted warning accepted', () => {
     const { end } = get(wholeHome, 'tiling');
     const accepted = acceptRisks(edit(wholeHome, pin('bathroom', end)), calendar);

@@ -80,12 +80,14 @@ export function actionsOn(
 ): Actions {
   const { data } = device;
   const [id, text, krw] = [random.id(), `text ${serial}`, 7_000_000 + serial];
+  // Ids are random, so about half of the plans are flexible.
+  const arrangement = id < '8' ? 'flexible' : 'inOrder';
   const onAccount: Actions = {
     createPlan: () =>
       data.plans.length < 2 &&
       writing({
         type: 'createPlan',
-        body: { id, name: text, startDate: START, budgetKrw: krw, areaM2: 84 },
+        body: { id, name: text, startDate: START, budgetKrw: krw, areaM2: 84, arrangement },
       }),
     toggleNotifications: () =>
       writing({ type: 'updateUser', body: { notificationsOn: !data.user.notificationsOn } }),
