@@ -57,7 +57,6 @@ export const planSchema = planFieldsSchema.extend({
 });
 
 export type PlanStatus = z.infer<typeof planStatusSchema>;
-export type Arrangement = (typeof ARRANGEMENTS)[number];
 export type PlanChoices = z.infer<typeof planChoicesSchema>;
 export type PlanFields = z.infer<typeof planFieldsSchema>;
 export type PlanCreate = z.infer<typeof planCreateSchema>;

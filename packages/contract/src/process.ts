@@ -6,11 +6,11 @@ import { LIMITS } from './limits';
 
 export const PROCESS_STATUSES = ['todo', 'doing', 'done'] as const;
 
-export const workDaysSchema = z.int().min(1).max(LIMITS.workDays);
-export const waitDaysSchema = z.int().min(0).max(LIMITS.waitDays);
+const workDaysSchema = z.int().min(1).max(LIMITS.workDays);
+const waitDaysSchema = z.int().min(0).max(LIMITS.waitDays);
 
 /** Which work this is. It never changes. */
-export const processIdentitySchema = z.object({
+const processIdentitySchema = z.object({
   id: idSchema,
   /** A catalogue code, or `own`. Any code is stored, as a newer app may know more of them. */
   code: z.string().regex(/^[a-z][a-z0-9_]{0,39}$/),
@@ -18,7 +18,7 @@ export const processIdentitySchema = z.object({
 });
 
 /** What the user decides about the dates. It is part of a draft until Save. */
-export const processChoicesSchema = z.object({
+const processChoicesSchema = z.object({
   rank: z.int().min(0).max(1_000_000),
   workDays: workDaysSchema,
   workDaysEdited: z.boolean(),
@@ -44,14 +44,14 @@ export const processChoicesSchema = z.object({
 });
 
 /** What the scheduler works out from the choices. Once saved, these are what crews were told. */
-export const processDatesSchema = z.object({
+const processDatesSchema = z.object({
   start: dateSchema,
   end: dateSchema,
   waitUntil: dateSchema,
 });
 
 /** What happened on site. The three are stored at once and together, and no save alters them. */
-export const processFactsSchema = z.object({
+const processFactsSchema = z.object({
   status: z.enum(PROCESS_STATUSES),
   /** Null until it has started. */
   actualStart: dateSchema.nullable(),
@@ -77,7 +77,6 @@ export const processDetailsSchema = z.object({
 });
 
 export const CHOICE_FIELDS = processChoicesSchema.keyof().options;
-export const DATE_FIELDS = processDatesSchema.keyof().options;
 export const FACT_FIELDS = processFactsSchema.keyof().options;
 export const DETAIL_FIELDS = processDetailsSchema.keyof().options;
 

@@ -58,3 +58,16 @@ export function daysBetween(from: IsoDate, to: IsoDate): number {
 export function datesFrom(first: IsoDate, last: IsoDate): IsoDate[] {
   return Array.from({ length: daysBetween(first, last) + 1 }, (_, index) => addDays(first, index));
 }
+
+/** Every date after the one and before the other. */
+export function datesBetween(after: IsoDate, before: IsoDate): IsoDate[] {
+  return datesFrom(after, before).slice(1, -1);
+}
+
+export function earlierOf(first: IsoDate, second: IsoDate): IsoDate {
+  return first < second ? first : second;
+}
+
+export function laterOf(first: IsoDate, second: IsoDate = first): IsoDate {
+  return first > second ? first : second;
+}

@@ -1,7 +1,7 @@
 import { CHOICE_FIELDS, DETAIL_FIELDS, FACT_FIELDS, PLAN_CHOICE_FIELDS } from '@chagok/contract';
 import { expect, test } from 'vitest';
 import { catalogue, changeBetween, hasDetails, isEmptyChange, withChange } from '../src';
-import { tradeOf, UNKNOWN_TRADE } from '../src/rules/trades';
+import { tradeRulesOf, UNKNOWN_TRADE } from '../src/rules/trades';
 import { get, scheduleOf, withDetails } from './support';
 
 // These go by the contract's groups, so a field that is added there is tried here too.
@@ -42,5 +42,5 @@ test.each([...DETAIL_FIELDS, ...FACT_FIELDS])(
 );
 
 test('every trade of the catalogue has site rules', () => {
-  expect(catalogue.filter((entry) => tradeOf(entry) === UNKNOWN_TRADE)).toEqual([]);
+  expect(catalogue.filter((entry) => tradeRulesOf(entry) === UNKNOWN_TRADE)).toEqual([]);
 });

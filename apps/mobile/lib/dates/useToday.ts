@@ -5,7 +5,8 @@ import { localDateOf } from './localDate';
 
 const CHECK_EVERY_MS = 30_000;
 
-function subscribe(check: () => void): () => void {
+/** Has a value that follows the clock read again twice a minute, and when the app comes back. */
+export function subscribeToClock(check: () => void): () => void {
   const timer = setInterval(check, CHECK_EVERY_MS);
   const foreground = AppState.addEventListener('change', check);
   return () => {
@@ -20,5 +21,5 @@ export function currentDate(): IsoDate {
 
 /** Follows midnight. Call it once in a screen and pass the date down to rows. */
 export function useToday(): IsoDate {
-  return useSyncExternalStore(subscribe, currentDate);
+  return useSyncExternalStore(subscribeToClock, currentDate);
 }

@@ -1,6 +1,7 @@
 import { spanOf } from '@chagok/scheduler';
 import { colors } from '@/constants/theme';
 import { inDateOrder, onSiteText } from '@/lib/crews/workDays';
+import { dotted } from '@/lib/i18n/dotted';
 import { processColor } from '@/lib/schedule/processColor';
 import { drawWeeks, laneHeightIn, weeksHeight } from './drawWeeks';
 import { fitted } from './fitText';
@@ -21,7 +22,7 @@ function drawHeading({ plan, processes, format }: PageSource): Shape[] {
   const { margin } = PAGE;
   const span = spanOf(processes);
   const title = { fontSize: 30, fontWeight: '700' } as const;
-  const site = [plan.address, plan.workHours].filter(Boolean).join(' · ');
+  const site = dotted(plan.address, plan.workHours);
   return [
     ...lines([format.t('pages.schedule')], margin, 62, title),
     ...fitted(

@@ -1,7 +1,7 @@
 import type { ScheduledProcess } from '@chagok/contract';
 import {
   addDays,
-  datesFrom,
+  datesBetween,
   type IsoDate,
   toDay,
   weekdayOf,
@@ -41,10 +41,6 @@ function emptyWeek(sunday: IsoDate, count = 1): Week {
   return { sunday, strips: [], lanes: count > 1 ? 0 : 1, count };
 }
 
-function waitDates({ end, waitUntil }: ScheduledProcess): IsoDate[] {
-  return datesFrom(end, waitUntil).slice(1, -1);
-}
-
 export function scheduleWeeks(
   processes: readonly ScheduledProcess[],
   calendar: WorkCalendar,
@@ -65,7 +61,7 @@ export function scheduleWeeks(
   }
   const inOrder = inDateOrder(processes);
   for (const process of inOrder) place(process, workDates(process, calendar), false);
-  for (const process of inOrder) place(process, waitDates(process), true);
+  for (const process of inOrder) place(process, datesBetween(process.end, process.waitUntil), true);
 
   const weeks: Week[] = [];
   const nextSunday = ({ sunday, count }: Week): IsoDate => addDays(sunday, 7 * count);

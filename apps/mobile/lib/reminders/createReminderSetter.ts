@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { Notifier } from './Notifier';
 import type { Reminder } from './upcomingReminders';
 
@@ -7,7 +8,7 @@ export type ReminderSetter = (reminders: readonly Reminder[]) => Promise<void>;
 export function createReminderSetter(notifier: Notifier, now: () => Date): ReminderSetter {
   // What each id was last set to, so that an edit which moves nothing sets nothing.
   const lastSet = new Map<string, string>();
-  let previousCall: Promise<unknown> = Promise.resolve();
+  const inTurn = pLimit(1);
 
   async function schedule({ id, date, text }: Reminder): Promise<void> {
     try {
@@ -33,9 +34,5 @@ export function createReminderSetter(notifier: Notifier, now: () => Date): Remin
     }
   }
 
-  return (reminders) => {
-    const call = previousCall.then(() => apply(reminders));
-    previousCall = call.catch(() => undefined);
-    return call;
-  };
+  return (reminders) => inTurn(apply, reminders);
 }

@@ -1,10 +1,8 @@
 import type { ScheduledProcess } from '@chagok/contract';
 import {
-  daysBetween,
   explainLength,
   explainStart,
   type IsoDate,
-  isStarted,
   isWeekend,
   offDatesBetween,
   toDay,
@@ -63,33 +61,4 @@ export function whyLength(process: ScheduledProcess, areaM2: number, { t }: Form
     typical: 'typicalDays' in reason ? t('common.days', { count: reason.typicalDays }) : '',
     area: t('common.area', { area: areaM2 }),
   });
-}
-
-const DAYS_A_MONTH = 30;
-// Few renovations last this long, so such a pin most likely has the wrong year.
-const SUSPECT_MONTHS = 9;
-
-/** What is unusual about a pin that is kept all the same. */
-export function pinNotes(
-  process: ScheduledProcess,
-  { calendar, schedule }: Pick<ScheduleView, 'calendar' | 'schedule'>,
-  format: Format,
-): string[] {
-  const { pinnedStart } = process;
-  if (!pinnedStart || isStarted(process)) return [];
-  const { t } = format;
-  const notes: string[] = [];
-  if (!calendar.isWorkDay(toDay(pinnedStart))) {
-    const day = calendar.nameOf(pinnedStart, format) ?? format.pattern(pinnedStart, 'dddd');
-    notes.push(t('schedule.pinnedOffDay', { day }));
-  }
-  if (process.awayDates.includes(pinnedStart) || pinnedStart < (process.freeFrom ?? '')) {
-    notes.push(t('process.pinnedCrewAway'));
-  }
-  if (pinnedStart < schedule.startDate) {
-    notes.push(t('schedule.pinnedBeforeStart', { date: format.date(schedule.startDate) }));
-  }
-  const lateMonths = Math.floor(daysBetween(schedule.startDate, pinnedStart) / DAYS_A_MONTH);
-  if (lateMonths >= SUSPECT_MONTHS) notes.push(t('process.pinnedFarAhead', { count: lateMonths }));
-  return notes;
 }

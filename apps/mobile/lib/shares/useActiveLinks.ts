@@ -1,12 +1,6 @@
 import type { ShareLink } from '@chagok/contract';
 import { useSyncExternalStore } from 'react';
-
-const CHECK_EVERY_MS = 30_000;
-
-function subscribeToClock(check: () => void): () => void {
-  const timer = setInterval(check, CHECK_EVERY_MS);
-  return () => clearInterval(timer);
-}
+import { subscribeToClock } from '@/lib/dates/useToday';
 
 /** The links that still open, newest first. One drops out when its time passes. */
 export function useActiveLinks(shares: readonly ShareLink[]): ShareLink[] {

@@ -1,13 +1,10 @@
 import type { Todo } from '@chagok/scheduler';
 import { randomUUID } from 'expo-crypto';
-import { currentDate } from '@/lib/dates/useToday';
-import { planDataOf } from '@/lib/store/accountData';
-import { commit } from '@/lib/store/commit';
+import { commitToPlan } from '@/lib/schedule/commitToPlan';
 import { todoCommit } from './todoCommit';
 
 export function setTodoDone(planId: string, todo: Todo, isDone: boolean): Promise<boolean> {
-  return commit((account) => {
-    const data = planDataOf(account, planId);
-    return data ? todoCommit(data, todo, isDone ? currentDate() : null, randomUUID()) : {};
-  });
+  return commitToPlan(planId, (data, _calendar, today) =>
+    todoCommit(data, todo, isDone ? today : null, randomUUID()),
+  );
 }

@@ -1,7 +1,7 @@
 import type { ScheduledProcess } from '@chagok/contract';
 import type { Arranged } from '../arrange';
 import { catalogueEntry } from '../catalogue';
-import { datesFrom, toDay } from '../days';
+import { datesFrom, type IsoDate, toDay } from '../days';
 import { compareSchedules } from '../plan/compareSchedules';
 import { readyDay } from '../plan/moveIn';
 import type { Sliced } from '../replan/sliced';
@@ -12,7 +12,7 @@ import { type Offer, type Situation, tryEdits } from './offer';
 import { amended, type Problem, problemOf, solve, startsOf } from './replanSchedule';
 
 /** What an offer asks of the site, beyond letting other work fill the waits. */
-export interface Means {
+interface Means {
   sharesDays: boolean;
   saturdays: boolean;
 }
@@ -109,7 +109,7 @@ export function* finishSooner(situation: Situation): Sliced<SoonerOffer[]> {
 /** The gentlest offer that makes an overrun move-in date, or else the nearest; without an overrun, the gentlest. */
 export function leadingOffer(
   offers: readonly SoonerOffer[],
-  moveInDate: string | null,
+  moveInDate: IsoDate | null,
 ): SoonerOffer | undefined {
   return (
     offers.find(({ readyOn }) => !moveInDate || readyOn <= moveInDate) ?? offers[offers.length - 1]

@@ -1,7 +1,6 @@
 import type { Arranged } from '../arrange';
 import type { IsoDate } from '../days';
 import { readyDay } from '../plan/moveIn';
-import { replanInput, type ReplanRequest } from '../plan/replanInput';
 import { findRisks } from '../plan/risks';
 import type { Schedule } from '../plan/schedule';
 import { ImpossiblePinError, replanInSlices } from '../replan/replan';
@@ -9,6 +8,7 @@ import type { Sliced } from '../replan/sliced';
 import type { ReplanInput, ReplanProcess } from '../replan/types';
 import { breachOf } from '../rules/siteRules';
 import type { WorkCalendar } from '../workCalendar';
+import { replanInput, type ReplanRequest } from './replanInput';
 
 /** A schedule as the search takes it, with the clashes that the user has accepted. */
 export interface Problem {
@@ -68,7 +68,7 @@ function isBetter(first: Answer, second: Answer, { goal, processes }: ReplanInpu
 }
 
 /**
- * Null if a pin leaves no dates. An acceptance lapses when either process moves, and the warning would be back. So those in an
+ * Null if a pin leaves no dates. An acceptance lapses when either process moves, so those in an
  * accepted clash either all stay where they are, or move to dates that keep every rule.
  */
 export function* solve(problem: Problem, calendar: WorkCalendar): Sliced<Answer | null> {

@@ -1,7 +1,7 @@
 import { PROCESS_DEFAULTS, type ScheduledProcess } from '@chagok/contract';
 import { byRank } from '../arrange';
 import { catalogueEntry, OWN_CODE } from '../catalogue';
-import type { IsoDate } from '../days';
+import { type IsoDate, laterOf } from '../days';
 import { crewCanStart, isStarted } from '../rules/dated';
 import type { Occasion } from '../rules/policy';
 import type { WorkCalendar } from '../workCalendar';
@@ -165,7 +165,7 @@ function afterEdit(
     const { type, ...choices } = edit;
     return rearrange({ ...before, ...choices }, calendar, { today, before });
   }
-  const firstOpenDate = today && today > before.startDate ? today : before.startDate;
+  const firstOpenDate = laterOf(before.startDate, today);
   const { processes, ...occasion } = editedProcesses(before, edit, firstOpenDate);
   if (canWaitForNext(before, edit, next, calendar)) return { ...before, processes };
   return rearrange({ ...before, processes }, calendar, { ...occasion, today, before });

@@ -1,6 +1,6 @@
 import type { ScheduledProcess } from '@chagok/contract';
 import { catalogueEntry } from '../catalogue';
-import { datesFrom, type IsoDate, toDay } from '../days';
+import { datesBetween, type IsoDate, toDay } from '../days';
 import { isStarted } from '../rules/dated';
 import type { StartReason } from '../rules/policy';
 import { typicalWorkDays } from '../scaledWorkDays';
@@ -35,7 +35,5 @@ export function explainLength(process: ScheduledProcess, areaM2: number): Length
 
 /** The off days that are stepped over strictly between two dates. */
 export function offDatesBetween(from: IsoDate, to: IsoDate, calendar: WorkCalendar): IsoDate[] {
-  return datesFrom(from, to)
-    .slice(1, -1)
-    .filter((date) => !calendar.isWorkDay(toDay(date)));
+  return datesBetween(from, to).filter((date) => !calendar.isWorkDay(toDay(date)));
 }

@@ -5,7 +5,7 @@ import {
   type ProcessStatus,
   type ScheduledProcess,
 } from '@chagok/contract';
-import type { IsoDate } from '../days';
+import { earlierOf, type IsoDate } from '../days';
 import { dated, isStarted } from '../rules/dated';
 import type { WorkCalendar } from '../workCalendar';
 import { findRisks, isCure, type Risk } from './risks';
@@ -20,8 +20,6 @@ export type Report =
   | { type: 'startedOn' | 'finishedOn'; date: IsoDate };
 
 export type FactRefusal = 'afterToday' | 'finishBeforeStart' | 'startAfterFinish';
-
-const earlierOf = (first: IsoDate, second: IsoDate): IsoDate => (first < second ? first : second);
 
 export function factsOf(process: ProcessFacts): ProcessFacts {
   return pickFields(process, FACT_FIELDS);

@@ -1,5 +1,5 @@
 import type { ScheduledProcess } from '@chagok/contract';
-import { type IsoDate, toDate, toDay } from '../days';
+import { type IsoDate, laterOf, toDate, toDay } from '../days';
 import { isStarted, withOverruns } from '../rules/dated';
 import { makeRoom } from '../rules/makeRoom';
 import type { WorkCalendar } from '../workCalendar';
@@ -7,7 +7,7 @@ import { editSchedule } from './editSchedule';
 import { findRisks, type Risk } from './risks';
 import { rowsFromTheTop } from './rowsFromTheTop';
 import { policyOf, type Schedule } from './schedule';
-import type { ScheduleEdit } from './scheduleEdit';
+import { pinEdit, type ScheduleEdit } from './scheduleEdit';
 
 export interface PinFix {
   /** As it was before the fix. */
@@ -28,7 +28,7 @@ export function earliestSafeStart(
   calendar: WorkCalendar,
   today: IsoDate,
 ): IsoDate {
-  const from = Math.max(toDay(today), toDay(process.start));
+  const from = toDay(laterOf(process.start, today));
   const asOfToday = withOverruns(schedule, calendar, today);
   return toDate(policyOf(schedule).safeStart(asOfToday, process, from, calendar));
 }
@@ -38,18 +38,14 @@ export function isFixableByPin({ settled, cause, process }: Risk): boolean {
   return !settled && cause.type === 'pin' && !isStarted(process);
 }
 
-const pinEdit = ({ process, date }: PinFix): ScheduleEdit => ({
-  type: 'pin',
-  id: process.id,
-  date,
-});
+const editOf = ({ process, date }: PinFix): ScheduleEdit => pinEdit(process.id, date);
 
 function fixInOrder(schedule: Schedule, calendar: WorkCalendar, today: IsoDate): Fixes {
   // Saved dates may await a review. The first pin answers them, and has the rest arranged anew.
   const first = findRisks(schedule, calendar, today).find(isFixableByPin)?.process;
   if (!first) return { pins: [], edits: [] };
   const pins = [{ process: first, date: earliestSafeStart(schedule, first, calendar, today) }];
-  const arranged = editSchedule(schedule, pins.map(pinEdit), calendar, today);
+  const arranged = editSchedule(schedule, pins.map(editOf), calendar, today);
   const firstIndex = schedule.processes.indexOf(first);
   for (const row of rowsFromTheTop(arranged, calendar, today)) {
     if (row.index > firstIndex && row.risks().some(isFixableByPin)) {
@@ -57,7 +53,7 @@ function fixInOrder(schedule: Schedule, calendar: WorkCalendar, today: IsoDate):
       pins.push({ process, date: row.pin(row.earliestSafeStart()) });
     }
   }
-  return { pins, edits: pins.map(pinEdit) };
+  return { pins, edits: pins.map(editOf) };
 }
 
 function fixFlexible(schedule: Schedule, calendar: WorkCalendar, today: IsoDate): Fixes {
@@ -71,7 +67,7 @@ function fixFlexible(schedule: Schedule, calendar: WorkCalendar, today: IsoDate)
   if (pins.length === 0) return { pins, edits: [] };
   const starts = Object.fromEntries(moved.map(({ id, start }) => [id, start]));
   const newPins = pins.filter(({ process }) => !process.pinnedStart);
-  return { pins, edits: [{ type: 'place', starts }, ...newPins.map(pinEdit)] };
+  return { pins, edits: [{ type: 'place', starts }, ...newPins.map(editOf)] };
 }
 
 /** The pins that clear every fixable risk and keep the work in its order. */

@@ -1,5 +1,5 @@
 import type { ScheduledProcess } from '@chagok/contract';
-import { datesFrom, type IsoDate, toDay } from '../days';
+import { datesBetween, type IsoDate, toDay } from '../days';
 import type { WorkCalendar } from '../workCalendar';
 import { policyOf, type Schedule } from './schedule';
 import { workDates } from './workDates';
@@ -23,7 +23,7 @@ export function gapsOf(schedule: Schedule, calendar: WorkCalendar): Map<string, 
   processes.forEach((process, index) => {
     const above = processes[index - 1];
     if (!above) return;
-    const between = datesFrom(above.end, process.start).slice(1, -1);
+    const between = datesBetween(above.end, process.start);
     const lastBusy = between.map((date) => busy.has(date)).lastIndexOf(true);
     const empty = between.slice(lastBusy + 1);
     const [first] = empty;

@@ -1,5 +1,6 @@
 import { arrange, type Dates } from '../arrange';
 import { type Day, type IsoDate, toDate, toDay } from '../days';
+import { isStarted } from '../rules/dated';
 import { withPrerequisites } from '../rules/inOrder';
 import type { WorkCalendar } from '../workCalendar';
 import { rearrange, type Schedule } from './schedule';
@@ -33,8 +34,8 @@ function datesFromAnyStart(
 }
 
 function latestStart(schedule: Schedule, moveIn: Day, guess: Day, calendar: WorkCalendar): IsoDate {
-  const datesFrom = datesFromAnyStart(schedule, calendar);
-  const overrunFrom = (start: Day): number => readyDay(datesFrom(toDate(start))) - moveIn;
+  const datesIfStarting = datesFromAnyStart(schedule, calendar);
+  const overrunFrom = (start: Day): number => readyDay(datesIfStarting(toDate(start))) - moveIn;
 
   // A later start never finishes sooner, so bracket the answer from the guess, and then halve.
   let fits = guess;
@@ -65,7 +66,7 @@ export function moveInOutlook(
   const ready = readyDay(schedule.processes);
   const moveIn = toDay(moveInDate);
   const guess = toDay(schedule.startDate) + moveIn - ready;
-  const begun = schedule.processes.some(({ status }) => status !== 'todo');
+  const begun = schedule.processes.some(isStarted);
   return {
     readyOn: toDate(ready),
     spareDays: moveIn - ready,

@@ -4,7 +4,7 @@ import { catalogueEntry } from '../catalogue';
 const RANK_GAP = 10;
 
 /** Where the catalogue puts this process. Own work and second visits have no such place. */
-export function usualRank({ code, secondVisit }: ScheduledProcess): number | undefined {
+function usualRank({ code, secondVisit }: ScheduledProcess): number | undefined {
   return secondVisit ? undefined : catalogueEntry(code)?.rank;
 }
 

@@ -8,7 +8,7 @@ import { editSchedule } from './editSchedule';
 import { findRisks, type Risk } from './risks';
 import { rowsFromTheTop } from './rowsFromTheTop';
 import type { Schedule } from './schedule';
-import type { EditOf, ScheduleEdit } from './scheduleEdit';
+import { type EditOf, pinEdit, type ScheduleEdit } from './scheduleEdit';
 
 export interface PinMove {
   process: ScheduledProcess;
@@ -25,17 +25,18 @@ export interface PinsAlong {
 /** The date for the pin of a process that would start on `free` without one, if it has a pin. */
 type ChoosePin = (id: string, free: IsoDate, fits: (date: IsoDate) => boolean) => IsoDate | null;
 
-const pinEdit = (id: string, date: IsoDate | null): ScheduleEdit => ({ type: 'pin', id, date });
-
 const isClash = ({ kind }: Risk): boolean => kind !== 'noise';
 
-function repinInOrder(
+/** Gives the edits that make the plan's edit, with each pin on the date that is chosen for it. */
+type Repin = (
   before: Schedule,
   edit: EditOf<'plan'>,
   choose: ChoosePin,
   calendar: WorkCalendar,
   today: IsoDate,
-): ScheduleEdit[] {
+) => ScheduleEdit[];
+
+const repinInOrder: Repin = (before, edit, choose, calendar, today) => {
   const edits: ScheduleEdit[] = [edit];
   for (const row of rowsFromTheTop(editSchedule(before, edits, calendar, today), calendar, today)) {
     const date = choose(row.id, row.pin(null), (tried) => {
@@ -46,16 +47,10 @@ function repinInOrder(
     if (date) edits.push(pinEdit(row.id, date));
   }
   return edits;
-}
+};
 
 /** Each pin may push the work after it, so the plan is arranged again for each. */
-function repinFlexible(
-  before: Schedule,
-  edit: EditOf<'plan'>,
-  choose: ChoosePin,
-  calendar: WorkCalendar,
-  today: IsoDate,
-): ScheduleEdit[] {
+const repinFlexible: Repin = (before, edit, choose, calendar, today) => {
   const pinned = before.processes.filter((it) => it.pinnedStart && !isStarted(it));
   // With the pins lifted, the rest keeps its order instead of working round them.
   const lifts = pinned.map(({ id }) => pinEdit(id, null));
@@ -81,7 +76,7 @@ function repinFlexible(
   }
   const starts = Object.fromEntries(after.processes.map(({ id, start }) => [id, start]));
   return [edit, { type: 'place', starts }];
-}
+};
 
 /**
  * How the pins would follow a later start. One that the start passes moves by as many work days.

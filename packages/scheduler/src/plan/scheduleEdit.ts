@@ -45,3 +45,7 @@ export type ScheduleEdit =
     };
 
 export type EditOf<Type extends ScheduleEdit['type']> = Extract<ScheduleEdit, { type: Type }>;
+
+export function pinEdit(id: string, date: IsoDate | null): ScheduleEdit {
+  return { type: 'pin', id, date };
+}

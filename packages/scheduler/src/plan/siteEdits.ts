@@ -1,12 +1,12 @@
 import type { ScheduledProcess } from '@chagok/contract';
-import type { IsoDate } from '../days';
+import { type IsoDate, laterOf } from '../days';
 import { isStarted } from '../rules/dated';
 import { meet } from '../rules/siteRules';
-import { isShort, tradeOf } from '../rules/trades';
+import { isShort, tradeRulesOf } from '../rules/trades';
 import type { WorkCalendar } from '../workCalendar';
 import { editSchedule } from './editSchedule';
 import type { Schedule } from './schedule';
-import type { ScheduleEdit } from './scheduleEdit';
+import { pinEdit, type ScheduleEdit } from './scheduleEdit';
 
 // Choices that are one tap for the user and several edits for the schedule.
 
@@ -27,12 +27,12 @@ export function sameDayEdits(
   const edits: ScheduleEdit[] = [
     pair,
     ...(passesRows ? [{ type: 'moveBefore', id, otherId: other.id } as const] : []),
-    { type: 'pin', id, date: other.start > today ? other.start : today },
+    pinEdit(id, laterOf(other.start, today)),
   ];
   // In order, a later process would follow the new pin, and so leave the day that it was to share.
   const { processes } = editSchedule(schedule, edits, calendar, today);
   const stays = processes.some((it) => it.id === other.id && it.start === other.start);
-  return stays ? edits : [{ type: 'pin', id: other.id, date: other.start }, ...edits];
+  return stays ? edits : [pinEdit(other.id, other.start), ...edits];
 }
 
 export interface FloorOrder {
@@ -46,7 +46,7 @@ export interface FloorOrder {
 /** Null unless both floor and wallpaper are still to come. Floor first makes the plan flexible. */
 export function floorOrder({ processes }: Schedule): FloorOrder | null {
   const [floor, wallpaper] = ['flooring', 'wallpaper'].map((code) =>
-    processes.find((it) => tradeOf(it).code === code && !it.secondVisit && !isStarted(it)),
+    processes.find((it) => tradeRulesOf(it).code === code && !it.secondVisit && !isStarted(it)),
   );
   if (!floor || !wallpaper) return null;
   const isFloorFirst = processes.indexOf(floor) < processes.indexOf(wallpaper);

@@ -15,9 +15,14 @@ export function workDates(
   );
 }
 
+/** Between ordering its item and fitting it. A second visit orders nothing. */
+export function leadDaysOf({ code, secondVisit }: ScheduledProcess): number {
+  return secondVisit ? 0 : (catalogueEntry(code)?.orderLeadDays ?? 0);
+}
+
 /** The last work day on which a made-to-order item can be ordered; null for other work. */
 export function orderByDate(process: ScheduledProcess, calendar: WorkCalendar): IsoDate | null {
-  const leadDays = process.secondVisit ? 0 : catalogueEntry(process.code)?.orderLeadDays;
+  const leadDays = leadDaysOf(process);
   return leadDays ? toDate(calendar.lastWorkDay(toDay(process.start) - leadDays)) : null;
 }
 

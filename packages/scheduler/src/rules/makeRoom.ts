@@ -1,5 +1,5 @@
 import type { ScheduledProcess } from '@chagok/contract';
-import { type IsoDate, toDay } from '../days';
+import { type IsoDate, laterOf, toDay } from '../days';
 import type { Schedule } from '../plan/schedule';
 import { crewCalendar, type WorkCalendar } from '../workCalendar';
 import { isStarted } from './dated';
@@ -47,7 +47,7 @@ export function makeRoom(
     const staying = waiting.filter(
       (it) => (getsPin || it.pinnedStart) && (!followers.has(it.id) || it.start < start),
     );
-    const from = toDay(start > today ? start : today);
+    const from = toDay(laterOf(start, today));
     const candidate = { ...process, pinnedStart: getsPin ? start : null };
     const next = onFirstValidDay(candidate, from, [...settled, ...staying], site, calendar);
     if (next.start === start) return process;

@@ -1,5 +1,5 @@
 import type { ScheduledProcess } from '@chagok/contract';
-import { type Day, type IsoDate, toDay } from '../days';
+import { type Day, type IsoDate, laterOf, toDay } from '../days';
 import type { Schedule } from '../plan/schedule';
 import type { WorkCalendar } from '../workCalendar';
 import { isAccepted } from './acceptance';
@@ -50,7 +50,7 @@ export function pushLater(
   const order = keptOrder(intendedOrder(schedule.processes, earlier, occasion));
   const site: Site = { order, sharesDays };
   const siteBefore: Site = { order, sharesDays: before.sharesDays };
-  const firstOpenDay = toDay(today > startDate ? today : startDate);
+  const firstOpenDay = toDay(laterOf(startDate, today));
   const startChanged = startDate !== before.startDate;
 
   const isFree = (process: Process): boolean =>

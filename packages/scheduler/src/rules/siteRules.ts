@@ -2,7 +2,14 @@ import type { ScheduledProcess } from '@chagok/contract';
 import { addDays, type IsoDate } from '../days';
 import type { WarningKind } from '../findWarnings';
 import { isStarted } from './dated';
-import { arePaired, isEarlierVisit, isPaperwork, isShort, tradeOf, UNKNOWN_TRADE } from './trades';
+import {
+  arePaired,
+  isEarlierVisit,
+  isPaperwork,
+  isShort,
+  tradeRulesOf,
+  UNKNOWN_TRADE,
+} from './trades';
 
 // The rules of a flexible plan, each about two processes. The trades' lists are in data/site-rules.json.
 
@@ -13,25 +20,25 @@ export function needs(process: Process, other: Process): boolean {
   if (isEarlierVisit(other, process)) return true;
   if (other.secondVisit) return false;
   if (other.code === 'consent') return process.code !== 'consent' && !process.shortVisit;
-  return !process.secondVisit && tradeOf(process).needs.includes(tradeOf(other).code);
+  return !process.secondVisit && tradeRulesOf(process).needs.includes(tradeRulesOf(other).code);
 }
 
 /** Custom, not physics: this is the order in which the app first places the two. */
 export function usuallyFollows(process: Process, other: Process): boolean {
   if (process.secondVisit || other.secondVisit) return false;
-  return tradeOf(process).usuallyAfter.includes(tradeOf(other).code);
+  return tradeRulesOf(process).usuallyAfter.includes(tradeRulesOf(other).code);
 }
 
 /** Own work and second visits, which stand wherever the user put them. */
 export function isExtra(process: Process): boolean {
-  return process.secondVisit || tradeOf(process) === UNKNOWN_TRADE;
+  return process.secondVisit || tradeRulesOf(process) === UNKNOWN_TRADE;
 }
 
 /** "Flooring waits for the wallpaper": the wait of one keeps the other out of the flat. */
 export function waitKeepsOut(curing: Process, other: Process): boolean {
   if (curing.waitDays === 0 || isPaperwork(other)) return false;
-  const { waitKeepsOut: trades } = tradeOf(curing);
-  if (typeof trades !== 'string') return trades.includes(tradeOf(other).code);
+  const { waitKeepsOut: trades } = tradeRulesOf(curing);
+  if (typeof trades !== 'string') return trades.includes(tradeRulesOf(other).code);
   return !curing.shortVisit && !isShort(other);
 }
 
@@ -40,7 +47,7 @@ export function sharesDay(first: Process, second: Process, tradesShare: boolean)
   if (isPaperwork(first) || isPaperwork(second) || arePaired(first, second)) return true;
   if (first.worksAlone || second.worksAlone) return false;
   if (isShort(first) || isShort(second)) return true;
-  return tradesShare && tradeOf(first).sharesDayWith.includes(tradeOf(second).code);
+  return tradesShare && tradeRulesOf(first).sharesDayWith.includes(tradeRulesOf(second).code);
 }
 
 /** "Same day as" lets work begin beside what it needs, but never inside a cure. */

@@ -33,7 +33,7 @@ for (const code of PAPERWORK_CODES) trades.set(code, { ...UNRELATED, code, waitK
 /** The user's own work, or a trade from a newer catalogue: it has the flat to itself. */
 export const UNKNOWN_TRADE: Trade = { ...UNRELATED, code: '', waitKeepsOut: 'everyone' };
 
-export function tradeOf({ code }: Pick<ScheduledProcess, 'code'>): Trade {
+export function tradeRulesOf({ code }: Pick<ScheduledProcess, 'code'>): Trade {
   return trades.get(code) ?? UNKNOWN_TRADE;
 }
 
@@ -43,7 +43,7 @@ export function isPaperwork({ code }: Pick<ScheduledProcess, 'code'>): boolean {
 
 /** A part-day job. It shares any day, and what needs it may start on that day. */
 export function isShort(process: ScheduledProcess): boolean {
-  return process.shortVisit || tradeOf(process).short;
+  return process.shortVisit || tradeRulesOf(process).short;
 }
 
 /** Whether the user has put the two on a par with "Same day as". */

@@ -23,7 +23,7 @@ function jobOf(process: ScheduledProcess): Omit<CallFields, 'toldDates' | 'toldO
 }
 
 /** The last telling; before any, the first days that were recorded. `calls` is oldest first. */
-export function lastCall(calls: readonly CallFields[], processId: string): CallFields | undefined {
+function lastCall(calls: readonly CallFields[], processId: string): CallFields | undefined {
   return calls
     .filter((call) => call.processId === processId)
     .reduce<CallFields | undefined>(

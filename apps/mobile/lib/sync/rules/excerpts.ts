@@ -34,6 +34,9 @@ export const TYPED_CHOICES = CHOICE_FIELDS.filter(
   (field) => !/^(rank|acceptedWarnings|waitIsCalendar|sharesDayWith)$|Edited$/.test(field),
 );
 
+/** What names a process. */
+export const JOB_FIELDS = ['code', 'name', 'secondVisit'];
+
 export function valuesOf(record: object, fields: readonly string[]): Values {
   return Object.fromEntries(Object.entries(record).filter(([field]) => fields.includes(field)));
 }
@@ -85,7 +88,7 @@ export function excerptsOfChange(planId: string, change: ScheduleChange): Excerp
   const plan: Excerpt = { kind: 'plan', id: planId, planId, values: change.plan };
   const added = change.added.map((process) => ({
     ...processExcerpt(planId, process),
-    naming: valuesOf(process, ['code', 'name', 'secondVisit']),
+    naming: valuesOf(process, JOB_FIELDS),
   }));
   return [plan, ...added, ...changed].filter(hasValues);
 }

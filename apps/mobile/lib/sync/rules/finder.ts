@@ -2,7 +2,7 @@ import type { RecordKind } from '@chagok/contract';
 import { visibleRecords } from '@/lib/store/applyWrite';
 import type { DeviceState } from '@/lib/store/deviceState';
 import type { Excerpt, RecordRef, Values } from '@/lib/store/kept';
-import { valuesOf } from './excerpts';
+import { JOB_FIELDS, valuesOf } from './excerpts';
 
 /** A record as the user sees it. */
 export type Finder = (ref: RecordRef) => Values | undefined;
@@ -35,12 +35,10 @@ export function widerFinderOf(state: DeviceState): Finder {
   };
 }
 
-const JOB = ['code', 'name', 'secondVisit'];
-
 const NAMING_FIELDS: Record<RecordRef['kind'], readonly string[]> = {
   user: [],
   plan: ['name'],
-  process: JOB,
+  process: JOB_FIELDS,
   expense: ['category', 'amountKrw', 'date', 'memo'],
   defect: ['type', 'location'],
   share: [],
@@ -48,7 +46,7 @@ const NAMING_FIELDS: Record<RecordRef['kind'], readonly string[]> = {
   quote: ['crewName', 'processId'],
   payment: ['label', 'processId'],
   tick: ['key'],
-  call: JOB,
+  call: JOB_FIELDS,
 };
 
 /** A quote, a payment or a tick is also named by its process. */
@@ -57,7 +55,7 @@ export function namingOf({ kind, planId }: RecordRef, record: Values, find: Find
   // A tick's key names its process, if it has one.
   const id = naming.processId ?? (naming.key as string | undefined)?.split(':')[1];
   const job = typeof id === 'string' && (find({ kind: 'process', id, planId }) ?? record.job);
-  return job ? { ...naming, ...valuesOf(job, JOB) } : naming;
+  return job ? { ...naming, ...valuesOf(job, JOB_FIELDS) } : naming;
 }
 
 export function named(excerpt: Excerpt, find: Finder): Excerpt {

@@ -2,6 +2,8 @@ import { describe, expect, test } from 'vitest';
 import { timelineItem } from '@/components/screens/schedule/timeline/timelineItem';
 import { areas } from '@/lib/i18n/messages';
 import { withParticle } from '@/lib/i18n/particles';
+import { pinNotes } from '@/lib/schedule/pinNotes';
+import { whyStart } from '@/lib/schedule/whyThisDate';
 import { riskReason } from '@/lib/schedule/wording';
 import { en, ko, pin, viewOf } from './support';
 
@@ -52,6 +54,58 @@ describe('a reason', () => {
       `Interior film needs ${name} finished first; it starts 2 days early.`,
     );
   });
+});
+
+describe('a pin', () => {
+  const noted = (code, date) => {
+    const view = viewOf([code], pin(code, date));
+    return [pinNotes(view.schedule.processes[0], view, en), reasons(view, en)];
+  };
+
+  test('on a day off gets a note, and for noisy work the building’s rule too', () => {
+    for (const date of ['2027-03-14', '2027-05-05']) {
+      expect(noted('wallpaper', date)).toEqual([[expect.any(String)], []]);
+      expect(noted('demolition', date)[1]).toEqual([
+        expect.stringContaining('Most buildings forbid noisy work on weekends and holidays'),
+      ]);
+    }
+  });
+
+  test('has its year questioned only where its row is flagged too', () => {
+    expect(noted('wallpaper', '2027-12-20')[0]).toEqual([]);
+    expect(noted('wallpaper', '2028-03-08')[0]).toEqual([
+      'Pinned 12 months after the plan starts. Check the year.',
+    ]);
+  });
+});
+
+test('“why this date” says what holds each process of a flexible plan', () => {
+  const view = viewOf(['plumbing', 'electrical', 'tiling', 'bathroom'], {
+    type: 'plan',
+    arrangement: 'flexible',
+  });
+  expect(view.schedule.processes.map((it) => whyStart(it, view, en))).toEqual([
+    'It starts with the plan on Mon 8 Mar.',
+    expect.stringMatching(/^Electrical wiring and Plumbing each need the flat to themselves/),
+    expect.stringMatching(/^Tiling and Electrical wiring each need the flat to themselves/),
+    'Tiles cure first, and work may follow from Thu 18 Mar.',
+  ]);
+});
+
+test('later visits are numbered in both languages', () => {
+  const visit = (id) => ({
+    type: 'add',
+    id,
+    code: 'electrical',
+    name: '',
+    workDays: 1,
+    afterId: null,
+  });
+  const { processes } = viewOf(['electrical'], visit('a'), visit('b')).schedule;
+  expect([en, ko].map((format) => processes.map(format.processName).sort())).toEqual([
+    ['Electrical wiring', 'Electrical wiring (visit 2)', 'Electrical wiring (visit 3)'],
+    ['전기 배선', '전기 배선 2차', '전기 배선 3차'],
+  ]);
 });
 
 describe('a gap', () => {

@@ -3,8 +3,8 @@ import { type IsoDate, isOverdue, orderByDate, tasksOf } from '@chagok/scheduler
 import { dotted } from '@/lib/i18n/dotted';
 import type { Format } from '@/lib/i18n/format';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
+import { pinNotes } from '@/lib/schedule/pinNotes';
 import { strayOf } from '@/lib/schedule/strayPin';
-import { pinNotes } from '@/lib/schedule/whyThisDate';
 import { listedWaitText, riskReason } from '@/lib/schedule/wording';
 import { gapLines } from './timelineGap';
 import { companyOf, crewDayNotes, placeNotes } from './timelineNotes';

@@ -1,13 +1,13 @@
 import type { ScheduledProcess } from '@chagok/contract';
-import { catalogueEntry } from '../catalogue';
-import { addDays, type IsoDate, toDay } from '../days';
+import { addDays, earlierOf, type IsoDate, laterOf, toDay } from '../days';
+import type { Schedule } from '../plan/schedule';
+import { leadDaysOf } from '../plan/workDates';
 import type { ReplanInput, ReplanProcess } from '../replan/types';
 import { isStarted, withOverruns } from '../rules/dated';
 import { byDate, keptOrder } from '../rules/keptOrder';
 import { needs, sharesDay, waitKeepsOut, worksBeside } from '../rules/siteRules';
 import { isShort } from '../rules/trades';
 import { crewCalendar, type WorkCalendar } from '../workCalendar';
-import type { Schedule } from './schedule';
 
 export interface ReplanRequest {
   goal: ReplanInput['goal'];
@@ -18,12 +18,10 @@ export interface ReplanRequest {
 
 /** The later of the crew's first free day and the day by which its item could arrive. */
 function notBefore(process: ScheduledProcess, today: IsoDate): IsoDate | null {
-  const { code, secondVisit, orderedOn, start, freeFrom } = process;
-  const leadDays = secondVisit || orderedOn ? 0 : catalogueEntry(code)?.orderLeadDays;
+  const { orderedOn, start, freeFrom } = process;
+  const leadDays = orderedOn ? 0 : leadDaysOf(process);
   if (!leadDays) return freeFrom;
-  const arrival = addDays(today, leadDays);
-  const ready = arrival < start ? arrival : start;
-  return freeFrom && freeFrom > ready ? freeFrom : ready;
+  return laterOf(earlierOf(addDays(today, leadDays), start), freeFrom ?? undefined);
 }
 
 /** A schedule of either arrangement under the flexible rules, as `replan` takes it. */
@@ -66,5 +64,5 @@ export function replanInput(
       waitKeepsOut: ids((it) => waitKeepsOut(process, it)),
     };
   });
-  return { goal, startDate: today > schedule.startDate ? today : schedule.startDate, processes };
+  return { goal, startDate: laterOf(schedule.startDate, today), processes };
 }
