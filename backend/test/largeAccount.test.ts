@@ -119,6 +119,33 @@ test('a long answer breaks off if its account is erased meanwhile', async () => 
   await expect(rest()).rejects.toThrow('no longer exists');
 });
 
+/** Begins `work` whenever the server has read a full page. It may need the same connection. */
+const afterFullPage = (work) => ({
+  transformQuery: ({ node }) => node,
+  async transformResult({ result }) {
+    if (result.rows.length === PAGE_ROWS) void work();
+    return result;
+  },
+});
+
+test.each(['gzip', 'identity'])(
+  'a plan’s long list, sent as %s, breaks off if the plan is deleted meanwhile',
+  async (encoding) => {
+    const { api, db, plan, owner } = await furnishedBackend({
+      wrap: ({ db }) => ({
+        db: db.withPlugin(afterFullPage(() => db.deleteFrom('plans').execute())),
+      }),
+    });
+    await fill(db, 'expenses', LIMITS.expensesPerPlan);
+    const url = await api.listen({ host: '127.0.0.1', port: 0 });
+    const headers = { authorization: `Bearer ${owner.token}`, 'accept-encoding': encoding };
+
+    const answer = send(url, `/plans/${plan.id}/expenses`, { headers }).then((it) => it.text());
+
+    await expect(answer).rejects.toThrow(/terminated|fetch failed/);
+  },
+);
+
 /** A link to three pages of defects, of which the second was deleted. */
 async function longLink() {
   const backend = await furnishedBackend();

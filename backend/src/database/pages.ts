@@ -30,15 +30,18 @@ export function inOrder<Key extends string>(
 
 /**
  * Reads the first page now, and any others when they are asked for. No connection is held between
- * pages, so a slow reader keeps nobody waiting.
+ * pages, so a slow reader keeps nobody waiting. A list whose owner was deleted meanwhile would seem
+ * to end early, so `requireOwner` is called at the end to break it off.
  */
 export async function readList<Item>(
   read: (page: Page<Item>) => Promise<Item[]>,
+  requireOwner: () => Promise<unknown>,
 ): Promise<List<Item>> {
   let items = await read({});
   async function* pages(): AsyncGenerator<Item[]> {
     yield items;
     while (items.length === PAGE_ROWS) yield (items = await read({ after: items.at(-1) }));
+    await requireOwner();
   }
   return items.length < PAGE_ROWS ? items : pages();
 }

@@ -31,6 +31,8 @@ export async function sendPlanList<Item>(
 ): Promise<void> {
   const { db } = reply.server.context;
   const { userId } = reply.request.caller;
-  await requireOwn({ db, userId }, { kind: 'plan', id: planId });
-  await sendLists(reply, await readList<Item>((page) => read(db, { userId, planId }, page)));
+  const requirePlan = (): Promise<void> => requireOwn({ db, userId }, { kind: 'plan', id: planId });
+  await requirePlan();
+  const list = await readList<Item>((page) => read(db, { userId, planId }, page), requirePlan);
+  await sendLists(reply, list);
 }

@@ -5,6 +5,7 @@ import { readList } from '../database/pages';
 import type { Api } from '../http/Api';
 import { sendLists } from '../http/sendLists';
 import { createShare, listActiveShares, revokeShare, SHARE_TOKEN } from '../services/shares';
+import { loadUserRow } from '../services/users';
 import { write } from '../services/write';
 import { noContent } from './replies';
 
@@ -15,8 +16,9 @@ export async function shareRoutes(api: Api): Promise<void> {
     '/shares',
     { schema: { summary: 'List active links', response: { 200: z.array(shareLinkSchema) } } },
     async ({ caller: { userId } }, reply) => {
-      const links = await readList<ShareLink>((page) =>
-        listActiveShares(context.db, { userId }, instant(context.clock), page),
+      const links = await readList<ShareLink>(
+        (page) => listActiveShares(context.db, { userId }, instant(context.clock), page),
+        () => loadUserRow(context.db, userId),
       );
       return sendLists(reply, links);
     },

@@ -2,7 +2,7 @@ import { ITEM_KINDS, type Changes, type ItemKind, type RECORD_LISTS } from '@cha
 import { instant } from '../clock';
 import type { JsonText } from '../database/JsonText';
 import { inSnapshot, type Database } from '../database/openDatabase';
-import { inOrder, PAGE_ROWS, readList, type List, type Page } from '../database/pages';
+import { inOrder, readList, type List, type Page } from '../database/pages';
 import { Refusal } from '../Refusal';
 import type { Caller, Context } from './Context';
 import { listMissingPhotos } from './defectPhotos';
@@ -72,13 +72,10 @@ export async function readChanges(
     const list = <Item>(
       read: (from: Database, page: Page<Item>) => Promise<Item[]>,
     ): Promise<List<Item>> =>
-      readList(async (page) => {
-        if (!page.after) return read(trx, page);
-        const items = await read(db, page);
-        // If the account was erased meanwhile, the answer must break off and not look whole.
-        if (items.length < PAGE_ROWS) await loadUserRow(db, userId);
-        return items;
-      });
+      readList<Item>(
+        (page) => read(page.after ? db : trx, page),
+        () => loadUserRow(db, userId),
+      );
 
     return {
       cursor: cursorOf(account),
