@@ -1,6 +1,5 @@
 import { addDefect, button, createLink, storedPhotos } from './defects/defectActions';
 import { expect, expectAccessible, test } from './support';
-import { Planner } from './support/Planner';
 
 test('the language changes at once and is remembered', async ({ page, device }) => {
   await device.signIn({ path: '/settings' });
@@ -49,16 +48,15 @@ test('a non-work day asks for review of the plans it touches, and moves nothing'
 });
 
 test('a day that two devices added is one row, names a crew pinned on it, and can be put back', async ({
+  app,
   page,
-  device,
   account,
+  openPlan,
 }) => {
   const date = '2027-04-27';
-  const plan = await account.seedPlan({ codes: ['demolition'] });
-  await device.signIn({ path: `/plan/${plan.id}/schedule` });
-  const planner = new Planner(page);
-  await planner.pin('Demolition', date);
-  await planner.button('Save').click();
+  const plan = await openPlan({ codes: ['demolition'] });
+  await app.pin('Demolition', date);
+  await app.button('Save').click();
   await expect.poll(() => account.processes(plan.id)).toMatchObject([{ pinnedStart: date }]);
   for (const label of ['Lift', 'Exams']) {
     await account.request('POST', '/me/off-days', { id: crypto.randomUUID(), date, label });
@@ -93,9 +91,9 @@ test('deleting the account erases plans, links and the photos on this device', a
   page,
   device,
   account,
+  openPlan,
 }) => {
-  const plan = await account.seedPlan();
-  await device.signIn({ path: `/plan/${plan.id}/defects` });
+  await openPlan({}, 'defects');
   await addDefect(page, 'Hall', 1);
   const url = await createLink(page, ['Hall']);
 
@@ -119,14 +117,10 @@ test('a deletion that does not reach the server says so and keeps everything', a
   page,
   device,
   account,
-  problems,
 }) => {
   await account.seedPlan();
   await device.signIn({ path: '/settings' });
-  problems.allowStatus(503);
-  await page.route('**/me', (route) =>
-    route.fulfill({ status: 503, json: { code: 'unavailable', message: 'Try later.' } }),
-  );
+  await device.failRequests('**/me');
   await button(page, 'Delete my account and data').click();
   await page.getByRole('textbox', { name: 'Type DELETE to confirm' }).fill('DELETE');
   await button(page, 'Delete for good').click();

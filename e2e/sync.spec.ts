@@ -1,20 +1,12 @@
-import type { Page, Route } from '@playwright/test';
+import type { Route } from '@playwright/test';
 import { expect, expectAccessible, screenshot, test } from './support';
 import { formatFor } from './support/appWords';
 import { FIVE, Planner } from './support/Planner';
 
 const STRIP = /Offline|waiting|attention|Sending|Server/;
 
-async function addExpense(page: Page, amount: string) {
-  const app = new Planner(page);
-  await app.button('Add expense').click();
-  await app.field('Amount').fill(amount);
-  await app.sheetButton('Save').click();
-  await expect(app.sheet).toBeHidden();
-}
-
 test('acceptance 11: an expense added in airplane mode reaches a second device', async ({
-  page,
+  app,
   device,
   account,
   newDevice,
@@ -24,10 +16,9 @@ test('acceptance 11: an expense added in airplane mode reaches a second device',
   const other = await newDevice();
   await other.signIn({ path });
   await device.signIn({ path });
-  const app = new Planner(page);
 
   await device.goOffline();
-  await addExpense(page, '500,000');
+  await app.addExpense('500,000');
   await expect(app.button('Offline · 1 edit waiting')).toBeVisible();
   expect(await account.expenses(id)).toEqual([]);
 
@@ -38,10 +29,8 @@ test('acceptance 11: an expense added in airplane mode reaches a second device',
   await expect(new Planner(other.page).button(/₩500,000/)).toBeVisible();
 });
 
-test('an edit on its way is mentioned only once it is slow', async ({ page, device, account }) => {
-  const { id } = await account.seedPlan();
-  await device.signIn({ path: `/plan/${id}/budget` });
-  const app = new Planner(page);
+test('an edit on its way is mentioned only once it is slow', async ({ app, page, openPlan }) => {
+  await openPlan({}, 'budget');
   const held: Route[] = [];
   await page.route('**/expenses', (route) => held.push(route));
   const firstShown = page.waitForFunction(
@@ -49,7 +38,7 @@ test('an edit on its way is mentioned only once it is slow', async ({ page, devi
   );
   const startedAt = await page.evaluate(() => Date.now());
 
-  await addExpense(page, '8,000');
+  await app.addExpense('8,000');
   await expect(app.button('Sending · 1 edit waiting')).toBeVisible();
   expect(await (await firstShown).jsonValue()).toBeGreaterThanOrEqual(startedAt + 3000);
   await held[0].continue();
@@ -57,6 +46,7 @@ test('an edit on its way is mentioned only once it is slow', async ({ page, devi
 });
 
 test('with the backend down, the core job works across reloads, and all of it arrives later', async ({
+  app,
   page,
   device,
   account,
@@ -65,7 +55,6 @@ test('with the backend down, the core job works across reloads, and all of it ar
 }) => {
   const old = await account.seedPlan({ name: 'Old idea' });
   await device.signIn();
-  const app = new Planner(page);
   await expect(app.text('Old idea')).toBeVisible();
   await device.waitUntilKept();
   problems.allowNetworkErrors();
@@ -139,13 +128,13 @@ test('two profiles move dates in one plan, and neither’s work is dropped', asy
 });
 
 test('a third plan made offline stays with its reason, and uploads whole once there is room', async ({
+  app,
   page,
   device,
   account,
 }) => {
   await account.seedPlan({ name: 'First' });
   await device.signIn();
-  const app = new Planner(page);
   await expect(app.text('First')).toBeVisible();
   await device.goOffline();
   await app.createPlan({ name: 'Third' });
@@ -169,18 +158,18 @@ test('a third plan made offline stays with its reason, and uploads whole once th
 });
 
 test('someone else who signs in neither sees nor sends the queued edits', async ({
+  app,
   page,
   device,
   account,
+  openPlan,
   backend,
   problems,
 }) => {
   problems.allowNetworkErrors();
-  const { id } = await account.seedPlan();
-  await device.signIn({ path: `/plan/${id}/budget` });
-  const app = new Planner(page);
+  const { id } = await openPlan({}, 'budget');
   await page.route('**/expenses', (route) => route.abort());
-  await addExpense(page, '500,000');
+  await app.addExpense('500,000');
   await page.goto('/settings');
   await app.button('Sign out').click();
   await expect(app.sheet).toContainText('1 edit has not been sent');
@@ -201,17 +190,16 @@ test('someone else who signs in neither sees nor sends the queued edits', async 
 });
 
 test('a server with a full disk is named, and the edit goes on waiting', async ({
+  app,
   page,
-  device,
   account,
+  openPlan,
   problems,
 }) => {
   problems.allowStatus(507);
-  const { id } = await account.seedPlan();
-  await device.signIn({ path: `/plan/${id}/budget` });
-  const app = new Planner(page);
+  const { id } = await openPlan({}, 'budget');
   await page.route('**/expenses', (route) => route.fulfill({ status: 507 }));
-  await addExpense(page, '8,000');
+  await app.addExpense('8,000');
   await app.button('Server storage is full · 1 edit waiting').click();
   await screenshot(page, 'sync-server-full');
 
@@ -232,14 +220,13 @@ for (const language of ['en', 'ko'] as const) {
     test.use({ language, viewport: { width: 320, height: 640 } });
 
     test('an edit that lost to a delete shows its data, and Discard asks first', async ({
+      app,
       page,
-      device,
       account,
+      openPlan,
     }) => {
       const { t, krw } = formatFor(language);
-      const { id } = await account.seedPlan();
-      await device.signIn({ path: `/plan/${id}/budget` });
-      const app = new Planner(page);
+      const { id } = await openPlan({}, 'budget');
       await app.button(t('budget.add')).click();
       await app.field(t('budget.amount')).fill('1,500,000');
       await app.field(t('budget.memo')).fill('Porcelain tiles');

@@ -1,16 +1,16 @@
 import { button, choosePhotos, jpegs, loadedImages, storedPhotos } from './defects/defectActions';
 import { expect, expectAccessible, screenshot, test } from './support';
 import { formatFor } from './support/appWords';
-import { FIVE, Planner } from './support/Planner';
+import { FIVE } from './support/Planner';
 
 test('a half-written defect is shown with its photos when its plan is deleted elsewhere', async ({
+  app,
   page,
   device,
   account,
+  openPlan,
 }) => {
-  const { id } = await account.seedPlan();
-  await device.signIn({ path: `/plan/${id}/defects` });
-  const app = new Planner(page);
+  const { id } = await openPlan({}, 'defects');
   await button(page, 'Add defect').click();
   await choosePhotos(page, await jpegs(2));
   await expect(page.getByText('Photos (2 of 10)')).toBeVisible();
@@ -51,13 +51,12 @@ test('a deleted account is erased from a reloaded page, which says so', async ({
 test.describe('ko', () => {
   test.use({ language: 'ko' });
 
-  test('a replaced note is shown, and can be restored', async ({ page, device, account }) => {
+  test('a replaced note is shown, and can be restored', async ({ app, page, device, account }) => {
     const { t } = formatFor('ko');
     const { id } = await account.seedPlan({ codes: FIVE });
     const [process] = await account.processes(id);
     const processPath = `/plans/${id}/processes/${process.id}`;
     await device.signIn({ path: `/plan/${id}/process/${process.id}` });
-    const app = new Planner(page);
     const notes = app.field(t('sync.field.notes'));
     await expect(notes).toBeVisible();
     await device.goOffline();

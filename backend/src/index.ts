@@ -1,3 +1,2 @@
-export type { Clock, MovableClock } from './clock';
 export type { Api } from './http/Api';
-export { createStandIn, type StandIn, type StandInOptions } from './standIn';
+export { createStandIn, type StandIn } from './standIn';

@@ -15,7 +15,7 @@ import { version } from '../../package.json';
 import { createDemo } from '../src/demo/createDemo';
 import { samplePlan } from '../src/demo/samplePlan';
 import { Client } from '../testing/client';
-import { freePorts } from '../testing/Program';
+import { freePorts } from '../testing/ports';
 import { newPlan } from '../testing/samples';
 import { NOW } from '../testing/furnish';
 import { runCommand, signedIn, startBackend, startCommand } from './support/backend';

@@ -7,7 +7,7 @@ import { furnishedBackend, startBackend } from './support/backend';
 import { tempFolder } from './support/storage';
 
 test.each(['empty', 'used'])(
-  'in an %s data folder, only its user can read the database',
+  'in a data folder that is %s, only its user can read the database',
   async (state) => {
     const DATA_DIR = tempFolder();
     if (state === 'used') {

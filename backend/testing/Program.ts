@@ -3,8 +3,6 @@ import {
   type ChildProcessWithoutNullStreams,
   type SpawnOptionsWithoutStdio,
 } from 'node:child_process';
-import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import { setTimeout as delay } from 'node:timers/promises';
 
 const START_MS = 90_000;
@@ -57,11 +55,7 @@ export class Program {
   }
 }
 
-/** Distinct loopback ports that were free a moment ago. */
-export async function freePorts(count: number): Promise<number[]> {
-  const servers = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
-  await Promise.all(servers.map((server) => once(server, 'listening')));
-  const ports = servers.map((server) => (server.address() as AddressInfo).port);
-  await Promise.all(servers.map((server) => once(server.close(), 'close')));
-  return ports;
+/** Waits until a Chagok server has printed its address, and gives that. */
+export function addressOf(server: Program): Promise<string> {
+  return server.waitFor(() => /running at .*?(http:\/\/127\.0\.0\.1:\d+)/.exec(server.output)?.[1]);
 }

@@ -16,8 +16,3 @@ export function chagok(
   const [command = '', ...rest] = [...launcher, process.execPath, '--import', 'tsx', CLI, ...args];
   return new Program(command, rest, { env, cwd });
 }
-
-/** Waits until a server has printed its address, and gives that. */
-export function addressOf(server: Program): Promise<string> {
-  return server.waitFor(() => /running at .*?(http:\/\/127\.0\.0\.1:\d+)/.exec(server.output)?.[1]);
-}

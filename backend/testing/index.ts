@@ -1,2 +1,3 @@
 export { Client } from './client';
-export { passLocalPage, send, signIn, type Target } from './signIn';
+export { addressOf, Program } from './Program';
+export { passLocalPage, send, signIn } from './signIn';

@@ -4,7 +4,8 @@ import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import pg from 'pg';
-import { freePorts, Program } from './Program';
+import { onFreePorts } from './ports';
+import { Program } from './Program';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
@@ -34,17 +35,12 @@ function unprivileged(): { uid: number; gid: number } | undefined {
   return { uid: id('-u'), gid: id('-g') };
 }
 
-async function run(url: string, statement: string): Promise<boolean> {
-  const client = new pg.Client(url);
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
-  return true;
-}
-
 /** Makes an empty database on the server, and gives its address. */
 export async function newDatabase(serverUrl: string): Promise<string> {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await run(serverUrl, `create database ${name}`);
+  const client = new pg.Client(serverUrl);
+  await client.connect();
+  await client.query(`create database ${name}`).finally(() => client.end());
   return new URL(name, serverUrl).href;
 }
 
@@ -61,21 +57,23 @@ export async function startPostgres(): Promise<Postgres> {
     options,
   );
 
-  const [port] = await freePorts(1);
-  const url = `postgres://chagok@127.0.0.1:${port}/postgres`;
-  async function start(): Promise<Program> {
+  async function start(port: number | undefined): Promise<Program> {
     const args = ['-D', folder, '-h', '127.0.0.1', '-p', `${port}`, '-k', '', '-N', '300'];
     const program = new Program(join(bin, 'postgres'), args, options);
-    await program.waitFor(() => run(url, 'select 1'));
+    await program.waitFor(() => program.output.includes('ready to accept connections'));
     return program;
   }
 
-  let server = await start();
+  let server: Program;
+  const port = await onFreePorts(1, async ([free]) => {
+    server = await start(free);
+    return free;
+  });
   return {
-    url,
+    url: `postgres://chagok@127.0.0.1:${port}/postgres`,
     crash: () => server.stop('SIGQUIT'),
     async restart() {
-      server = await start();
+      server = await start(port);
     },
     async stop() {
       await server.stop('SIGQUIT');

@@ -5,7 +5,8 @@ import { join } from 'node:path';
 import { CreateBucketCommand, ListObjectsV2Command, type S3Client } from '@aws-sdk/client-s3';
 import { s3Client, s3Store, type S3Settings } from '../src/storage/s3Store';
 import type { Environment } from './chagok';
-import { freePorts, Program } from './Program';
+import { onFreePorts } from './ports';
+import { Program } from './Program';
 
 const KEYS = { accessKeyId: 'test', secretAccessKey: 'test-secret' };
 
@@ -41,19 +42,23 @@ export async function namesInBucket(endpoint: string, Bucket: string): Promise<s
   return Contents.map(({ Key = '' }) => Key);
 }
 
-/** Starts a throwaway SeaweedFS, an S3 server, on loopback. */
-export async function startSeaweed(): Promise<{ endpoint: string; stop(): Promise<void> }> {
+interface Seaweed {
+  endpoint: string;
+  stop(): Promise<void>;
+}
+
+const PORT_FLAGS = ['s3', 'master', 'volume', 'filer'].flatMap((part) => [
+  `${part}.port`,
+  `${part}.port.grpc`,
+]);
+
+async function startOn(ports: number[]): Promise<Seaweed> {
   const folder = mkdtempSync(join(tmpdir(), 'chagok-seaweed-'));
   const config = join(folder, 's3.json');
   const credentials = [{ accessKey: KEYS.accessKeyId, secretKey: KEYS.secretAccessKey }];
   const identity = { name: 'test', credentials, actions: ['Admin', 'Read', 'Write', 'List'] };
   writeFileSync(config, JSON.stringify({ identities: [identity] }));
 
-  const portFlags = ['s3', 'master', 'volume', 'filer'].flatMap((part) => [
-    `${part}.port`,
-    `${part}.port.grpc`,
-  ]);
-  const ports = await freePorts(portFlags.length);
   const server = new Program(
     'weed',
     [
@@ -63,7 +68,7 @@ export async function startSeaweed(): Promise<{ endpoint: string; stop(): Promis
       // Each bucket takes volumes of its own, and each test takes a bucket.
       ...['-master.volumeSizeLimitMB=64', '-volume.max=2000'],
       ...['-s3', '-s3.port.iceberg=0', `-s3.config=${config}`],
-      ...portFlags.map((flag, index) => `-${flag}=${ports[index]}`),
+      ...PORT_FLAGS.map((flag, index) => `-${flag}=${ports[index]}`),
     ],
     { cwd: folder },
   );
@@ -77,4 +82,9 @@ export async function startSeaweed(): Promise<{ endpoint: string; stop(): Promis
       rmSync(folder, { recursive: true, force: true });
     },
   };
+}
+
+/** Starts a throwaway SeaweedFS, an S3 server, on loopback. */
+export function startSeaweed(): Promise<Seaweed> {
+  return onFreePorts(PORT_FLAGS.length, startOn);
 }

@@ -92,17 +92,13 @@ test('a revoke that the server has not taken is shown as such, also at sign-out'
   page,
   device,
   account,
-  problems,
 }) => {
   const plan = await account.seedPlan();
   await account.seedDefect(plan.id);
   await device.signIn({ path: `/plan/${plan.id}/defects` });
   const url = await createLink(page, ['Bathroom wall']);
   await button(page, 'Close').click();
-  problems.allowStatus(503);
-  await page.route('**/shares/*', (route) =>
-    route.fulfill({ status: 503, json: { code: 'unavailable', message: 'Try later.' } }),
-  );
+  await device.failRequests('**/shares/*');
 
   await button(page, /^Revoke the link/).click();
   await button(page, 'Revoke').click();
@@ -123,14 +119,10 @@ test('no link is made while a photo cannot be uploaded', async ({
   page,
   device,
   account,
-  problems,
+  openPlan,
 }) => {
-  const plan = await account.seedPlan();
-  await device.signIn({ path: `/plan/${plan.id}/defects` });
-  problems.allowStatus(503);
-  await page.route('**/photos', (route) =>
-    route.fulfill({ status: 503, json: { code: 'unavailable', message: 'Try later.' } }),
-  );
+  await openPlan({}, 'defects');
+  await device.failRequests('**/photos');
   await addDefect(page, 'Hall', 1);
   await button(page, 'Share').click();
   await button(page, 'Create link').click();

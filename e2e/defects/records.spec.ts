@@ -81,10 +81,9 @@ test('photos queued offline survive a reload, then show on a second device', asy
 test('a half-written defect survives a restart, and discarding it leaves no files', async ({
   page,
   device,
-  account,
+  openPlan,
 }) => {
-  const plan = await account.seedPlan();
-  await device.signIn({ path: `/plan/${plan.id}/defects` });
+  await openPlan({}, 'defects');
   await button(page, 'Add defect').click();
   await page.getByRole('textbox', { name: 'Notes' }).fill('Drips when the tap runs');
   await button(page, 'Save').click();
@@ -148,11 +147,9 @@ test('rotated, transparent and WebP photos arrive small, upright and without EXI
 
 test('files that cannot be used are left out with the reason, and the rest are kept', async ({
   page,
-  device,
-  account,
+  openPlan,
 }) => {
-  const plan = await account.seedPlan();
-  await device.signIn({ path: `/plan/${plan.id}/defects` });
+  await openPlan({}, 'defects');
   await button(page, 'Add defect').click();
 
   await choosePhotos(page, [

@@ -1,11 +1,7 @@
-import { spawn, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
 import fs from 'node:fs';
-import net from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
-import { Client } from '@chagok/backend/testing';
+import { addressOf, Client, Program } from '@chagok/backend/testing';
 import { Account } from './Account';
 
 export const DEFAULT_NAME = 'Homeowner';
@@ -26,72 +22,49 @@ export function fromSources(clockOffsetMs: number, args: string[] = []) {
   };
 }
 
-async function freePort() {
-  const server = net.createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const { port } = server.address() as net.AddressInfo;
-  await once(server.close(), 'close');
-  return port;
-}
-
 /** A real backend process with a loopback port and a data folder of its own. */
 export class Backend {
   readonly dataDir = fs.mkdtempSync(path.join(os.tmpdir(), 'chagok-test-'));
-  readonly url: string;
-  log = '';
-  private child?: ChildProcess;
+  url = '';
+  private program!: Program;
 
-  private constructor(
-    private readonly options: BackendOptions,
-    private readonly port: number,
-  ) {
-    this.url = `http://127.0.0.1:${port}`;
-  }
+  private constructor(private readonly options: BackendOptions) {}
 
   static async launch(options: BackendOptions) {
-    const backend = new Backend(options, await freePort());
+    const backend = new Backend(options);
     await backend.start();
     return backend;
   }
 
-  /** Starts again on the same port and data, with any settings changed. */
+  /** The end of what it has printed since it last started. */
+  get log() {
+    return this.program.output;
+  }
+
+  /** Takes any free port. Later it starts on the same port and data, with any settings changed. */
   async start(settings: Record<string, string> = {}) {
-    const [program, ...args] = this.options.command;
+    const [command, ...args] = this.options.command;
     // Only these are passed on, so a developer's DATABASE_URL or Kakao keys never reach a test.
     const { PATH, HOME, SystemRoot } = process.env;
-    const child = spawn(program, args, {
+    this.program = new Program(command, args, {
       cwd: this.options.cwd,
       env: {
         ...{ PATH, HOME, SystemRoot },
         // On its shifted clock, it would clear other tests' uploads as abandoned.
         TMPDIR: this.dataDir,
-        ...{
-          HOST: '127.0.0.1',
-          PORT: String(this.port),
-          PUBLIC_URL: this.url,
-          DATA_DIR: this.dataDir,
-        },
+        PORT: this.url ? new URL(this.url).port : '0',
+        DATA_DIR: this.dataDir,
         RATE_LIMIT_PER_MINUTE: '0',
         ...this.options.env,
         ...settings,
       },
     });
-    this.child = child;
-    child.stdout.on('data', (text) => (this.log += text));
-    child.stderr.on('data', (text) => (this.log += text));
-    while (!(await fetch(`${this.url}/health`).catch(() => undefined))?.ok) {
-      if (!this.isRunning) throw new Error(`The backend did not start:\n${this.log}`);
-      await sleep(50);
-    }
+    this.url = await addressOf(this.program);
   }
 
   /** SIGKILL is a crash. Gives the exit code. */
-  async stop(signal: NodeJS.Signals = 'SIGKILL') {
-    if (this.child && this.isRunning) {
-      this.child.kill(signal);
-      await once(this.child, 'close');
-    }
-    return this.child?.exitCode;
+  stop(signal?: NodeJS.Signals) {
+    return this.program.stop(signal);
   }
 
   async restart() {
@@ -112,9 +85,5 @@ export class Backend {
   async dispose() {
     await this.stop();
     fs.rmSync(this.dataDir, { recursive: true, force: true });
-  }
-
-  private get isRunning() {
-    return this.child?.exitCode === null && this.child.signalCode === null;
   }
 }

@@ -55,6 +55,14 @@ export class Device {
     await this.context.setOffline(false);
   }
 
+  /** Has the server answer these addresses with 503, until `page.unroute`. */
+  async failRequests(pattern: string) {
+    this.problems.allowStatus(503);
+    await this.page.route(pattern, (route) =>
+      route.fulfill({ status: 503, json: { code: 'unavailable', message: 'Try later.' } }),
+    );
+  }
+
   /** Resolves once the app can open with no backend. */
   async waitUntilKept() {
     await this.page.waitForFunction(() => navigator.serviceWorker.controller !== null);

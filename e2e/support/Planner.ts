@@ -80,6 +80,15 @@ export class Planner {
     });
   }
 
+  async addExpense(amount: string, category = 'Material', memo = '') {
+    await this.button('Add expense').click();
+    await this.field('Amount').fill(amount);
+    await this.sheet.getByRole('radio', { name: category }).click();
+    await this.field('Memo').fill(memo);
+    await this.sheetButton('Save').click();
+    await expect(this.sheet).toBeHidden();
+  }
+
   async menu(item: string) {
     await this.button(/^Menu for/).click();
     await this.sheetButton(item).click();

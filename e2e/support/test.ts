@@ -1,7 +1,8 @@
 import { test as base, type BrowserContext, type BrowserContextOptions } from '@playwright/test';
-import type { Account } from './Account';
+import type { Account, PlanSeed } from './Account';
 import { Backend, fromSources } from './Backend';
 import { Device } from './Device';
+import { Planner } from './Planner';
 import { Problems } from './Problems';
 import { DEFAULT_NOW, offsetTo, shiftDate } from './shiftDate';
 
@@ -22,6 +23,9 @@ interface Fixtures {
   account: Account;
   problems: Problems;
   device: Device;
+  app: Planner;
+  /** Seeds a plan, and signs in on one of its screens. */
+  openPlan: (seed?: PlanSeed, screen?: string) => ReturnType<Account['seedPlan']>;
   /** Another profile, with storage of its own. */
   newDevice: (options?: BrowserContextOptions) => Promise<Device>;
 }
@@ -79,6 +83,15 @@ export const test = base.extend<Options & Fixtures>({
 
   device: ({ context, page, backend, problems }, use) =>
     use(new Device(context, page, backend, problems)),
+
+  app: ({ page }, use) => use(new Planner(page)),
+
+  openPlan: ({ account, device }, use) =>
+    use(async (seed, screen = 'schedule') => {
+      const plan = await account.seedPlan(seed);
+      await device.signIn({ path: `/plan/${plan.id}/${screen}` });
+      return plan;
+    }),
 
   newDevice: async ({ browser, backend, problems, clockOffset }, use) => {
     const contexts: BrowserContext[] = [];

@@ -1,7 +1,8 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { freePorts, Program } from '../../testing/Program';
+import { onFreePorts } from '../../testing/ports';
+import { Program } from '../../testing/Program';
 import { locationOf, send } from '../../testing/signIn';
 import { refusal, signedIn, startCommand } from '../support/backend';
 import { START } from '../support/fakeKakao';
@@ -9,8 +10,8 @@ import { answerOf } from '../../testing/client';
 import { furnish } from '../../testing/furnish';
 import { newStorage, tempFolder } from '../support/storage';
 
-async function startNginx(location) {
-  const [folder, [port]] = [tempFolder(), await freePorts(1)];
+async function nginxOn(port, location) {
+  const folder = tempFolder();
   const paths = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi'].map(
     (use) => `${use}_temp_path ${use};`,
   );
@@ -25,7 +26,8 @@ async function startNginx(location) {
   });
   onTestFinished(() => nginx.stop());
   const url = `http://127.0.0.1:${port}`;
-  await nginx.waitFor(() => send(url, '/health'));
+  // It writes this file once it listens.
+  await nginx.waitFor(() => existsSync(join(folder, 'nginx.pid')));
   const logs = () =>
     readdirSync(folder)
       .filter((name) => name.endsWith('.log'))
@@ -33,6 +35,8 @@ async function startNginx(location) {
       .join('');
   return { url, logs };
 }
+
+const startNginx = (location) => onFreePorts(1, ([port]) => nginxOn(port, location));
 
 test.each([
   ['over HTTP/1.0', ''],

@@ -4,9 +4,10 @@ import { movableClock } from '../../src/clock';
 import { migrate } from '../../src/database/migrate';
 import { readSettings } from '../../src/settings';
 import { openStorage } from '../../src/storage/openStorage';
-import { addressOf, chagok } from '../../testing/chagok';
+import { chagok } from '../../testing/chagok';
 import { Client } from '../../testing/client';
 import { furnish, NOW } from '../../testing/furnish';
+import { addressOf } from '../../testing/Program';
 import { signIn } from '../../testing/signIn';
 import { allRows, newStorage, photoFilesIn } from './storage';
 

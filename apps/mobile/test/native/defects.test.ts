@@ -1,18 +1,14 @@
 import sharp from 'sharp';
 import { samplePhoto } from '../../../../e2e/support/samplePhoto';
-import { newPhone, type Phone } from './support/Phone';
+import type { Phone } from './support/Phone';
 import type { RunningApp } from './support/RunningApp';
+import { openPlan } from './support/signedIn';
 
 async function openDefectForm() {
-  const phone = await newPhone();
-  const account = await phone.backend.account();
-  const plan = await account.seedPlan({ codes: ['tiling'] });
-  const app = phone.launch();
-  await app.signIn();
-  await app.press(/^Our flat/);
-  await app.press('Defects', 'tab');
-  await app.press('Add defect');
-  return { phone, account, plan, app };
+  const opened = await openPlan();
+  await opened.app.press('Defects', 'tab');
+  await opened.app.press('Add defect');
+  return opened;
 }
 
 async function fullPhoto(phone: Phone, app: RunningApp) {

@@ -1,15 +1,5 @@
 import { Client } from '@chagok/backend/testing';
-import { newPhone } from './support/Phone';
-
-async function openPlan() {
-  const phone = await newPhone();
-  const account = await phone.backend.account();
-  const plan = await account.seedPlan({ codes: ['tiling'] });
-  const app = phone.launch();
-  await app.signIn();
-  await app.press(/^Our flat/);
-  return { phone, account, plan, app };
-}
+import { openPlan } from './support/signedIn';
 
 test('typed text is stored on leaving the app, and a stored field follows another device', async () => {
   const { phone, account, plan, app } = await openPlan();

@@ -1,12 +1,7 @@
-import { newPhone } from './support/Phone';
+import { openPlan } from './support/signedIn';
 
 test('the schedule is shared as an image and as text, and the notice is printed, offline', async () => {
-  const phone = await newPhone();
-  const account = await phone.backend.account();
-  await account.seedPlan({ codes: ['carpentry'], startDate: '2027-09-13' });
-  const app = phone.launch();
-  await app.signIn();
-  await app.press(/^Our flat/);
+  const { phone, app } = await openPlan({ codes: ['carpentry'], startDate: '2027-09-13' });
   await app.press('Share schedule');
   phone.setConnected(false);
 

@@ -122,7 +122,8 @@ test('reminders outlive the app, and are cancelled by signing out', async () => 
   await expectTimes(TILING_TIMES);
 
   phone.kill();
-  await new Promise((resolve) => setTimeout(resolve, 50));
+  // Lets anything that the ending app began run to its end.
+  await new Promise((resolve) => setImmediate(resolve));
   expect(times(phone)).toEqual(TILING_TIMES);
 
   const app = phone.launch();

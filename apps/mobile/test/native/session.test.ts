@@ -2,16 +2,19 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { Client, passLocalPage } from '@chagok/backend/testing';
 import { newPhone, type Phone } from './support/Phone';
+import { signedInPhone } from './support/signedIn';
 
 const SIGN_IN = 'Login with Kakao';
 
-async function signedInPhone() {
-  const phone = await newPhone();
-  const account = await phone.backend.account();
-  const plan = await account.seedPlan();
-  const app = phone.launch();
-  await app.signIn();
-  await app.screen.findByText('Our flat');
+/** Adds an expense with no signal. */
+async function withWaitingEdit() {
+  const { phone, account, plan } = await signedInPhone();
+  phone.setConnected(false);
+  const app = phone.launch(`/plan/${plan.id}/budget`);
+  await app.press('Add expense');
+  await app.fill('Amount', '8,000');
+  await app.press('Save');
+  await app.screen.findByRole('button', { name: 'Offline · 1 edit waiting' });
   return { phone, account, plan, app };
 }
 
@@ -75,14 +78,7 @@ test('on a full disk an edit shows an error, and keeps what was typed', async ()
 });
 
 test('a 401 signs out, and the waiting edit is sent after the next sign-in', async () => {
-  const { phone, account, plan } = await signedInPhone();
-  phone.setConnected(false);
-  const app = phone.launch(`/plan/${plan.id}/budget`);
-  await app.press('Add expense');
-  await app.fill('Amount', '8,000');
-  await app.press('Save');
-  await app.screen.findByRole('button', { name: 'Offline · 1 edit waiting' });
-
+  const { phone, account, plan, app } = await withWaitingEdit();
   await new Client(phone.backend.url, tokenOn(phone)).call('DELETE', '/auth/session');
   phone.setConnected(true);
   await app.screen.findByText(/^You were signed out/);
@@ -105,14 +101,7 @@ test('a sign-out made offline clears the plans, and revokes the token at the nex
 });
 
 test('a deletion on another device erases this one’s copy, unsent edits included', async () => {
-  const { phone, account, plan } = await signedInPhone();
-  phone.setConnected(false);
-  const app = phone.launch(`/plan/${plan.id}/budget`);
-  await app.press('Add expense');
-  await app.fill('Amount', '8,000');
-  await app.press('Save');
-  await app.screen.findByRole('button', { name: 'Offline · 1 edit waiting' });
-
+  const { phone, account, app } = await withWaitingEdit();
   await account.request('DELETE', '/me');
   phone.setConnected(true);
   await app.screen.findByText('Your account and its data were deleted.');
@@ -121,14 +110,7 @@ test('a deletion on another device erases this one’s copy, unsent edits includ
 });
 
 test('a queue that comes back with a phone’s backup is shown, and sent only when asked', async () => {
-  const { phone, account, plan } = await signedInPhone();
-  phone.setConnected(false);
-  const before = phone.launch(`/plan/${plan.id}/budget`);
-  await before.press('Add expense');
-  await before.fill('Amount', '8,000');
-  await before.press('Save');
-  await before.screen.findByRole('button', { name: 'Offline · 1 edit waiting' });
-
+  const { phone, account, plan } = await withWaitingEdit();
   // iOS restores the database, and leaves AsyncStorage out of its backups.
   for (const key of Object.keys(phone.asyncStorage)) delete phone.asyncStorage[key];
   const app = phone.launch();
