@@ -100,6 +100,15 @@ describe('what moves', () => {
     expect(risksOf(early)).toEqual([]);
   });
 
+  test('a job that gains a wait stays, and a pin inside that wait is warned of', () => {
+    const booked = edit(flexibleOf(['sheet_vinyl', 'lighting']), pin('lighting', '2027-03-09'));
+    const after = edit(booked, { type: 'wait', id: 'sheet_vinyl', wait: { waitDays: 3 } });
+    expect([moves(booked, after), risksOf(after)]).toEqual([
+      {},
+      ['lighting short_wait sheet_vinyl'],
+    ]);
+  });
+
   test('unpinning, shortening and removing move nothing', () => {
     const late = edit(plan, pin('tiling', '2027-03-24'));
     const after = edit(late, pin('tiling', null), days('demolition', 1), {

@@ -68,9 +68,9 @@ export function pushLater(
     const breach = isReview && isStarted(other) && breachOf(process, other);
     if (breach && !isAccepted({ kind: breach.kind, process, other })) return true;
     if (other.start < was.start && process.start < other.start) return false;
-    const { start, end, waitUntil } = process;
+    const { start, end, waitUntil, waitDays } = process;
     // Its own growth never moves a process, and a clash that was there before stays.
-    const itself = { ...(earlier.get(process.id) ?? process), start, end, waitUntil };
+    const itself = { ...(earlier.get(process.id) ?? process), start, end, waitUntil, waitDays };
     return other.waitUntil > was.waitUntil || !obstacleOf(itself, was, siteBefore);
   }
 
