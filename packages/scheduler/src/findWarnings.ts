@@ -27,9 +27,13 @@ function latest(
 /** At most one warning of each kind on a process, among others that are in rank order. */
 export function warningsOn(process: Arranged, ordered: readonly Arranged[]): Warning[] {
   const { id, rank, start, end, mustFollow, keptDates, sharesDayWith } = process;
-  const earlier = ordered.filter((it) => it.rank <= rank && it.id !== id);
-  const later = ordered.filter((it) => it.rank > rank);
   const isNeeded = (other: Arranged): boolean => mustFollow.includes(other.id);
+  // What is over, wait and all, cannot be in its way. That is most of a plan.
+  const earlier = ordered.filter(
+    (it) => it.rank <= rank && (start <= it.end || start < it.waitUntil) && it.id !== id,
+  );
+  const later = ordered.filter((it) => it.rank > rank && isNeeded(it));
+  if (earlier.length + later.length === 0) return [];
   const warnings: Warning[] = [];
   const warn = (kind: WarningKind, other: Arranged, until: IsoDate, extraDays = 0): void => {
     const daysEarly = daysBetween(start, until) + extraDays;
@@ -51,7 +55,7 @@ export function warningsOn(process: Arranged, ordered: readonly Arranged[]): War
   const overtaken =
     latest(earlier, 'start', (it) => overtakes(it) && (mustBeAway(it) || isNeeded(it))) ??
     // A prerequisite that the user has moved to come later.
-    latest(later, 'start', (it) => overtakes(it) && isNeeded(it));
+    latest(later, 'start', overtakes);
   if (overtaken) warn('reversed_order', overtaken, overtaken.start);
 
   const running = latest(

@@ -1,4 +1,5 @@
 import { coverSpot } from './coverSpot';
+import { noteInput } from './quiet';
 
 /** A second touch this soon and this near is the rest of a double tap, whatever it lands on. */
 const DOUBLE_TAP = { ms: 400, reach: 24 };
@@ -18,12 +19,6 @@ interface Tap {
 }
 
 let last: Tap | undefined;
-let pressedAt = -Infinity;
-
-/** For background work, which keeps out of the way until a tap has been answered. */
-export function msSinceTap(): number {
-  return performance.now() - pressedAt;
-}
 
 function repeatsLast({ x, y, at }: Tap): boolean {
   if (!last?.isHeld || at - last.at >= DOUBLE_TAP.ms) return false;
@@ -52,7 +47,7 @@ export function tapHandler(action: () => unknown, rapid = false): (event?: Press
       last = tap;
       if (!rapid) holdLastTap();
     }
-    pressedAt = performance.now();
+    noteInput();
     action();
   };
 }

@@ -1,5 +1,6 @@
 import type { OffDay } from '@chagok/contract';
 import { type IsoDate, publicHolidays, workCalendar, type WorkCalendar } from '@chagok/scheduler';
+import { weakMapMemoize } from 'reselect';
 import type { Format } from '@/lib/i18n/format';
 
 /** The user's work calendar, which also knows what each off day is called. */
@@ -9,19 +10,14 @@ export interface NamedCalendar extends WorkCalendar {
 }
 
 const holidayByDate = new Map(publicHolidays.map((holiday) => [holiday.date, holiday]));
-const calendars = new WeakMap<readonly OffDay[], NamedCalendar>();
 
 /** The same list gives the same calendar, so whatever is derived from it can be kept. */
-export function calendarOf(offDays: readonly OffDay[]): NamedCalendar {
-  const calendar = calendars.get(offDays) ?? {
-    ...workCalendar([...holidayByDate.keys(), ...offDays.map(({ date }) => date)]),
-    nameOf(date, format) {
-      const holiday = holidayByDate.get(date);
-      if (holiday) return format.text(holiday);
-      const custom = offDays.find((offDay) => offDay.date === date);
-      return custom ? custom.label || format.t('common.offDay') : null;
-    },
-  };
-  calendars.set(offDays, calendar);
-  return calendar;
-}
+export const calendarOf = weakMapMemoize((offDays: readonly OffDay[]): NamedCalendar => ({
+  ...workCalendar([...holidayByDate.keys(), ...offDays.map(({ date }) => date)]),
+  nameOf(date, format) {
+    const holiday = holidayByDate.get(date);
+    if (holiday) return format.text(holiday);
+    const custom = offDays.find((offDay) => offDay.date === date);
+    return custom ? custom.label || format.t('common.offDay') : null;
+  },
+}));

@@ -25,6 +25,7 @@ import {
   withShownStarts,
   type WorkCalendar,
 } from '@chagok/scheduler';
+import { weakMapMemoize } from 'reselect';
 import type { PlanData } from '@/lib/store/accountData';
 import type { Commit, Write } from '@/lib/store/write';
 
@@ -38,12 +39,14 @@ export type ScheduleRefusal =
 
 export type Outcome = Commit | { refusal: ScheduleRefusal };
 
+const rememberedSchedule = weakMapMemoize(scheduleFrom);
+
 /** The saved schedule, with what really happened laid over it. */
 export function storedSchedule(
   { plan, processes }: Pick<PlanData, 'plan' | 'processes'>,
   calendar: WorkCalendar,
 ): Schedule {
-  return scheduleFrom(plan, processes, calendar);
+  return rememberedSchedule(plan, processes, calendar);
 }
 
 /** A stated limit that this schedule passes, and that the server would refuse it for. */

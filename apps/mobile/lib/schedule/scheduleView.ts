@@ -7,6 +7,7 @@ import {
   type Schedule,
   type ScheduleDraft,
 } from '@chagok/scheduler';
+import { weakMapMemoize } from 'reselect';
 import type { PlanData } from '@/lib/store/accountData';
 import type { NamedCalendar } from './namedCalendar';
 import { storedSchedule } from './scheduleCommits';
@@ -24,28 +25,25 @@ export interface ScheduleView {
   risks: Risk[];
 }
 
-const views = new WeakMap<PlanData, ScheduleView>();
+const viewOf = weakMapMemoize(
+  (
+    stored: Schedule,
+    plan: Plan,
+    draft: ScheduleDraft,
+    calendar: NamedCalendar,
+    today: IsoDate,
+  ): ScheduleView => {
+    const schedule = draftedSchedule(stored, draft, calendar, today);
+    const risks = findRisks(schedule, calendar, today);
+    return { plan, draft, calendar, today, stored, schedule, risks };
+  },
+);
 
-/** Worked out once per change, however many screens are showing the plan. */
+/** Worked out once for each change of the schedule, however many screens are showing the plan. */
 export function scheduleViewOf(
   data: PlanData,
   calendar: NamedCalendar,
   today: IsoDate,
 ): ScheduleView {
-  const known = views.get(data);
-  if (known?.calendar === calendar && known.today === today) return known;
-  const { plan, draft } = data;
-  const stored = storedSchedule(data, calendar);
-  const schedule = draftedSchedule(stored, draft, calendar, today);
-  const view = {
-    plan,
-    draft,
-    calendar,
-    today,
-    stored,
-    schedule,
-    risks: findRisks(schedule, calendar, today),
-  };
-  views.set(data, view);
-  return view;
+  return viewOf(storedSchedule(data, calendar), data.plan, data.draft, calendar, today);
 }

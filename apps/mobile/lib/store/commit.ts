@@ -1,3 +1,4 @@
+import { noteInput } from '@/lib/feedback/quiet';
 import { showToast } from '@/lib/feedback/toast';
 import { i18n } from '@/lib/i18n/i18n';
 import type { AccountData } from './accountData';
@@ -24,6 +25,7 @@ export function commit(
   change: Commit | ((data: AccountData) => Commit),
   onShown?: () => void,
 ): Promise<boolean> {
+  noteInput();
   return storeOrTell(() =>
     requireAccount().commit(typeof change === 'function' ? change : () => change, onShown),
   );

@@ -46,13 +46,15 @@ const PLAIN_CHOICES = CHOICE_FIELDS.filter((field) => !OVERRIDES.flat().includes
 function chosenFields(before: ScheduledProcess, after: ScheduledProcess): Fields {
   const differs = (field: Choice): boolean =>
     before[field] !== after[field] && String(before[field]) !== String(after[field]);
+  const moved = !isStarted(after) && after.start !== before.start ? { start: after.start } : {};
+  if (!CHOICE_FIELDS.some(differs)) return moved;
   const overrides = OVERRIDES.filter(
     ([flag, ...values]) => differs(flag) || (after[flag] && values.some(differs)),
   );
-  const fields: Fields = pickFields(after, [...PLAIN_CHOICES.filter(differs), ...overrides.flat()]);
-  return !isStarted(after) && after.start !== before.start
-    ? { ...fields, start: after.start }
-    : fields;
+  return {
+    ...pickFields(after, [...PLAIN_CHOICES.filter(differs), ...overrides.flat()]),
+    ...moved,
+  };
 }
 
 /** The change that turns one schedule into another. */

@@ -1,4 +1,5 @@
 import type { ProcessPatch } from '@chagok/contract';
+import { weakMapMemoize } from 'reselect';
 import { type IsoDate, toDay } from '../days';
 import { editSchedule } from '../plan/editSchedule';
 import { factsOf } from '../plan/facts';
@@ -36,6 +37,9 @@ export const EMPTY_DRAFT: ScheduleDraft = { change: null, undo: [], redo: [] };
 
 const UNDO_STEPS = 100;
 
+// The screen, the next edit and its check of the limits all ask about the same draft.
+const rememberedChange = weakMapMemoize(applyChange);
+
 /** What the user sees. Stored dates are what crews were told, and move only under a draft. */
 export function draftedSchedule(
   stored: Schedule,
@@ -43,7 +47,7 @@ export function draftedSchedule(
   calendar: WorkCalendar,
   today?: IsoDate,
 ): Schedule {
-  return change ? applyChange(stored, change, calendar, today) : stored;
+  return change ? rememberedChange(stored, change, calendar, today) : stored;
 }
 
 /** The change that shows `next`, or null if that is what is stored. */
@@ -62,6 +66,18 @@ function withStored(edit: ScheduleEdit, stored: Schedule, current: Schedule): Sc
   if (edit.type !== 'pick' || pickedProcess(current.processes, edit.code)) return edit;
   const process = pickedProcess(stored.processes, edit.code);
   return process ? { type: 'restore', id: process.id, process } : edit;
+}
+
+/** What these edits make of the schedule on screen. */
+export function afterEdits(
+  stored: Schedule,
+  current: Schedule,
+  edits: readonly ScheduleEdit[],
+  calendar: WorkCalendar,
+  today?: IsoDate,
+): Schedule {
+  const whole = edits.map((it) => withStored(it, stored, current));
+  return editSchedule(current, whole, calendar, today);
 }
 
 /** Changes with any status or real date. It is 0 until work begins. */
@@ -125,10 +141,10 @@ export function stepDraft(
 ): ScheduleDraft {
   const current = draftedSchedule(stored, draft, calendar, today);
   const recorded = typeof step === 'string' ? draft[step].at(-1) : undefined;
-  const edits = typeof step === 'string' ? [] : step.map((it) => withStored(it, stored, current));
+  const edits = typeof step === 'string' ? [] : step;
   const next = recorded
     ? afterRecorded(recorded, stored, current, calendar, today)
-    : editSchedule(current, edits, calendar, today);
+    : afterEdits(stored, current, edits, calendar, today);
   const back = { ...stepBack(next, current, today), factsKey: factsKeyOf(stored) };
   if (!recorded && isEmptyChange(back)) return draft;
 

@@ -1,4 +1,5 @@
 import type { ScheduledProcess } from '@chagok/contract';
+import { weakMapMemoize } from 'reselect';
 import { addDays, type Day, type IsoDate } from '../days';
 import type { Schedule } from '../plan/schedule';
 import type { WorkCalendar } from '../workCalendar';
@@ -15,14 +16,10 @@ export interface Site {
 }
 
 // Every row of a view asks about the same schedule.
-const sites = new WeakMap<Schedule, Site>();
-
-export function siteOf(schedule: Schedule): Site {
-  const { processes, sharesDays } = schedule;
-  const site = sites.get(schedule) ?? { order: keptOrder(processes), sharesDays };
-  sites.set(schedule, site);
-  return site;
-}
+export const siteOf = weakMapMemoize(({ processes, sharesDays }: Schedule): Site => ({
+  order: keptOrder(processes),
+  sharesDays,
+}));
 
 export interface Obstacle {
   cause: 'wait' | 'previous' | 'sameDay' | 'flatTaken';

@@ -1,12 +1,11 @@
 import type { ScheduledProcess } from '@chagok/contract';
 import {
+  afterEdits,
   catalogue,
-  draftedSchedule,
   PAPERWORK_CODES,
   pickedProcess,
   stages,
   STARTER_SETS,
-  stepDraft,
 } from '@chagok/scheduler';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
@@ -31,17 +30,12 @@ import { PickerRow } from './PickerRow';
 export function PickerScreen(): ReactNode {
   const { t, text } = useFormat();
   const view = useScheduleView();
-  const { plan, stored, schedule, draft, calendar } = view;
+  const { plan, stored, schedule, calendar } = view;
   const accounts = useJobAccounts();
   const [picks, setPicks] = useState(NO_PICKS);
   const [unticking, setUnticking] = useState<ScheduledProcess | null>(null);
   const previewEdits = pickEdits(view, picks, (code) => code);
-  const preview = draftedSchedule(
-    stored,
-    stepDraft(stored, draft, previewEdits, calendar, view.today),
-    calendar,
-    view.today,
-  );
+  const preview = afterEdits(stored, schedule, previewEdits, calendar, view.today);
   const { guardSheet, allowLeaving } = useLeaveGuard(previewEdits.length > 0);
   // Paperwork is on the list of things to do, unless this plan has it as a process.
   const offered = catalogue.filter(

@@ -8,11 +8,10 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/theme';
+import { EDITS_PAUSED_MS } from '@/lib/feedback/quiet';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import { coveredStyle } from './paintHints';
 import type { TabProps } from './tabProps';
-
-const CATCH_UP_MS = 400;
 
 interface Props extends TabProps {
   content: ComponentType<TabProps>;
@@ -35,7 +34,7 @@ export function TabPanel({ active, view, ...props }: Props): ReactNode {
   if (active && drawn !== view) setDrawn(view);
   useEffect(() => {
     if (drawn === view) return;
-    const timer = setTimeout(() => startTransition(() => setDrawn(view)), CATCH_UP_MS);
+    const timer = setTimeout(() => startTransition(() => setDrawn(view)), EDITS_PAUSED_MS);
     return () => clearTimeout(timer);
   }, [drawn, view]);
 

@@ -1,5 +1,6 @@
 import type { ScheduledProcess } from '@chagok/contract';
-import { addDays, type Gap, gapsOf } from '@chagok/scheduler';
+import { addDays, gapsOf } from '@chagok/scheduler';
+import { weakMapMemoize } from 'reselect';
 import type { Format } from '@/lib/i18n/format';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import { holidaysBetween } from '@/lib/schedule/whyThisDate';
@@ -8,7 +9,7 @@ import { waitText } from '@/lib/schedule/wording';
 // In a longer pause, a holiday more or less explains nothing.
 const MOST_FREE_DAYS_WITH_HOLIDAYS = 10;
 
-const gapsByView = new WeakMap<ScheduleView, Map<string, Gap>>();
+const rememberedGaps = weakMapMemoize(gapsOf);
 
 /** Why no crew comes between two rows, apart from the upper one's own wait and plain weekends. */
 export function gapLines(
@@ -17,9 +18,7 @@ export function gapLines(
   view: ScheduleView,
   format: Format,
 ): string[] {
-  const gaps = gapsByView.get(view) ?? gapsOf(view.schedule, view.calendar);
-  gapsByView.set(view, gaps);
-  const gap = gaps.get(next.id);
+  const gap = rememberedGaps(view.schedule, view.calendar).get(next.id);
   if (!gap) return [];
   const { heldBy, offDates, freeDates } = gap;
   const [firstOff] = offDates;
