@@ -69,6 +69,9 @@ test.describe('ko', () => {
     await expect(app.sheet).toContainText('현관 비밀번호는 문자로');
     await expectAccessible(page);
     await screenshot(page, 'sync-replaced-ko');
+    await app.sheetButton(t('sync.answer.keepNew')).click();
+    await expect(app.text(t('sync.confirm.replaced'))).toBeVisible();
+    await app.sheetButton(t('common.cancel')).click();
     await app.sheetButton(t('sync.answer.restore')).click();
     await app.sheetButton(t('common.done')).click();
     await expect(notes).toHaveValue('현관 비밀번호는 문자로');

@@ -12,6 +12,7 @@ import {
   moveInOutlook,
   needsReview,
   noisyDates,
+  openOrderDate,
   orderByDate,
   progressPercent,
   rearrange,
@@ -266,6 +267,16 @@ describe('what the schedule says', () => {
   test('an order-by date falls on a work day', () => {
     const schedule = scheduleOf(['windows', 'film'], { startDate: '2027-03-15' });
     expect(schedule.processes.map((it) => orderByDate(it, calendar))).toEqual(['2027-02-26', null]);
+  });
+
+  test('an order is open until it is placed, or its work begins', () => {
+    const [windows] = scheduleOf(['windows'], { startDate: '2027-03-15' }).processes;
+    const states = [{}, { orderedOn: '2027-02-20' }, { status: 'doing' }];
+    expect(states.map((it) => openOrderDate({ ...windows, ...it }, calendar))).toEqual([
+      '2027-02-26',
+      null,
+      null,
+    ]);
   });
 
   test('noisy days, and the first day on site after paperwork', () => {

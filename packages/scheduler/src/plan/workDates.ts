@@ -26,6 +26,11 @@ export function orderByDate(process: ScheduledProcess, calendar: WorkCalendar): 
   return leadDays ? toDate(calendar.lastWorkDay(toDay(process.start) - leadDays)) : null;
 }
 
+/** Its day to order by, for as long as that is still to be done. */
+export function openOrderDate(process: ScheduledProcess, calendar: WorkCalendar): IsoDate | null {
+  return process.status === 'todo' && !process.orderedOn ? orderByDate(process, calendar) : null;
+}
+
 function distinctWorkDates(
   processes: readonly ScheduledProcess[],
   calendar: WorkCalendar,

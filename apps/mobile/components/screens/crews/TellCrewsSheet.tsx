@@ -1,4 +1,4 @@
-import type { Booking, IsoDate } from '@chagok/scheduler';
+import type { Booking } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -15,14 +15,13 @@ import { CrewToTell } from './CrewToTell';
 
 interface Props {
   view: ScheduleView;
-  today: IsoDate;
   afterSave?: boolean;
   onClose: () => void;
 }
 
-export function TellCrewsSheet({ view, today, afterSave, onClose }: Props): ReactNode {
+export function TellCrewsSheet({ view, afterSave, onClose }: Props): ReactNode {
   const { t } = useFormat();
-  const { plan, calendar } = view;
+  const { plan, calendar, today } = view;
   const left = leftToTell(usePlanData(), calendar, today);
   // A crew that is ticked off keeps its place and its old dates, so the tick can be taken back.
   const [listed, setListed] = useState<readonly Booking[]>(left);

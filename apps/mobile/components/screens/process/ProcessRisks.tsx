@@ -11,7 +11,8 @@ import { RiskReasons } from '../schedule/risks/RiskReasons';
 import type { ProcessProps } from './processProps';
 
 /** What is risky about this process's date or place, with the one tap that clears it. */
-export function ProcessRisks({ process, view, today }: ProcessProps): ReactNode {
+export function ProcessRisks({ process, view }: ProcessProps): ReactNode {
+  const { today } = view;
   const { t, date, processName } = useFormat();
   const { id } = process;
   const risks = view.risks.filter(

@@ -24,7 +24,6 @@ export function ProcessScreen(): ReactNode {
   const { t } = format;
   const { processId } = useLocalSearchParams<{ processId: string }>();
   const view = useScheduleView();
-  const { today } = view;
   const [adjusting, setAdjusting] = useState(false);
   const back = planRoute(view.plan.id, 'schedule');
   const process = view.schedule.processes.find(({ id }) => id === processId);
@@ -37,7 +36,7 @@ export function ProcessScreen(): ReactNode {
     );
   }
 
-  const props = { process, view, today };
+  const props = { process, view };
   return (
     <AutoSaveScope>
       <Screen

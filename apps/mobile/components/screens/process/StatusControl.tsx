@@ -10,7 +10,8 @@ import { useReport } from '../schedule/useReport';
 import type { ProcessProps } from './processProps';
 
 /** Records the status on the dates shown, then offers today as the real date if that was another. */
-export function StatusControl({ process, view, today }: ProcessProps): ReactNode {
+export function StatusControl({ process, view }: ProcessProps): ReactNode {
+  const { today } = view;
   const { t, date } = useFormat();
   const { status } = process;
   const [justMarked, setJustMarked] = useState(false);

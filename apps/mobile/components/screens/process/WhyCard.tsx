@@ -1,4 +1,4 @@
-import { isOverdue, orderByDate } from '@chagok/scheduler';
+import { isOverdue, openOrderDate } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -22,11 +22,11 @@ function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
 }
 
 /** The dates, and why they are what they are. */
-export function WhyCard({ process, view, today }: ProcessProps): ReactNode {
+export function WhyCard({ process, view }: ProcessProps): ReactNode {
+  const { today } = view;
   const format = useFormat();
   const { t } = format;
-  const orderBy =
-    process.status === 'todo' && !process.orderedOn && orderByDate(process, view.calendar);
+  const orderBy = openOrderDate(process, view.calendar);
   return (
     <View style={layout.card}>
       <View style={layout.wrap}>

@@ -1,4 +1,3 @@
-import type { IsoDate } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
@@ -22,10 +21,10 @@ import { UndoButtons } from './UndoButtons';
  * Says what is unsaved, and runs a save: warnings first, then who has to be told. With nothing to
  * save, undo or redo, it takes no room.
  */
-export function SaveBar({ view, today }: { view: ScheduleView; today: IsoDate }): ReactNode {
+export function SaveBar({ view }: { view: ScheduleView }): ReactNode {
   const format = useFormat();
   const { t } = format;
-  const { plan, draft, risks, schedule } = view;
+  const { plan, draft, risks, schedule, today } = view;
   const [sheet, setSheet] = useState<'warnings' | 'discard' | 'crews' | null>(null);
   const [saving, setSaving] = useState(false);
   const closeSheet = (): void => setSheet(null);
@@ -73,12 +72,10 @@ export function SaveBar({ view, today }: { view: ScheduleView; today: IsoDate })
         </Footer>
       ) : null}
       {sheet === 'warnings' ? (
-        <WarningSheet view={view} today={today} onClose={closeSheet} onSave={() => void save()} />
+        <WarningSheet view={view} onClose={closeSheet} onSave={() => void save()} />
       ) : null}
       {sheet === 'discard' ? <DiscardSheet view={view} onClose={closeSheet} /> : null}
-      {sheet === 'crews' ? (
-        <TellCrewsSheet view={view} today={today} afterSave onClose={closeSheet} />
-      ) : null}
+      {sheet === 'crews' ? <TellCrewsSheet view={view} afterSave onClose={closeSheet} /> : null}
     </>
   );
 }

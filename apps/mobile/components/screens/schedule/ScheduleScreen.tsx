@@ -35,11 +35,10 @@ function ShareButton(): ReactNode {
 function Body(): ReactNode {
   const { t } = useFormat();
   const view = useScheduleView();
-  const { today } = view;
   return (
     <>
       {view.schedule.processes.length > 0 ? (
-        <ScheduleTabs view={view} today={today} />
+        <ScheduleTabs view={view} />
       ) : (
         <View style={[layout.page, layout.fill]}>
           <EmptyState title={t('schedule.empty')} hint={t('schedule.emptyHint')}>
@@ -51,7 +50,7 @@ function Body(): ReactNode {
         </View>
       )}
       <StrayPins view={view} />
-      <SaveBar view={view} today={today} />
+      <SaveBar view={view} />
     </>
   );
 }

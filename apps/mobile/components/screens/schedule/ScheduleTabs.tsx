@@ -16,7 +16,7 @@ import { TimelineTab } from './timeline/TimelineTab';
 const TABS = ['timeline', 'calendar', 'bars'] as const;
 const VIEWS = { timeline: TimelineTab, calendar: CalendarTab, bars: BarsTab };
 
-export function ScheduleTabs({ view, today }: Pick<TabProps, 'view' | 'today'>): ReactNode {
+export function ScheduleTabs({ view }: Pick<TabProps, 'view'>): ReactNode {
   const { t } = useFormat();
   const [tab, setTab] = useState<(typeof TABS)[number]>('timeline');
   const planId = view.plan.id;
@@ -38,7 +38,6 @@ export function ScheduleTabs({ view, today }: Pick<TabProps, 'view' | 'today'>):
             content={VIEWS[name]}
             active={name === tab}
             view={view}
-            today={today}
             onOpen={open}
             onPin={pin}
           />

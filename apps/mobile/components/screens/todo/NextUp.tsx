@@ -1,11 +1,4 @@
-import {
-  deadlinesOf,
-  type IsoDate,
-  isOpenOn,
-  type Todo,
-  type Urgency,
-  urgencyOf,
-} from '@chagok/scheduler';
+import { deadlinesOf, isOpenOn, type Todo, type Urgency, urgencyOf } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -63,10 +56,10 @@ function Line({ icon, ink, lead, text, more, label, onPress }: LineProps): React
 }
 
 /** At most two rows, however much is due: the crews left to tell, and the nearest deadline. */
-export function NextUp({ view, today }: { view: ScheduleView; today: IsoDate }): ReactNode {
+export function NextUp({ view }: { view: ScheduleView }): ReactNode {
   const format = useFormat();
   const { t } = format;
-  const { plan, schedule, calendar } = view;
+  const { plan, schedule, calendar, today } = view;
   const data = usePlanData();
   const { ticks, payments } = data;
   const [sheet, setSheet] = useState<'todos' | 'crews' | null>(null);
@@ -106,8 +99,8 @@ export function NextUp({ view, today }: { view: ScheduleView; today: IsoDate }):
           />
         </View>
       ) : null}
-      {sheet === 'todos' ? <TodoSheet view={view} today={today} onClose={close} /> : null}
-      {sheet === 'crews' ? <TellCrewsSheet view={view} today={today} onClose={close} /> : null}
+      {sheet === 'todos' ? <TodoSheet view={view} onClose={close} /> : null}
+      {sheet === 'crews' ? <TellCrewsSheet view={view} onClose={close} /> : null}
     </>
   );
 }

@@ -34,14 +34,13 @@ function keptInPlace(opened: readonly Todo[], live: readonly Todo[]): Todo[] {
 
 interface Props {
   view: ScheduleView;
-  today: IsoDate;
   onClose: () => void;
 }
 
-export function TodoSheet({ view, today, onClose }: Props): ReactNode {
+export function TodoSheet({ view, onClose }: Props): ReactNode {
   const format = useFormat();
   const { t, date } = format;
-  const { plan, schedule, calendar } = view;
+  const { plan, schedule, calendar, today } = view;
   const { ticks, payments } = usePlanData();
   const [showsLater, setShowsLater] = useState(false);
   const [showsDone, setShowsDone] = useState(false);

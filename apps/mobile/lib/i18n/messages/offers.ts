@@ -6,7 +6,7 @@ export const offers = defineMessages(
     keep: 'Keep these dates',
     pinChanges: 'Pin changes',
     switches:
-      'The plan becomes flexible: dates stay put, and other work may use a wait. You can undo it.',
+      'The plan becomes flexible: other work may use a wait, and later edits move only what is in the way. You can undo it.',
     noisySaturday: 'Noisy work falls on a Saturday: {{names}}. Ask your building first.',
     makesMoveIn: 'In time for move-in',
     missesMoveIn: '{{count}} days after move-in',
@@ -76,7 +76,7 @@ export const offers = defineMessages(
     keep: '지금 일정 그대로 두기',
     pinChanges: '고정 날짜 변경',
     switches:
-      '유연한 일정으로 바뀌어요. 정한 날짜는 그대로 있고, 대기 기간에 다른 공정이 들어갈 수 있어요. 되돌릴 수 있어요.',
+      '유연한 일정으로 바뀌어요. 대기 기간에도 다른 공정이 들어가고, 앞으로는 부딪히는 공정만 움직여요. 되돌릴 수 있어요.',
     noisySaturday: '토요일에 소음 공사가 있어요: {{names}}. 관리사무소에 먼저 확인하세요.',
     makesMoveIn: '입주일에 맞아요',
     missesMoveIn: '입주일보다 {{count}}일 늦어요',

@@ -28,10 +28,10 @@ function VisitTimeField({ process, view }: ProcessProps): ReactNode {
   return <TextField {...field} label={t('site.sharing.time')} hint={t('site.sharing.timeHint')} />;
 }
 
-function SameDayButton({ process, view, today }: ProcessProps): ReactNode {
+function SameDayButton({ process, view }: ProcessProps): ReactNode {
   const { t, range, processName } = useFormat();
   const [isOpen, setOpen] = useState(false);
-  const { plan, schedule, calendar } = view;
+  const { plan, schedule, calendar, today } = view;
   const others = schedule.processes.filter(
     (it) => it !== process && it.status !== 'done' && it.end >= today,
   );

@@ -39,7 +39,7 @@ function monthsTitle(first: Day, last: Day, { t, pattern }: Format): string {
   return `${pattern(from, t('bars.pattern.titleFrom'))} – ${pattern(to, t('bars.pattern.titleTo'))}`;
 }
 
-export function BarsTab({ view, today, onOpen, onPin }: TabProps): ReactNode {
+export function BarsTab({ view, onOpen, onPin }: TabProps): ReactNode {
   const format = useFormat();
   const isStill = useReducedMotion();
   const screen = useWindowDimensions();
@@ -49,7 +49,7 @@ export function BarsTab({ view, today, onOpen, onPin }: TabProps): ReactNode {
   const [isFitted, setFitted] = useState(false);
   const viewport = { width, height, textScale };
 
-  const { calendar, schedule } = view;
+  const { calendar, schedule, today } = view;
   const { key, geometry, range, home } = useChartFrame(view, today, viewport, isFitted);
   const { acrossRef, downRef, onAcross, onDown, x, near, rest, scrollAcross, reapply } =
     useChartScroll(home, key);

@@ -12,7 +12,8 @@ import { MonthGrid } from './MonthGrid';
 import { MonthLegend } from './MonthLegend';
 import { datesOf, monthOf, nearestWorkMonth } from './months';
 
-export function CalendarTab({ view, today, onOpen }: TabProps): ReactNode {
+export function CalendarTab({ view, onOpen }: TabProps): ReactNode {
+  const { today } = view;
   const format = useFormat();
   const { processes } = view.schedule;
   const [month, setMonth] = useState(() => nearestWorkMonth(processes, monthOf(today)));

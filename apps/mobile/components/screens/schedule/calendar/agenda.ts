@@ -2,7 +2,7 @@ import type { ScheduledProcess } from '@chagok/contract';
 import {
   type IsoDate,
   type Localized,
-  orderByDate,
+  openOrderDate,
   type Risk,
   tasksByDate,
   toDay,
@@ -62,8 +62,7 @@ export function agendasOf(view: ScheduleView, dates: readonly IsoDate[], format:
   schedule.processes.forEach((process, index) => {
     const entry = { process, number: index + 1 };
     const tasksOn = tasksByDate(process, calendar);
-    const orderBy =
-      process.status === 'todo' && !process.orderedOn && orderByDate(process, calendar);
+    const orderBy = openOrderDate(process, calendar);
     for (const { date, work, away, waits, endedWaits, orders } of agendas) {
       const tasks = tasksOn.get(date);
       if (tasks) {

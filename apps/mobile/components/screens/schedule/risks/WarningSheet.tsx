@@ -1,4 +1,4 @@
-import { fixAll, groupRisks, type IsoDate, type PinFix } from '@chagok/scheduler';
+import { fixAll, groupRisks, type PinFix } from '@chagok/scheduler';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -18,7 +18,6 @@ import { RiskCard } from './RiskCard';
 
 interface Props {
   view: ScheduleView;
-  today: IsoDate;
   onClose: () => void;
   /** Absent when the sheet is opened to look rather than by Save. */
   onSave?: () => void;
@@ -41,7 +40,8 @@ function FixList({ fixes }: { fixes: PinFix[] }): ReactNode {
   );
 }
 
-export function WarningSheet({ view, today, onClose, onSave }: Props): ReactNode {
+export function WarningSheet({ view, onClose, onSave }: Props): ReactNode {
+  const { today } = view;
   const { t } = useFormat();
   const planId = view.plan.id;
   const [fixed, setFixed] = useState<PinFix[]>([]);

@@ -22,9 +22,9 @@ const MOST_SHOWN = 3;
 function CurrentProcess({
   process,
   view,
-  today,
   onOpen,
 }: Props & { process: ScheduledProcess }): ReactNode {
+  const { today } = view;
   const format = useFormat();
   const { t, range, processName } = format;
   const { id, status, start, end } = process;
@@ -91,8 +91,8 @@ function CurrentProcess({
 /** What is on today or next, with the one step that records a real start or finish. */
 export function CurrentWorkCard(props: Props): ReactNode {
   const { t } = useFormat();
-  const { view, today } = props;
-  const current = currentWork(view.schedule.processes, today);
+  const { schedule, today } = props.view;
+  const current = currentWork(schedule.processes, today);
   const [first] = current;
   if (!first) return <Banner tone="good" text={t('schedule.now.allDone')} />;
   // One question at a time: work that follows the first is asked about once that is answered.

@@ -1,4 +1,4 @@
-import { holidayYears, type IsoDate, needsReview, spanOf } from '@chagok/scheduler';
+import { holidayYears, needsReview, spanOf } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -24,15 +24,9 @@ function HolidayNotice({ view }: { view: ScheduleView }): ReactNode {
   ) : null;
 }
 
-export function ScheduleNotices({
-  view,
-  today,
-}: {
-  view: ScheduleView;
-  today: IsoDate;
-}): ReactNode {
+export function ScheduleNotices({ view }: { view: ScheduleView }): ReactNode {
   const { t } = useFormat();
-  const { plan, draft, schedule, calendar, risks } = view;
+  const { plan, draft, schedule, calendar, risks, today } = view;
   const [showingRisks, setShowingRisks] = useState(false);
   const refused = useIsRefusedPlan(plan.id);
   // In order, a draft has already arranged everything again.
@@ -64,9 +58,7 @@ export function ScheduleNotices({
         </Touchable>
       ) : null}
       <HolidayNotice view={view} />
-      {showingRisks ? (
-        <WarningSheet view={view} today={today} onClose={() => setShowingRisks(false)} />
-      ) : null}
+      {showingRisks ? <WarningSheet view={view} onClose={() => setShowingRisks(false)} /> : null}
     </>
   );
 }

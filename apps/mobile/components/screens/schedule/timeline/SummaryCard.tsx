@@ -2,7 +2,6 @@ import { isNeverSaved } from '@chagok/contract';
 import {
   budgetSums,
   firstDayOnSite,
-  type IsoDate,
   moveInOutlook,
   progressPercent,
   spanOf,
@@ -25,10 +24,11 @@ import { FinishSoonerLink } from '../offers/FinishSoonerLink';
 
 interface Props {
   view: ScheduleView;
-  today: IsoDate;
 }
 
-function MoveIn({ view: { schedule, calendar }, today }: Props): ReactNode {
+const MARGIN_INKS = { overrun: 'bad', exact: 'caution', spare: 'good' } as const;
+
+function MoveIn({ view: { schedule, calendar, today } }: Props): ReactNode {
   const { t, date } = useFormat();
   const outlook = schedule.moveInDate && moveInOutlook(schedule, schedule.moveInDate, calendar);
   if (!schedule.moveInDate || !outlook) return null;
@@ -43,7 +43,7 @@ function MoveIn({ view: { schedule, calendar }, today }: Props): ReactNode {
         : 'latestStart';
   return (
     <View>
-      <Text variant="label" ink={spareDays < 0 ? 'bad' : 'good'}>
+      <Text variant="label" ink={MARGIN_INKS[margin]}>
         {t(`schedule.moveIn.${margin}`, {
           date: date(schedule.moveInDate),
           count: Math.abs(spareDays),
@@ -95,10 +95,10 @@ function Costs({ view: { plan, schedule } }: Pick<Props, 'view'>): ReactNode {
   );
 }
 
-export function SummaryCard({ view, today }: Props): ReactNode {
+export function SummaryCard({ view }: Props): ReactNode {
   const format = useFormat();
   const { t, date } = format;
-  const { plan, draft, calendar } = view;
+  const { plan, draft, calendar, today } = view;
   const { processes } = view.schedule;
   const span = spanOf(processes);
   const onSite = firstDayOnSite(processes);
@@ -120,7 +120,7 @@ export function SummaryCard({ view, today }: Props): ReactNode {
             {isSaved ? t('schedule.saved') : ''}
           </Text>
         </View>
-        {progressPercent(processes) < 100 ? <MoveIn view={view} today={today} /> : null}
+        {progressPercent(processes) < 100 ? <MoveIn view={view} /> : null}
         <FinishSoonerLink view={view} />
       </View>
       <Costs view={view} />

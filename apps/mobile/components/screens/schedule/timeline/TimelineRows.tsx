@@ -1,4 +1,3 @@
-import type { IsoDate } from '@chagok/scheduler';
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
@@ -17,19 +16,21 @@ import { TimelineRow } from './TimelineRow';
 
 interface SharedProps {
   view: ScheduleView;
-  today: IsoDate;
   onOpen: (processId: string) => void;
 }
 
 const ProcessRow = memo(function ProcessRow(
   props: SharedProps & { id: string; isOpen: boolean },
 ): ReactNode {
-  const { id, isOpen, view, today, onOpen } = props;
+  const { id, isOpen, view, onOpen } = props;
   const format = useFormat();
   const process = view.schedule.processes.find((it) => it.id === id);
   return (
     process && (
-      <TimelineRow {...timelineItem(process, isOpen, { view, today, format })} onOpen={onOpen} />
+      <TimelineRow
+        {...timelineItem(process, isOpen, { view, today: view.today, format })}
+        onOpen={onOpen}
+      />
     )
   );
 });
@@ -43,14 +44,14 @@ interface Props extends SharedProps {
 
 /** An early pin rewrites every row. Those in sight are drawn at once, and the rest after the paint. */
 export function TimelineRows(props: Props): ReactNode {
-  const { view, today, scrolled, onOpen, onReorder } = props;
+  const { view, scrolled, onOpen, onReorder } = props;
   const { t } = useFormat();
   const [showsTasks, setShowsTasks] = useState(false);
   const [showsFinished, setShowsFinished] = useState(false);
   const lagging = useLagging<ScheduleView | null>(view, null);
   const order = view.schedule.processes;
-  const folded = foldedWork(order, today);
-  const open = openWork(order, today);
+  const folded = foldedWork(order, view.today);
+  const open = openWork(order, view.today);
   const listed = showsFinished ? order : order.filter((process) => !folded.includes(process));
 
   return (
@@ -80,16 +81,7 @@ export function TimelineRows(props: Props): ReactNode {
           const shown = isInSight(index, listed.length, scrolled) ? view : lagging;
           const isOpen = showsTasks || open.includes(process);
           return (
-            shown && (
-              <ProcessRow
-                key={id}
-                id={id}
-                isOpen={isOpen}
-                view={shown}
-                today={today}
-                onOpen={onOpen}
-              />
-            )
+            shown && <ProcessRow key={id} id={id} isOpen={isOpen} view={shown} onOpen={onOpen} />
           );
         })}
       </View>

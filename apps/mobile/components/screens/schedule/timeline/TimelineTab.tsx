@@ -19,7 +19,7 @@ import { ScheduleNotices } from './ScheduleNotices';
 import { SummaryCard } from './SummaryCard';
 import { TimelineRows } from './TimelineRows';
 
-export function TimelineTab({ view, today, onOpen }: TabProps): ReactNode {
+export function TimelineTab({ view, onOpen }: TabProps): ReactNode {
   const { t } = useFormat();
   const [adding, setAdding] = useState(false);
   const [reordering, setReordering] = useState(false);
@@ -46,14 +46,13 @@ export function TimelineTab({ view, today, onOpen }: TabProps): ReactNode {
       scrollEventThrottle={200}
     >
       <View style={styles.top}>
-        <ScheduleNotices view={view} today={today} />
-        <SummaryCard view={view} today={today} />
-        <CurrentWorkCard view={view} today={today} onOpen={onOpen} />
-        <NextUp view={view} today={today} />
+        <ScheduleNotices view={view} />
+        <SummaryCard view={view} />
+        <CurrentWorkCard view={view} onOpen={onOpen} />
+        <NextUp view={view} />
       </View>
       <TimelineRows
         view={view}
-        today={today}
         scrolled={scrolled}
         onOpen={onOpen}
         onReorder={canReorder ? () => setReordering(true) : undefined}

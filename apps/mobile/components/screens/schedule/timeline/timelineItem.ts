@@ -1,5 +1,5 @@
 import type { ProcessStatus, ScheduledProcess } from '@chagok/contract';
-import { type IsoDate, isOverdue, orderByDate, tasksOf } from '@chagok/scheduler';
+import { type IsoDate, isOverdue, openOrderDate, tasksOf } from '@chagok/scheduler';
 import { dotted } from '@/lib/i18n/dotted';
 import type { Format } from '@/lib/i18n/format';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
@@ -67,8 +67,7 @@ function datesOf(
 }
 
 function tasksText(process: ScheduledProcess, { view, format }: TimelineContext): string {
-  const orderBy =
-    process.status === 'todo' && !process.orderedOn && orderByDate(process, view.calendar);
+  const orderBy = openOrderDate(process, view.calendar);
   return dotted(
     orderBy && format.t('schedule.orderBy', { date: format.date(orderBy) }),
     ...tasksOf(process).map(format.text),
