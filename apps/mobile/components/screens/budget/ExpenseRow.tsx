@@ -1,5 +1,5 @@
 import type { Expense } from '@chagok/contract';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** Unlike `Row`, it cuts a long memo short, and moves the amount below when text is large. */
-export function ExpenseRow({ expense, onPress }: Props): ReactNode {
+export const ExpenseRow = memo(function ExpenseRow({ expense, onPress }: Props): ReactNode {
   const { t, krw, date } = useFormat();
   const { memo, amountKrw } = expense;
   const category = t(`budget.categories.${expense.category}`);
@@ -31,7 +31,7 @@ export function ExpenseRow({ expense, onPress }: Props): ReactNode {
       <Text variant="rowTitle">{krw(amountKrw)}</Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { paddingVertical: space.sm },

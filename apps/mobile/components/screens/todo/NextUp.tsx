@@ -11,7 +11,7 @@ import { leftToTell } from '@/lib/crews/leftToTell';
 import { dotted } from '@/lib/i18n/dotted';
 import type { Format } from '@/lib/i18n/format';
 import { useFormat } from '@/lib/i18n/useFormat';
-import { usePlanData } from '@/lib/plan/usePlanData';
+import { usePlanPart } from '@/lib/plan/usePlanData';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import { plannedOn } from '@/lib/todo/plannedOn';
 import { todoDay, todoTitle } from '@/lib/todo/todoText';
@@ -60,12 +60,14 @@ export function NextUp({ view }: { view: ScheduleView }): ReactNode {
   const format = useFormat();
   const { t } = format;
   const { plan, schedule, calendar, today } = view;
-  const data = usePlanData();
-  const { ticks, payments } = data;
+  const processes = usePlanPart((data) => data.processes);
+  const calls = usePlanPart((data) => data.calls);
+  const ticks = usePlanPart((data) => data.ticks);
+  const payments = usePlanPart((data) => data.payments);
   const [sheet, setSheet] = useState<'todos' | 'crews' | null>(null);
   const close = (): void => setSheet(null);
 
-  const crewCount = crewsOf(leftToTell(data, calendar, today)).length;
+  const crewCount = crewsOf(leftToTell({ processes, calls }, calendar, today)).length;
   const open = deadlinesOf({ processes: schedule.processes, ticks, payments }, calendar)
     .filter((todo) => isOpenOn(todo, today))
     .map((todo) => ({ todo, urgency: urgencyOf(todo, today, plannedOn(plan)) }));

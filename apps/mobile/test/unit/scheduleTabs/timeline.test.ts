@@ -5,6 +5,7 @@ import { workPattern } from '@/components/screens/schedule/bars/rows';
 import { agendasOf } from '@/components/screens/schedule/calendar/agenda';
 import { dayMarks } from '@/components/screens/schedule/calendar/dayMarks';
 import { foldedWork, openWork } from '@/components/screens/schedule/timeline/folding';
+import { freshInSight } from '@/components/screens/schedule/timeline/rowsInSight';
 import { timelineItem } from '@/components/screens/schedule/timeline/timelineItem';
 import { holdOf } from '@/lib/schedule/holdOf';
 import { en, ko, pin, viewOf } from '../schedule/support';
@@ -163,4 +164,13 @@ test.each([
 ])('whether a pin %s is marked as a likely slip', (_, startDate, date, isStray) => {
   const view = viewOf(['demolition', 'kitchen'], { type: 'plan', startDate }, pin('kitchen', date));
   expect(row(view, 'kitchen').isStray).toBe(isStray);
+});
+
+test('rows out of sight lag behind a reordering, and no process is listed twice', () => {
+  const rowsOf = (ids) => [...ids].map((id) => ({ process: { id } }));
+  const [fresh, stale] = [rowsOf('ahbcdefgi'), rowsOf('abcdefghi')];
+  const rows = freshInSight(fresh, stale, null);
+  expect(rows.map((row) => row?.process.id ?? '-').join('')).toBe('ahbcdeg-i');
+  expect(rows[0]).toBe(fresh[0]);
+  expect(rows[8]).toBe(stale[8]);
 });

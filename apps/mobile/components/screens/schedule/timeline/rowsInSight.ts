@@ -15,8 +15,22 @@ export function scrolledShare({ contentOffset, contentSize }: NativeScrollEvent)
 }
 
 /** A guess is enough: a row that it misses is drawn a frame later. */
-export function isInSight(index: number, rowCount: number, scrolled: number | null): boolean {
+function isInSight(index: number, rowCount: number, scrolled: number | null): boolean {
   if (scrolled === null) return index < ROWS_UNDER_CARDS;
   const first = Math.floor(scrolled * rowCount) - 1;
   return first <= index && index < first + ROWS_ON_SCREEN;
+}
+
+/** The fresh rows that are in sight, and elsewhere the stale ones, with no process shown twice. */
+export function freshInSight<Row extends { process: { id: string } }>(
+  fresh: readonly Row[],
+  stale: readonly Row[],
+  scrolled: number | null,
+): (Row | undefined)[] {
+  const inSight = fresh.filter((_, index) => isInSight(index, fresh.length, scrolled));
+  return fresh.map((row, index) => {
+    if (inSight.includes(row)) return row;
+    const old = stale[index];
+    return inSight.some(({ process }) => process.id === old?.process.id) ? undefined : old;
+  });
 }
