@@ -50,7 +50,7 @@ export function storedSchedule(
 }
 
 /** A stated limit that this schedule passes, and that the server would refuse it for. */
-export function refusalOf({ processes }: Schedule): ScheduleRefusal | null {
+function refusalOf({ processes }: Schedule): ScheduleRefusal | null {
   if (processes.length > LIMITS.processesPerPlan) return 'tooManyProcesses';
   return (spanOf(processes)?.waitUntil ?? '') > LIMITS.lastDate ? 'pastLastDate' : null;
 }
