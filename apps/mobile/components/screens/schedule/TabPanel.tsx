@@ -4,9 +4,11 @@ import {
   type ReactNode,
   startTransition,
   useEffect,
+  useRef,
   useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { layout } from '@/components/ui/layout';
 import { colors } from '@/constants/theme';
 import { EDITS_PAUSED_MS } from '@/lib/feedback/quiet';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
@@ -22,7 +24,14 @@ const Content = memo(function Content({
   content: Tab,
   ...props
 }: Omit<Props, 'active'>): ReactNode {
-  return <Tab {...props} />;
+  const frame = useRef<View>(null);
+  // A browser lays a covered tab out only when asked, and the first switch would wait for it.
+  useEffect(() => frame.current?.measure(() => undefined), []);
+  return (
+    <View ref={frame} style={layout.fill}>
+      <Tab {...props} />
+    </View>
+  );
 });
 
 /**
