@@ -5,6 +5,7 @@ import { colors, space } from '@/constants/theme';
 import { FormScroll } from './FormScroll';
 import { Header, type HeaderProps } from './Header';
 import { layout } from './layout';
+import { fillingStyle } from './paintHints';
 
 interface Props extends HeaderProps {
   children: ReactNode;
@@ -27,7 +28,7 @@ export function Screen({ children, footer, scroll = true, docked, ...header }: P
   const { bottom } = useSafeAreaInsets();
   const belowHeader = use(BelowHeaderContext);
   return (
-    <View style={[styles.screen, { paddingBottom: docked ? 0 : bottom }]}>
+    <View style={[fillingStyle, styles.screen, { paddingBottom: docked ? 0 : bottom }]}>
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
         <Header {...header} />
         {belowHeader}
@@ -43,7 +44,7 @@ export function Screen({ children, footer, scroll = true, docked, ...header }: P
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.page },
+  screen: { backgroundColor: colors.page },
   footer: {
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,

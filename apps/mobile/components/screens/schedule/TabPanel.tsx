@@ -8,11 +8,10 @@ import {
   useState,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layout } from '@/components/ui/layout';
 import { colors } from '@/constants/theme';
 import { EDITS_PAUSED_MS } from '@/lib/feedback/quiet';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
-import { coveredStyle } from './paintHints';
+import { coveredStyle, fillingStyle } from '@/components/ui/paintHints';
 import type { TabProps } from './tabProps';
 
 interface Props extends TabProps {
@@ -28,7 +27,7 @@ const Content = memo(function Content({
   // A browser lays a covered tab out only when asked, and the first switch would wait for it.
   useEffect(() => frame.current?.measure(() => undefined), []);
   return (
-    <View ref={frame} style={layout.fill}>
+    <View ref={frame} style={fillingStyle}>
       <Tab {...props} />
     </View>
   );

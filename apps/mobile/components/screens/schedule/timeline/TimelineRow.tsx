@@ -7,7 +7,7 @@ import { type Ink, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { colors, space } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
-import { selfContainedStyle } from '../paintHints';
+import { selfContainedStyle } from '@/components/ui/paintHints';
 import { BADGE_SIZE, ProcessBadge } from '../ProcessBadge';
 import type { TimelineItem } from './timelineItem';
 

@@ -3,3 +3,6 @@ export const coveredStyle = { contentVisibility: 'hidden' };
 
 /** A row that only moves up or down is then not painted again. */
 export const selfContainedStyle = { contain: 'content' };
+
+/** Fills its parent, and a change inside it is laid out from here and not from the page's root. */
+export const fillingStyle = { position: 'absolute', inset: 0, contain: 'strict' };

@@ -4,3 +4,5 @@ export const coveredStyle: ViewStyle = { opacity: 0, pointerEvents: 'none' };
 
 /** A native view is moved without being drawn again, so it needs no hint. */
 export const selfContainedStyle: ViewStyle = {};
+
+export const fillingStyle: ViewStyle = { flex: 1 };
