@@ -20,6 +20,8 @@ interface Props {
 const GLIDE_MS = 220;
 /** The held bar has to keep up with the finger. */
 const HELD_GLIDE_MS = 60;
+/** With narrower days a drag is smooth by itself, and each step would only restart every glide. */
+const MIN_GLIDING_DAY_WIDTH = 12;
 
 /** The drawing alone. Taps and screen readers are answered by the rows beneath it. */
 export function BarLayer({
@@ -29,7 +31,8 @@ export function BarLayer({
   geometry,
   calendar,
 }: Props): ReactNode {
-  const isStill = useReducedMotion();
+  const isStill =
+    useReducedMotion() || (heldId !== undefined && geometry.dayWidth < MIN_GLIDING_DAY_WIDTH);
   return (
     <View aria-hidden style={styles.layer}>
       {rows.map(({ row, saved }) =>
