@@ -37,7 +37,9 @@ export function useChartRows(
   const preview = useMemo(() => held && previewPin(view, held.id, held.date), [view, held]);
   const drawn = useMemo(() => {
     const fresh = preview ? rowsOf(preview.processes, preview.risks, stored) : current;
-    return fresh === rows ? rows : freshInView(fresh, rows, [from, to]);
+    const shown = fresh === rows ? [...rows] : freshInView(fresh, rows, [from, to]);
+    // Each is placed by its row. In a steady order, none has to be taken out and put back.
+    return shown.sort((first, second) => first.process.rank - second.process.rank);
   }, [current, rows, preview, stored, from, to]);
   const lagging = useLagging<ScheduleView | null>(view, null);
   const format = useFormat();
