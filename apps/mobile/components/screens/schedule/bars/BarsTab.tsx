@@ -55,7 +55,7 @@ export function BarsTab({ view, onOpen, onPin }: TabProps): ReactNode {
     useChartScroll(home, key);
   const reveal = (day: Day): void => scrollAcross(xOf(geometry, day - 1), !isStill);
 
-  const { gesture, held, isDragging } = useBarDrag({
+  const { gesture, held, isDragging, beginPress, wasPressADrag } = useBarDrag({
     processes: schedule.processes,
     geometry,
     width,
@@ -132,7 +132,8 @@ export function BarsTab({ view, onOpen, onPin }: TabProps): ReactNode {
                   holds={holds}
                   today={today}
                   rowHeight={geometry.rowHeight}
-                  onOpen={(id) => isDragging() || onOpen(id)}
+                  onPressIn={beginPress}
+                  onOpen={(id) => wasPressADrag() || onOpen(id)}
                 />
                 <BarLayer
                   key={key}

@@ -13,6 +13,7 @@ interface Props {
   holds: ReadonlyMap<string, string>;
   today: IsoDate;
   rowHeight: number;
+  onPressIn: () => void;
   onOpen: (processId: string) => void;
 }
 
@@ -40,17 +41,18 @@ function spokenRow(
     .join(', ');
 }
 
-interface TargetProps extends Pick<Props, 'rowHeight' | 'onOpen'> {
+interface TargetProps extends Pick<Props, 'rowHeight' | 'onPressIn' | 'onOpen'> {
   row: number;
   id: string;
   label: string;
 }
 
-function RowTarget({ row, id, label, rowHeight, onOpen }: TargetProps): ReactNode {
+function RowTarget({ row, id, label, rowHeight, onPressIn, onOpen }: TargetProps): ReactNode {
   return (
     <Pressable
       role="button"
       aria-label={label}
+      onPressIn={onPressIn}
       onPress={tapHandler(() => onOpen(id))}
       style={({ pressed }) => [
         styles.target,
@@ -62,7 +64,7 @@ function RowTarget({ row, id, label, rowHeight, onOpen }: TargetProps): ReactNod
 }
 
 /** A whole row opens its process, however short its bar is. */
-export function RowTargets({ rows, holds, today, rowHeight, onOpen }: Props): ReactNode {
+export function RowTargets({ rows, holds, today, rowHeight, onPressIn, onOpen }: Props): ReactNode {
   const format = useFormat();
   return rows.map((it) => (
     <RowTarget
@@ -71,6 +73,7 @@ export function RowTargets({ rows, holds, today, rowHeight, onOpen }: Props): Re
       id={it.process.id}
       label={spokenRow(it, holds.get(it.process.id), today, format)}
       rowHeight={rowHeight}
+      onPressIn={onPressIn}
       onOpen={onOpen}
     />
   ));

@@ -28,8 +28,10 @@ export interface BarDrag {
   gesture: PanGesture;
   /** It outlasts the release until the pin is stored, so that the bars do not jump back. */
   held: Held | null;
-  /** Also true just after a release, which a browser follows with a click. */
   isDragging: () => boolean;
+  /** A browser ends a drag with a click. Call this as a press begins, and ask as it ends. */
+  beginPress: () => void;
+  wasPressADrag: () => boolean;
 }
 
 interface Grip {
@@ -40,18 +42,17 @@ interface Grip {
   date: IsoDate;
 }
 
-const CLICK_AFTER_RELEASE_MS = 200;
-
 export function useBarDrag(options: Options): BarDrag {
   const { processes, geometry, width, scrollX, scrollAcross, onPin } = options;
   const [held, setHeld] = useState<Held | null>(null);
   const grip = useRef<Grip | null>(null);
-  const releasedAt = useRef(-Infinity);
+  const hasHeld = useRef(false);
 
   const pickUp = (row: number, x: number): void => {
     const process = processes[row];
     if (!process) return;
     grip.current = { process, fromX: x, fromScroll: scrollX.get(), x, date: process.start };
+    hasHeld.current = true;
     setHeld({ id: process.id, date: process.start });
     if (process.status === 'todo') pinHaptic();
   };
@@ -70,7 +71,6 @@ export function useBarDrag(options: Options): BarDrag {
     if (!grip.current) return;
     const { process, date } = grip.current;
     grip.current = null;
-    releasedAt.current = performance.now();
     if (dropped && date !== process.start) await onPin(process.id, date);
     if (!grip.current) setHeld(null);
   };
@@ -95,7 +95,13 @@ export function useBarDrag(options: Options): BarDrag {
   return {
     gesture,
     held,
-    isDragging: () =>
-      grip.current !== null || performance.now() - releasedAt.current < CLICK_AFTER_RELEASE_MS,
+    isDragging: () => grip.current !== null,
+    beginPress: () => void (hasHeld.current = false),
+    wasPressADrag() {
+      const wasDrag = hasHeld.current;
+      // A screen reader's press has no beginning.
+      hasHeld.current = false;
+      return wasDrag;
+    },
   };
 }
