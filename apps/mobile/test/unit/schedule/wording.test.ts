@@ -9,9 +9,7 @@ import { en, ko, pin, viewOf } from './support';
 
 const reasons = (view, format) => view.risks.map((risk) => riskReason(risk, format));
 const gaps = (view) =>
-  view.schedule.processes.map(
-    (it) => timelineItem(it, false, { view, today: '2027-01-06', format: en }).gap,
-  );
+  view.schedule.processes.map((it) => timelineItem(it, false, { view, format: en }).gap);
 
 describe('a reason', () => {
   test('states the requirement and the shortfall', () => {

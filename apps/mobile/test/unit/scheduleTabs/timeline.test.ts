@@ -12,8 +12,7 @@ import { en, ko, pin, viewOf } from '../schedule/support';
 
 const TODAY = '2027-01-06';
 const find = (view, id) => view.schedule.processes.find((it) => it.id === id);
-const row = (view, id, format = en) =>
-  timelineItem(find(view, id), false, { view, today: TODAY, format });
+const row = (view, id, format = en) => timelineItem(find(view, id), false, { view, format });
 const day = (view, date) => agendasOf(view, [date], en)[0];
 const ids = (processes) => processes.map(({ id }) => id);
 const crew = (id, choices) => ({ type: 'crew', id, choices });

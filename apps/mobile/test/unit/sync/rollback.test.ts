@@ -19,6 +19,18 @@ async function backedUp() {
   return { ...household, expenseId: expense.body.id, rollBack };
 }
 
+/** The phone saved a pin on the flooring, and the server has been restored to before it. */
+async function withLostPin() {
+  const household = await backedUp();
+  const { phone, tablet, planId, rollBack } = household;
+  const [mine, theirs] = [scheduleOn(phone, planId), scheduleOn(tablet, planId)];
+  await mine.pin('flooring', '2027-06-01');
+  await mine.save();
+  await phone.sync();
+  await rollBack();
+  return { ...household, mine, theirs };
+}
+
 test('what a restored server lost stays on the device, and is sent again when asked', async () => {
   const { phone, tablet, server, planId, rollBack } = await backedUp();
   const schedule = scheduleOn(phone, planId);
@@ -107,12 +119,7 @@ test('an account made after the backup is taken over by the same person’s new 
 });
 
 test('a lost pin is shown when its process has been removed since the restore', async () => {
-  const { phone, tablet, planId, rollBack } = await backedUp();
-  const [mine, theirs] = [scheduleOn(phone, planId), scheduleOn(tablet, planId)];
-  await mine.pin('flooring', '2027-06-01');
-  await mine.save();
-  await phone.sync();
-  await rollBack();
+  const { phone, tablet, theirs } = await withLostPin();
   await theirs.step([{ type: 'remove', id: theirs.shown('flooring').id }]);
   await theirs.save();
   await tablet.sync();
@@ -144,12 +151,7 @@ test('a drafted pin is shown when its process goes with what the server lost', a
 test.each(['resent', 'withheld'])(
   'no plan is deleted over a pin that a %s save hides',
   async (how) => {
-    const { phone, tablet, server, planId, rollBack } = await backedUp();
-    const [mine, theirs] = [scheduleOn(phone, planId), scheduleOn(tablet, planId)];
-    await mine.pin('flooring', '2027-06-01');
-    await mine.save();
-    await phone.sync();
-    await rollBack();
+    const { phone, tablet, server, planId, mine, theirs } = await withLostPin();
     await theirs.pick('cleaning');
     await theirs.pin('cleaning', '2027-07-01');
     await theirs.save();
@@ -212,12 +214,7 @@ test.each([
 ])(
   'a restore is taken for another device’s save only if there was one: %s',
   async (saves, notices) => {
-    const { phone, tablet, planId, rollBack } = await backedUp();
-    const [mine, theirs] = [scheduleOn(phone, planId), scheduleOn(tablet, planId)];
-    await mine.pin('flooring', '2027-06-01');
-    await mine.save();
-    await phone.sync();
-    await rollBack();
+    const { phone, tablet, theirs } = await withLostPin();
     if (saves) await theirs.pick('cleaning').then(theirs.save);
     for (const device of [tablet, phone]) await device.sync();
     expect([...phone.state.notices.values()]).toEqual(notices);

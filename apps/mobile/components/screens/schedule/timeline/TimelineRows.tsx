@@ -38,12 +38,7 @@ function listOf(view: ScheduleView, showsFinished: boolean, showsTasks: boolean)
 const ProcessRow = memo(function ProcessRow(props: Listed & SharedProps): ReactNode {
   const { process, isOpen, view, onOpen } = props;
   const format = useFormat();
-  return (
-    <TimelineRow
-      {...timelineItem(process, isOpen, { view, today: view.today, format })}
-      onOpen={onOpen}
-    />
-  );
+  return <TimelineRow {...timelineItem(process, isOpen, { view, format })} onOpen={onOpen} />;
 });
 
 interface Props extends SharedProps {

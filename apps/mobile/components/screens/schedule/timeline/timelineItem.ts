@@ -1,5 +1,5 @@
 import type { ProcessStatus, ScheduledProcess } from '@chagok/contract';
-import { type IsoDate, isOverdue, openOrderDate, tasksOf } from '@chagok/scheduler';
+import { isOverdue, openOrderDate, tasksOf } from '@chagok/scheduler';
 import { dotted } from '@/lib/i18n/dotted';
 import type { Format } from '@/lib/i18n/format';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
@@ -40,9 +40,8 @@ export interface TimelineItem {
   gap: string;
 }
 
-export interface TimelineContext {
+interface TimelineContext {
   view: ScheduleView;
-  today: IsoDate;
   format: Format;
 }
 
@@ -79,7 +78,8 @@ export function timelineItem(
   isOpen: boolean,
   context: TimelineContext,
 ): TimelineItem {
-  const { view, today, format } = context;
+  const { view, format } = context;
+  const { today } = view;
   const order = view.schedule.processes;
   const { id, code, status, estimateKrw } = process;
   const number = order.indexOf(process) + 1;
