@@ -1,6 +1,6 @@
 declare module 'react-native-web' {
-  import type { AriaAttributes, ReactElement } from 'react';
+  import type { CSSProperties } from 'react';
 
-  /** A DOM element that takes React Native's styles and accessibility props. */
-  export function unstable_createElement(tag: string, props: object): ReactElement<AriaAttributes>;
+  /** React Native's styles as an element's classes and inline style. */
+  export function StyleSheet(styles: unknown): [string, CSSProperties | null];
 }

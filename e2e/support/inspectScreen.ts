@@ -6,7 +6,7 @@ const TARGET_SIZE = 44;
 
 /** Doubles each text's size, as a phone's largest font setting does, and leaves the boxes alone. */
 export function doubleText(page: Page) {
-  return page.locator(':is([data-text], [dir]):not([data-doubled])').evaluateAll((texts) => {
+  return page.locator(':is(.text, [dir]):not([data-doubled])').evaluateAll((texts) => {
     for (const text of texts) {
       const { fontFamily, fontSize, lineHeight } = getComputedStyle(text);
       if (fontFamily.includes('ionicons')) continue;
@@ -22,7 +22,7 @@ function misfits(page: Page) {
   const controls =
     'input:not([role=switch]), textarea, [role=switch]:not(input), [role=button], [role=tab], [role=radio], [role=checkbox]';
   return page
-    .locator(`[data-text], [dir], ${controls}`)
+    .locator(`.text, [dir], ${controls}`)
     .filter({ visible: true })
     .evaluateAll(
       (elements, [selector, least]) =>

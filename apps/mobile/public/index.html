@@ -24,17 +24,25 @@
       #root {
         display: flex;
       }
-      /* PressArea and BareText, laid out as a View and a Text are. `:where` lets their styles win. */
-      :where(button) {
+      /* The base rules of View, PressArea and BareText. `:where` lets their own styles win. */
+      :where(.box) {
         display: flex;
         flex-direction: column;
         flex-shrink: 0;
         align-items: stretch;
         align-content: flex-start;
         position: relative;
+        box-sizing: border-box;
+        border: 0 solid;
+      }
+      :where(div.box) {
+        min-width: 0;
+        min-height: 0;
+        z-index: 0;
+      }
+      :where(button) {
         margin: 0;
         padding: 0;
-        border: 0 solid;
         background: none;
         font: inherit;
         text-align: start;
@@ -46,24 +54,28 @@
       button:active:not([aria-disabled]) {
         opacity: 0.6;
       }
-      :where([data-text]) {
+      :where(.text) {
         box-sizing: border-box;
         margin: 0;
         border: 0 solid;
         white-space: pre-wrap;
         overflow-wrap: break-word;
       }
-      :where([data-text='line'], [data-text='lines']) {
+      :where(.line, .lines) {
         max-width: 100%;
         overflow: hidden;
         text-overflow: ellipsis;
       }
-      :where([data-text='line']) {
+      :where(.line) {
         white-space: nowrap;
       }
-      :where([data-text='lines']) {
+      :where(.lines) {
         display: -webkit-box;
         -webkit-box-orient: vertical;
+      }
+      /* A sheet that has saved is then hidden without being painted again. */
+      [aria-modal] {
+        will-change: opacity;
       }
     </style>
   </head>

@@ -1,10 +1,11 @@
 import type { PhotoSize } from '@chagok/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Image, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { colors, radius, space } from '@/constants/theme';
 import { usePhotoUri } from '@/lib/photos/usePhotoUri';
 import { useIsOnline } from '@/lib/sync/syncStatus';

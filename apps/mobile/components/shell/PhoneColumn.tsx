@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from '@/components/ui/View';
 import { colors, size } from '@/constants/theme';
 
 /** On a wide window the app keeps a phone's width. */

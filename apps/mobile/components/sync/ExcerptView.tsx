@@ -1,9 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Photo } from '@/components/photos/Photo';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { type Excerpt, photoPathsIn, type Values } from '@/lib/store/kept';
 import { describeRecord, describeValues } from '@/lib/sync/describeExcerpt';

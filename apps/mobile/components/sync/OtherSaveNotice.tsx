@@ -1,9 +1,10 @@
 import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { space, tones } from '@/constants/theme';
 import { PlanIdContext } from '@/lib/plan/usePlanData';
 import { planDataOf } from '@/lib/store/accountData';

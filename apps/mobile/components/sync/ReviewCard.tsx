@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { dotted } from '@/lib/i18n/dotted';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { withEngine } from '@/lib/sync/activeEngine';

@@ -1,10 +1,10 @@
 import { readKrw, type TypedKrw } from '@chagok/contract';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { View } from 'react-native';
 import type { Format } from '@/lib/i18n/format';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { Chip, chipRow } from './Chip';
 import { TextField, type TextFieldProps } from './TextField';
+import { View } from './View';
 
 interface Props extends TextFieldProps {
   /** A budget or a crew's price, which is never small change and is spoken in 만. */

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space, type Tone, tones } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';
+import { View } from './View';
 
 const ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle-outline',

@@ -1,16 +1,13 @@
-import type { ReactNode } from 'react';
-import { unstable_createElement as createElement } from 'react-native-web';
+import { createElement, type ReactNode } from 'react';
 import type { BareTextProps } from './bareTextProps';
+import { domStyle } from './domStyle';
 
-/**
- * One element, with its rules in `index.html`. The library's `Text` is five components and a paint
- * layer, and an edit redraws dozens.
- */
+/** The library's `Text` is five components and a paint layer, and an edit redraws dozens. */
 export function BareText(props: BareTextProps): ReactNode {
-  const { numberOfLines, style, selectable, maxFontSizeMultiplier, ...rest } = props;
-  return createElement('span', {
-    ...rest,
-    'data-text': numberOfLines ? (numberOfLines > 1 ? 'lines' : 'line') : '',
-    style: numberOfLines && numberOfLines > 1 ? [style, { WebkitLineClamp: numberOfLines }] : style,
-  });
+  const { numberOfLines = 0, style, selectable, maxFontSizeMultiplier, ...rest } = props;
+  const look =
+    numberOfLines > 1
+      ? domStyle('text lines', [style, { WebkitLineClamp: numberOfLines }])
+      : domStyle(numberOfLines === 1 ? 'text line' : 'text', style);
+  return createElement(rest.role === 'heading' ? 'h1' : 'span', { ...rest, ...look });
 }

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { colors, radius, size, space, tones } from '@/constants/theme';
 import { tapHandler } from '@/lib/feedback/taps';
 import { BusyMark } from './BusyMark';
 import { Icon, type IconName } from './Icon';
 import { Ripple } from './Ripple';
 import { type Ink, inkColor, Text } from './Text';
+import { View } from './View';
 
 const KINDS = {
   filled: { ink: 'onPrimary', fill: colors.primary, border: colors.primary },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Chip, chipRow } from './Chip';
 import { FieldFrame } from './FieldFrame';
+import { View } from './View';
 
 interface Props<Value extends string> {
   label: string;

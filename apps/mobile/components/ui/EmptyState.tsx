@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, space } from '@/constants/theme';
 import { layout } from './layout';
 import { Text } from './Text';
+import { View } from './View';
 
 interface Props {
   title: string;

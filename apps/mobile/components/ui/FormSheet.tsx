@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useOneAtATime } from '@/lib/feedback/useOneAtATime';
 import { useBrowserBack } from '@/lib/forms/useBrowserBack';
 import { Button } from './Button';
 import { ConfirmSheet } from './ConfirmSheet';
 import { layout } from './layout';
 import { Sheet } from './Sheet';
+import { View } from './View';
 
 interface Props {
   title: string;

@@ -1,11 +1,12 @@
 import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size, space } from '@/constants/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { View } from './View';
 
 export interface HeaderProps {
   title: string;

@@ -1,8 +1,8 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentProps, ReactNode } from 'react';
+import { Glyph } from './Glyph';
 import { type Ink, inkColor } from './Text';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+export type IconName = ComponentProps<typeof Glyph>['name'];
 
 interface Props {
   name: IconName;
@@ -12,5 +12,5 @@ interface Props {
 
 /** Decoration only: the control or text beside it carries the meaning. */
 export function Icon({ name, size = 20, ink = 'text' }: Props): ReactNode {
-  return <Ionicons name={name} size={size} color={inkColor(ink)} aria-hidden />;
+  return <Glyph name={name} size={size} color={inkColor(ink)} aria-hidden />;
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius, tones } from '@/constants/theme';
+import { View } from './View';
 
 /** Draws a share that the text beside it states. Past the whole, it turns red. */
 export function Meter({ share }: { share: number }): ReactNode {

@@ -1,16 +1,19 @@
-import { cloneElement, type MouseEvent, type ReactNode, type TouchEvent } from 'react';
-import { unstable_createElement as createElement } from 'react-native-web';
+import { createElement, type MouseEvent, type ReactNode, type TouchEvent } from 'react';
 import { isPlainTap } from '@/lib/feedback/plainTap';
+import { domStyle } from './domStyle';
 import type { PressAreaProps } from './pressAreaProps';
 
 /**
- * The browser's own button, with its rules in `index.html`. A `Pressable` would be drawn again for
- * each hover, focus and press, ahead of the tap's result.
+ * The browser's own button. A `Pressable` would be drawn again for each hover, focus and press,
+ * ahead of the tap's result.
  */
-export function PressArea({ onPress, disabled, ...props }: PressAreaProps): ReactNode {
-  const button = createElement('button', {
+export function PressArea({ onPress, disabled, style, ...props }: PressAreaProps): ReactNode {
+  return createElement('button', {
     ...props,
+    ...domStyle('box', style),
     type: 'button',
+    // Unlike `disabled`, this leaves the focus on a button that has just taken its last step.
+    'aria-disabled': disabled || undefined,
     onClick(event: MouseEvent) {
       event.stopPropagation();
       if (!disabled) onPress(event);
@@ -23,6 +26,4 @@ export function PressArea({ onPress, disabled, ...props }: PressAreaProps): Reac
       onPress({ nativeEvent: changedTouches.item(0), timeStamp });
     },
   });
-  // Unlike `disabled`, this leaves the focus on a button that has just taken its last step.
-  return disabled ? cloneElement(button, { 'aria-disabled': true }) : button;
 }

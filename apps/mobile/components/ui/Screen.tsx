@@ -1,11 +1,12 @@
 import { createContext, type ReactNode, use } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '@/constants/theme';
 import { FormScroll } from './FormScroll';
 import { Header, type HeaderProps } from './Header';
 import { layout } from './layout';
 import { fillingStyle } from './paintHints';
+import { View } from './View';
 
 interface Props extends HeaderProps {
   children: ReactNode;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { layout } from './layout';
 import { Text } from './Text';
+import { View } from './View';
 
 interface Props {
   title: string;

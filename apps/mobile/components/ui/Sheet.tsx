@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space } from '@/constants/theme';
 import { useSheetLayer } from '@/lib/feedback/sheetLayers';
@@ -10,6 +10,7 @@ import { layout } from './layout';
 import { SheetLayer } from './SheetLayer';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
+import { View } from './View';
 
 interface Props {
   title: string;

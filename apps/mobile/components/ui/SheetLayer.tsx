@@ -1,7 +1,8 @@
 import { createContext, type ReactNode, use, useEffect } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { type SheetLayerProps, SheetModal } from './SheetModal';
+import { View } from './View';
 
 const IsInSheet = createContext(false);
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { Row } from './Row';
 import { Touchable } from './Touchable';
+import { View } from './View';
 
 interface Props {
   title: string;

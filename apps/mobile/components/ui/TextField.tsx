@@ -1,9 +1,10 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { type TextInput as NativeInput, StyleSheet, type TextInputProps, View } from 'react-native';
+import { type TextInput as NativeInput, StyleSheet, type TextInputProps } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { colors, size, space } from '@/constants/theme';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { layout } from './layout';
+import { View } from './View';
 
 type InputProps =
   | 'inputMode'

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '@/constants/theme';
 import { type Ink, Text } from './Text';
+import { View } from './View';
 
 export interface Figure {
   label: string;

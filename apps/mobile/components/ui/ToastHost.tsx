@@ -1,12 +1,13 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, size, space, tones } from '@/constants/theme';
 import { useIsSheetOpen } from '@/lib/feedback/sheetLayers';
 import { dismissToast, type Toast, useToast } from '@/lib/feedback/toast';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { View } from './View';
 
 interface Props {
   inSheet?: boolean;

@@ -6,3 +6,5 @@ export const coveredStyle: ViewStyle = { opacity: 0, pointerEvents: 'none' };
 export const selfContainedStyle: ViewStyle = {};
 
 export const fillingStyle: ViewStyle = { flex: 1 };
+
+export const stackedStyle: ViewStyle = {};

@@ -1,13 +1,13 @@
 import { budgetSums } from '@chagok/scheduler';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Icon } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { Tiles } from '@/components/ui/Tiles';
+import { View } from '@/components/ui/View';
 import { useToday } from '@/lib/dates/useToday';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { calendarOf } from '@/lib/schedule/namedCalendar';

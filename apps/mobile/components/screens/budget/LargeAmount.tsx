@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import type { Figure } from '@/components/ui/Tiles';
+import { View } from '@/components/ui/View';
 
 /** It is large already, and at twice the size it would break in the middle of the number. */
 const LARGEST_TEXT_SCALE = 1.5;

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
 import { Row } from '@/components/ui/Row';
+import { View } from '@/components/ui/View';
 import { costFacts, useJobAccounts } from '@/lib/costs/useJobAccounts';
 import { dotted } from '@/lib/i18n/dotted';
 import { useFormat } from '@/lib/i18n/useFormat';

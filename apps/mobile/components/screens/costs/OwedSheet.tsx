@@ -1,12 +1,12 @@
 import { type JobAccount, totalOf } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Tiles } from '@/components/ui/Tiles';
+import { View } from '@/components/ui/View';
 import { costFacts, jobName, useJobAccounts } from '@/lib/costs/useJobAccounts';
 import { crewsOf, hasContact } from '@/lib/crews/crewsOf';
 import { dotted } from '@/lib/i18n/dotted';

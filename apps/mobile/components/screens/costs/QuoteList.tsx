@@ -1,13 +1,14 @@
 import type { Quote } from '@chagok/contract';
 import { chosenQuote, termsOf } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { layout } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import { space } from '@/constants/theme';
 import { replaceDetails } from '@/lib/costs/replaceDetails';
 import { dotted } from '@/lib/i18n/dotted';

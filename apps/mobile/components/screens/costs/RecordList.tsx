@@ -1,9 +1,9 @@
 import { LIMITS } from '@chagok/contract';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { usePlanData } from '@/lib/plan/usePlanData';
 

@@ -1,10 +1,11 @@
 import type { Booking } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CheckMark } from '@/components/ui/CheckMark';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import { space } from '@/constants/theme';
 import { changeLine, crewMessage, type Site } from '@/lib/crews/crewMessage';
 import type { Crew } from '@/lib/crews/crewsOf';

@@ -1,8 +1,8 @@
 import type { ScheduledProcess } from '@chagok/contract';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { Chip, chipRow } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { type Crew, crewsOf, hasContact } from '@/lib/crews/crewsOf';
 import { dotted } from '@/lib/i18n/dotted';
 import { useFormat } from '@/lib/i18n/useFormat';

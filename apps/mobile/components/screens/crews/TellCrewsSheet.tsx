@@ -1,10 +1,10 @@
 import type { Booking } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { crewsOf } from '@/lib/crews/crewsOf';
 import { leftToTell } from '@/lib/crews/leftToTell';
 import { recordCalls } from '@/lib/crews/recordCalls';

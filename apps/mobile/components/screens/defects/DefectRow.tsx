@@ -1,13 +1,14 @@
 import type { Defect } from '@chagok/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Photo } from '@/components/photos/Photo';
 import { CheckMark } from '@/components/ui/CheckMark';
 import { layout } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import { space } from '@/constants/theme';
 
 interface Props {

@@ -1,6 +1,5 @@
 import { budgetSums, estimateSums, groupByStage, stages, totalOf } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { AutoSaveScope } from '@/components/ui/AutoSaveScope';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -11,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { Tiles } from '@/components/ui/Tiles';
+import { View } from '@/components/ui/View';
 import { costFacts, useJobAccounts } from '@/lib/costs/useJobAccounts';
 import { dotted } from '@/lib/i18n/dotted';
 import { useFormat } from '@/lib/i18n/useFormat';

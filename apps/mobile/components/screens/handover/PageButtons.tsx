@@ -1,8 +1,8 @@
 import { type ReactNode, type RefObject, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
+import { View } from '@/components/ui/View';
 import { showToast } from '@/lib/feedback/toast';
 import { printHtml } from '@/lib/outside/printHtml';
 import { shareFile } from '@/lib/outside/shareFile';

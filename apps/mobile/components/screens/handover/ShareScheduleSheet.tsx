@@ -1,5 +1,4 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -7,6 +6,7 @@ import { layout } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
+import { View } from '@/components/ui/View';
 import { scheduleText } from '@/lib/crews/scheduleText';
 import { formatFor } from '@/lib/i18n/format';
 import { useFormat } from '@/lib/i18n/useFormat';

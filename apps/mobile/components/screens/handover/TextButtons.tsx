@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
+import { View } from '@/components/ui/View';
 import { addToCalendar } from '@/lib/crews/addToCalendar';
 import { exportCalendar } from '@/lib/crews/exportCalendar';
 import type { Format } from '@/lib/i18n/format';

@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { layout } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import { space } from '@/constants/theme';
 import { useToday } from '@/lib/dates/useToday';
 import { useFormat } from '@/lib/i18n/useFormat';

@@ -10,13 +10,13 @@ import {
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Chip, chipRow } from '@/components/ui/Chip';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useLeaveGuard } from '@/components/ui/useLeaveGuard';
+import { View } from '@/components/ui/View';
 import { useJobAccounts } from '@/lib/costs/useJobAccounts';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { planRoute } from '@/lib/plan/planRoutes';

@@ -1,10 +1,10 @@
 import { router, useSegments } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
+import { View } from '@/components/ui/View';
 import { planRoute } from '@/lib/plan/planRoutes';
 import type { PlanData } from '@/lib/store/accountData';
 import { OptionRows } from '../options/OptionRows';

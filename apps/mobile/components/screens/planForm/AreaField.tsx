@@ -1,12 +1,12 @@
 import { readArea, usualOwnArea } from '@chagok/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Chip, chipRow } from '@/components/ui/Chip';
 import { layout } from '@/components/ui/layout';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { View } from '@/components/ui/View';
 
 const COMMON_AREAS = [59, 74, 84, 101, 114];
 

@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, PanResponder, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, PanResponder, Pressable, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { View } from '@/components/ui/View';
 import { space } from '@/constants/theme';
 
 const REVEAL_WIDTH = 104;

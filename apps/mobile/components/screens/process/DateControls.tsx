@@ -1,11 +1,11 @@
 import { LIMITS } from '@chagok/contract';
 import { catalogueEntry } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { layout } from '@/components/ui/layout';
+import { View } from '@/components/ui/View';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { pinNotes } from '@/lib/schedule/pinNotes';
 import { reportProgress } from '@/lib/schedule/reportProgress';

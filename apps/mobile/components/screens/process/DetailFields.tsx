@@ -1,9 +1,9 @@
 import { type Plan, processDetailsSchema, type ScheduledProcess } from '@chagok/contract';
 import { OWN_CODE } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { layout } from '@/components/ui/layout';
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { View } from '@/components/ui/View';
 import { dialNumber } from '@/lib/crews/dialNumber';
 import { typedText } from '@/lib/forms/typedSchemas';
 import { useAutoSave } from '@/lib/forms/useAutoSave';

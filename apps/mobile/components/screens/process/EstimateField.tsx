@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { AmountField } from '@/components/ui/AmountField';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import type { TextFieldProps } from '@/components/ui/TextField';
+import { View } from '@/components/ui/View';
 import { priceText, typedPriceOrNull } from '@/lib/forms/typedSchemas';
 import { useAutoSave } from '@/lib/forms/useAutoSave';
 import { useFormat } from '@/lib/i18n/useFormat';

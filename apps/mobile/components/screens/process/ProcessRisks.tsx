@@ -1,8 +1,8 @@
 import { earliestSafeStart } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
+import { View } from '@/components/ui/View';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { pinProcess, stepSchedule } from '@/lib/schedule/scheduleActions';
 import { FlexibleOffer } from '../schedule/arrangement/FlexibleOffer';

@@ -1,7 +1,7 @@
 import { orderTodos, taskTodos } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Section } from '@/components/ui/Section';
+import { View } from '@/components/ui/View';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { usePlanData } from '@/lib/plan/usePlanData';
 import { setTodoDone } from '@/lib/todo/setTodoDone';

@@ -1,10 +1,10 @@
 import { PROCESS_STATUSES, type ProcessStatus } from '@chagok/contract';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { layout } from '@/components/ui/layout';
+import { View } from '@/components/ui/View';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { useReport } from '../schedule/useReport';
 import type { ProcessProps } from './processProps';

@@ -1,10 +1,10 @@
 import { LIMITS } from '@chagok/contract';
 import { catalogueEntry, type Wait } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { layout } from '@/components/ui/layout';
+import { View } from '@/components/ui/View';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { stepSchedule } from '@/lib/schedule/scheduleActions';
 import { waitLength, waitText } from '@/lib/schedule/wording';

@@ -1,10 +1,10 @@
 import { isOverdue, openOrderDate } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { whyLength, whyStart } from '@/lib/schedule/whyThisDate';
 import { waitText } from '@/lib/schedule/wording';

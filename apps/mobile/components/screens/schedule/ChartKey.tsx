@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { colors, space } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { Hatch } from './Hatch';

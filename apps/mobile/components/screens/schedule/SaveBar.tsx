@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
 import { Footer } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { leftToTell } from '@/lib/crews/leftToTell';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { draftSummary } from '@/lib/schedule/draftSummary';

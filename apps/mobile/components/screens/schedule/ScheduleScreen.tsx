@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { layout } from '@/components/ui/layout';
+import { View } from '@/components/ui/View';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { planRoute } from '@/lib/plan/planRoutes';
 import { usePlanPart } from '@/lib/plan/usePlanData';

@@ -1,9 +1,9 @@
 import type { IsoDate } from '@chagok/scheduler';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { layout } from '@/components/ui/layout';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
+import { View } from '@/components/ui/View';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { processRoute } from '@/lib/plan/planRoutes';
 import { pinProcess } from '@/lib/schedule/scheduleActions';

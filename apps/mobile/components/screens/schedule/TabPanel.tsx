@@ -7,11 +7,12 @@ import {
   useRef,
   useState,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View as MeasuredView } from 'react-native';
 import { colors } from '@/constants/theme';
 import { EDITS_PAUSED_MS } from '@/lib/feedback/quiet';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import { coveredStyle, fillingStyle } from '@/components/ui/paintHints';
+import { View } from '@/components/ui/View';
 import type { TabProps } from './tabProps';
 
 interface Props extends TabProps {
@@ -23,13 +24,13 @@ const Content = memo(function Content({
   content: Tab,
   ...props
 }: Omit<Props, 'active'>): ReactNode {
-  const frame = useRef<View>(null);
+  const frame = useRef<MeasuredView>(null);
   // A browser lays a covered tab out only when asked, and the first switch would wait for it.
   useEffect(() => frame.current?.measure(() => undefined), []);
   return (
-    <View ref={frame} style={fillingStyle}>
+    <MeasuredView ref={frame} style={fillingStyle}>
       <Tab {...props} />
-    </View>
+    </MeasuredView>
   );
 });
 

@@ -1,11 +1,12 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { Linking } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
 import { Row } from '@/components/ui/Row';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { View } from '@/components/ui/View';
 import { requestNotifyPermission, useNotifyPermission } from '@/lib/reminders/deviceReminders';
 import { commit } from '@/lib/store/commit';
 import { useAccount } from '@/lib/store/useAccount';

@@ -1,9 +1,9 @@
 import { LIMITS } from '@chagok/contract';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { calendarOf } from '@/lib/schedule/namedCalendar';
 import { useAccount } from '@/lib/store/useAccount';

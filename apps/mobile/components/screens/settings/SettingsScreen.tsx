@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { longList } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { space } from '@/constants/theme';
 import { LANGUAGES } from '@/lib/i18n/i18n';
 import { chooseLanguage } from '@/lib/i18n/language';

@@ -1,10 +1,11 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { Image, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Banner } from '@/components/ui/Banner';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { radius, space } from '@/constants/theme';
 import { useSession } from '@/lib/session/session';
 import { newAttempt, signIn, type SignInAttempt, useSignIn } from '@/lib/session/signIn';

@@ -1,10 +1,10 @@
 import { addDays, type IsoDate, isOpenOn, type Todo, todosOf, urgencyOf } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
+import { View } from '@/components/ui/View';
 import { dotted } from '@/lib/i18n/dotted';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { usePlanData } from '@/lib/plan/usePlanData';

@@ -1,12 +1,13 @@
 import type { IsoDate } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radius, size, space } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { Icon } from '../Icon';
 import { layout } from '../layout';
 import { Text } from '../Text';
+import { View } from '../View';
 
 export function useDateText(value: IsoDate | null): string {
   const { t } = useTranslation();

@@ -1,9 +1,9 @@
 import { dateSchema, LIMITS } from '@chagok/contract';
 import { type CSSProperties, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { colors, radius, space } from '@/constants/theme';
 import { FieldFrame } from '../FieldFrame';
+import { View } from '../View';
 import { DateFace } from './DateFace';
 import type { DateFieldProps } from './types';
 

@@ -1,11 +1,12 @@
 import { LIMITS, photoPathOf } from '@chagok/contract';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { FieldFrame, type FieldProps } from '@/components/ui/FieldFrame';
 import { layout } from '@/components/ui/layout';
+import { View } from '@/components/ui/View';
 import { dismissToast, showUndoToast } from '@/lib/feedback/toast';
 import {
   interruptedPick,

@@ -1,9 +1,9 @@
 import type { ShareLink } from '@chagok/contract';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Section } from '@/components/ui/Section';
+import { View } from '@/components/ui/View';
 import { usePlanData } from '@/lib/plan/usePlanData';
 import { useActiveLinks } from '@/lib/shares/useActiveLinks';
 import { useClosingLinks } from '@/lib/shares/useClosingLinks';

@@ -1,13 +1,13 @@
 import type { ScheduledProcess } from '@chagok/contract';
 import { arePaired, isShort, isStarted, sameDayEdits } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ChoiceField } from '@/components/ui/ChoiceField';
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { View } from '@/components/ui/View';
 import { typedTimeOrNull } from '@/lib/forms/typedSchemas';
 import { useAutoSave } from '@/lib/forms/useAutoSave';
 import { useFormat } from '@/lib/i18n/useFormat';

@@ -1,11 +1,11 @@
 import { LIMITS } from '@chagok/contract';
 import { type CrewChoices, type IsoDate, isStarted } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { DateField } from '@/components/ui/DateField';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { View } from '@/components/ui/View';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { stepSchedule } from '@/lib/schedule/scheduleActions';
 import type { ProcessProps } from '../processProps';

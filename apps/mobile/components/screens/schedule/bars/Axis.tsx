@@ -1,8 +1,9 @@
 import { type Day, toDate } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { colors } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
 import type { BackdropProps } from './Backdrop';

@@ -1,6 +1,7 @@
 import type { IsoDate, WorkCalendar } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from '@/components/ui/View';
 import { colors } from '@/constants/theme';
 import { type DayRange, type Geometry, runsIn, xOf } from './geometry';
 import { markersIn } from './markers';

@@ -1,6 +1,7 @@
 import type { WorkCalendar } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from '@/components/ui/View';
 import { useReducedMotion } from '@/lib/feedback/useReducedMotion';
 import { processColor } from '@/lib/schedule/processColor';
 import { Bar } from './Bar';

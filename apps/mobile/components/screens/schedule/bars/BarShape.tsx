@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { Hatch } from '../Hatch';
 import { type Geometry, runsIn } from './geometry';

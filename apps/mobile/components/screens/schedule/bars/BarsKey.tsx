@@ -1,7 +1,8 @@
 import { type IsoDate, isOverdue } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { View } from '@/components/ui/View';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { ChartKey, KeyEntry, SWATCH } from '../ChartKey';

@@ -1,8 +1,9 @@
 import { toDay } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { colors, size, space } from '@/constants/theme';
 import { dotted } from '@/lib/i18n/dotted';
 import type { Format } from '@/lib/i18n/format';

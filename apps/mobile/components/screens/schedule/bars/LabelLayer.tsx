@@ -1,6 +1,7 @@
 import { type IsoDate, isOverdue } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { View } from '@/components/ui/View';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { processColor } from '@/lib/schedule/processColor';
 import type { Geometry } from './geometry';

@@ -1,8 +1,9 @@
 import type { ProcessStatus } from '@chagok/contract';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { space } from '@/constants/theme';
 import type { Geometry } from './geometry';
 

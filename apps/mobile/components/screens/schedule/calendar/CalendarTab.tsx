@@ -1,9 +1,10 @@
 import type { IsoDate } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
 import { Lagging } from '@/components/ui/Lagging';
 import { layout } from '@/components/ui/layout';
+import { View } from '@/components/ui/View';
 import { useFormat } from '@/lib/i18n/useFormat';
 import type { TabProps } from '../tabProps';
 import { agendasOf } from './agenda';

@@ -1,10 +1,11 @@
 import type { IsoDate } from '@chagok/scheduler';
 import isEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import { colors, radius, space, tones } from '@/constants/theme';
 import { Hatch } from '../Hatch';
 import type { DayMarks } from './dayMarks';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useFormat } from '@/lib/i18n/useFormat';
 import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import { waitText } from '@/lib/schedule/wording';

@@ -1,11 +1,12 @@
 import { LIMITS } from '@chagok/contract';
 import { datesFrom, type IsoDate } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { colors, space } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { ChartKey, KeyEntry } from '../ChartKey';

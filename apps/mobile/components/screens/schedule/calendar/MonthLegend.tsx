@@ -1,12 +1,12 @@
 import { holidayYears } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { layout } from '@/components/ui/layout';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { dotted } from '@/lib/i18n/dotted';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { type Agenda, processesIn } from './agenda';

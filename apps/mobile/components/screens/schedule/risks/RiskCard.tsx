@@ -1,9 +1,10 @@
 import type { RiskGroup } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { tones } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { RiskReasons } from './RiskReasons';

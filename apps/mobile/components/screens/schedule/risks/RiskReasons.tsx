@@ -1,9 +1,9 @@
 import type { Risk } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { riskReason } from '@/lib/schedule/wording';
 

@@ -1,12 +1,12 @@
 import { fixAll, groupRisks, type PinFix } from '@chagok/scheduler';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
+import { View } from '@/components/ui/View';
 import { pinHaptic } from '@/lib/feedback/pinHaptic';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { processRoute } from '@/lib/plan/planRoutes';

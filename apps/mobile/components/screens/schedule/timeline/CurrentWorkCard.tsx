@@ -1,12 +1,13 @@
 import type { ScheduledProcess } from '@chagok/contract';
 import { currentWork, daysBetween, isCure, isOverdue } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { riskReason } from '@/lib/schedule/wording';

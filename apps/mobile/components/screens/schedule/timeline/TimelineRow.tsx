@@ -1,13 +1,14 @@
 import { createContext, memo, type ReactNode, use } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
+import { selfContainedStyle, stackedStyle } from '@/components/ui/paintHints';
 import { Pill } from '@/components/ui/Pill';
 import { type Ink, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import { colors, space } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
-import { selfContainedStyle } from '@/components/ui/paintHints';
 import { BADGE_SIZE, ProcessBadge } from '../ProcessBadge';
 import type { TimelineItem } from './timelineItem';
 
@@ -136,8 +137,9 @@ export const TimelineRow = memo(function TimelineRow(props: TimelineItem & Frame
 });
 
 const styles = StyleSheet.create({
-  item: selfContainedStyle,
+  item: { ...selfContainedStyle, ...stackedStyle },
   row: {
+    width: '100%',
     outlineOffset: -2,
     flexDirection: 'row',
     alignItems: 'flex-start',

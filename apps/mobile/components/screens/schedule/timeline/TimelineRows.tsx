@@ -1,10 +1,12 @@
 import type { ScheduledProcess } from '@chagok/contract';
 import { memo, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
+import { stackedStyle } from '@/components/ui/paintHints';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import { colors, space } from '@/constants/theme';
 import { useLagging } from '@/lib/feedback/useLagging';
 import { useFormat } from '@/lib/i18n/useFormat';
@@ -104,5 +106,5 @@ const styles = StyleSheet.create({
     gap: space.xs,
     marginRight: 'auto',
   },
-  list: { backgroundColor: colors.panel },
+  list: { ...stackedStyle, backgroundColor: colors.panel },
 });

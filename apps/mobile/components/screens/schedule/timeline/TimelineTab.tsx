@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SyncRefreshControl } from '@/components/sync/SyncRefreshControl';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
+import { stackedStyle } from '@/components/ui/paintHints';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { planRoute } from '@/lib/plan/planRoutes';
@@ -44,6 +46,7 @@ export function TimelineTab({ view, onOpen }: TabProps): ReactNode {
       refreshControl={<SyncRefreshControl />}
       onScroll={({ nativeEvent }) => setScrolled(scrolledShare(nativeEvent))}
       scrollEventThrottle={200}
+      contentContainerStyle={styles.content}
     >
       <View style={styles.top}>
         <ScheduleNotices view={view} />
@@ -75,5 +78,6 @@ export function TimelineTab({ view, onOpen }: TabProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  content: stackedStyle,
   top: { gap: space.sm, paddingTop: space.md, paddingHorizontal: space.lg },
 });
