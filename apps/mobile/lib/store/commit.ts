@@ -1,3 +1,4 @@
+import { closingSheet } from '@/lib/feedback/closingSheet';
 import { noteInput } from '@/lib/feedback/quiet';
 import { showToast } from '@/lib/feedback/toast';
 import { i18n } from '@/lib/i18n/i18n';
@@ -18,8 +19,8 @@ export async function storeOrTell(action: () => Promise<void>): Promise<boolean>
 }
 
 /**
- * Stores one user action. A function sees the result of every commit asked for before it. Close a
- * sheet in `onShown`, and it goes in the same render that shows the change.
+ * Stores one user action. A function sees the result of every commit asked for before it. What
+ * `onShown` does goes in the same render that shows the change.
  */
 export function commit(
   change: Commit | ((data: AccountData) => Commit),
@@ -29,4 +30,9 @@ export function commit(
   return storeOrTell(() =>
     requireAccount().commit(typeof change === 'function' ? change : () => change, onShown),
   );
+}
+
+/** The sheet closes once the change is stored. If it cannot be, what was typed is still there. */
+export function commitFromSheet(change: Commit, onClose: () => void): Promise<void> {
+  return closingSheet((onShown) => commit(change, onShown), onClose);
 }

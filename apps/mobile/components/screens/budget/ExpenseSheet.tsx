@@ -14,7 +14,7 @@ import { typedKrw, typedText } from '@/lib/forms/typedSchemas';
 import { useDateField, useField } from '@/lib/forms/useField';
 import { useFollowedRecord } from '@/lib/forms/useFollowedRecord';
 import { useFormat } from '@/lib/i18n/useFormat';
-import { commit } from '@/lib/store/commit';
+import { commitFromSheet } from '@/lib/store/commit';
 import { useOpenForm } from '@/lib/store/openForms';
 import type { FormWrite } from '@/lib/store/write';
 
@@ -56,9 +56,7 @@ export function ExpenseSheet({ planId, opened, latest, onClose }: Props): ReactN
     const body = changedFields<Fields>(expense, fields);
     return body ? [{ type: 'updateExpense', planId, id, body, seen: expense }] : [];
   };
-  const store = async (writes: FormWrite[]): Promise<void> => {
-    await commit({ writes }, onClose);
-  };
+  const store = (writes: FormWrite[]): Promise<void> => commitFromSheet({ writes }, onClose);
   const save = handleSubmit((fields) => store(writesOf(fields)));
   useOpenForm(() => {
     if (!isDirty) return undefined;

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { changedFields } from '@/lib/forms/changedFields';
 import { useFormat } from '@/lib/i18n/useFormat';
-import { commit } from '@/lib/store/commit';
+import { commitFromSheet } from '@/lib/store/commit';
 import { useOpenForm } from '@/lib/store/openForms';
 import type { FormWrite } from '@/lib/store/write';
 import type { CostProps } from './costProps';
@@ -44,9 +44,7 @@ export function useRecordForm<Kind extends CostKind>(
     const body = changedFields<object>(record, fields);
     return body ? [{ ...place, type: 'updateItem', id, body }] : [];
   };
-  const store = async (writes: FormWrite[]): Promise<void> => {
-    await commit({ writes }, onClose);
-  };
+  const store = (writes: FormWrite[]): Promise<void> => commitFromSheet({ writes }, onClose);
   useOpenForm(() => {
     const fields = typed();
     return fields && writesOf(fields);

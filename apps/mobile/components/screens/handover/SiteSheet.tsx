@@ -10,7 +10,7 @@ import { changedFields } from '@/lib/forms/changedFields';
 import { typedText } from '@/lib/forms/typedSchemas';
 import { useField } from '@/lib/forms/useField';
 import { useFollowedRecord } from '@/lib/forms/useFollowedRecord';
-import { commit } from '@/lib/store/commit';
+import { commitFromSheet } from '@/lib/store/commit';
 import { useOpenForm } from '@/lib/store/openForms';
 import type { FormWrite } from '@/lib/store/write';
 
@@ -42,9 +42,7 @@ export function SiteSheet({ plan, onClose }: { plan: Plan; onClose: () => void }
   };
   useOpenForm(() => writesOf(getValues()));
 
-  const save = handleSubmit(async (fields) => {
-    await commit({ writes: writesOf(fields) }, onClose);
-  });
+  const save = handleSubmit((fields) => commitFromSheet({ writes: writesOf(fields) }, onClose));
   const texts = (name: (typeof FIELDS)[number]): { label: string; hint: string } => ({
     label: t(`pages.site.${name}`),
     hint: t(`pages.site.${name}Hint`),

@@ -11,7 +11,7 @@ import { FormSheet } from '@/components/ui/FormSheet';
 import { TextField } from '@/components/ui/TextField';
 import { typedText } from '@/lib/forms/typedSchemas';
 import { useDateField, useField } from '@/lib/forms/useField';
-import { commit } from '@/lib/store/commit';
+import { commitFromSheet } from '@/lib/store/commit';
 
 const rules = offDayCreateSchema.shape;
 
@@ -44,9 +44,9 @@ export function OffDaySheet({ calendar, onClose }: Props): ReactNode {
   });
   const { isDirty } = useFormState({ control });
 
-  const save = handleSubmit(async (fields) => {
-    await commit({ writes: [{ type: 'createOffDay', body: { id, ...fields } }] }, onClose);
-  });
+  const save = handleSubmit((fields) =>
+    commitFromSheet({ writes: [{ type: 'createOffDay', body: { id, ...fields } }] }, onClose),
+  );
 
   return (
     <FormSheet title={t('settings.offDays.add')} dirty={isDirty} onSave={save} onClose={onClose}>

@@ -34,9 +34,7 @@ function Link({ view }: { view: ScheduleView }): ReactNode {
       {found?.result ? (
         <OfferLink text={gainOf(found.result, format)} onPress={() => setIsOpen(true)} />
       ) : null}
-      {found && isOpen ? (
-        <FewestCallsSheet view={view} found={found} onClose={() => setIsOpen(false)} />
-      ) : null}
+      {found && isOpen ? <FewestCallsSheet found={found} onClose={() => setIsOpen(false)} /> : null}
     </>
   );
 }

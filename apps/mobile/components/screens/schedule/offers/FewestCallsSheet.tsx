@@ -1,12 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { layout } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import type { CountedRepair, CountedRepairs } from '@/lib/crews/repairCalls';
 import type { Format } from '@/lib/i18n/format';
 import { useFormat } from '@/lib/i18n/useFormat';
-import type { ScheduleView } from '@/lib/schedule/scheduleView';
 import type { Searched } from '@/lib/schedule/useSearch';
 import { MoveInVerdict } from './MoveInVerdict';
 import { OfferChoice } from './OfferChoice';
@@ -32,12 +31,11 @@ function costOf(repair: CountedRepair, { t }: Format): string {
 }
 
 interface Props {
-  view: ScheduleView;
   found: Searched<CountedRepairs | null>;
   onClose: () => void;
 }
 
-export function FewestCallsSheet({ view, found, onClose }: Props): ReactNode {
+export function FewestCallsSheet({ found, onClose }: Props): ReactNode {
   const format = useFormat();
   const { t } = format;
   const [chosen, setChosen] = useState<keyof CountedRepairs>('fewestCalls');
@@ -49,14 +47,7 @@ export function FewestCallsSheet({ view, found, onClose }: Props): ReactNode {
     <Sheet
       title={title}
       onClose={onClose}
-      footer={
-        <OfferFooter
-          offer={repairs?.[chosen]}
-          foundFor={found.view}
-          view={view}
-          onClose={onClose}
-        />
-      }
+      footer={<OfferFooter offer={repairs?.[chosen]} foundFor={found.view} onClose={onClose} />}
     >
       {repairs ? (
         <>
@@ -74,7 +65,7 @@ export function FewestCallsSheet({ view, found, onClose }: Props): ReactNode {
                 <Text variant="detail">{costOf(repairs[way], format)}</Text>
                 <MoveInVerdict
                   readyOn={repairs[way].readyOn}
-                  moveInDate={view.schedule.moveInDate}
+                  moveInDate={found.view.schedule.moveInDate}
                 />
               </OfferChoice>
             ))}

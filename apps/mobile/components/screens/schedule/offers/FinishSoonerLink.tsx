@@ -23,9 +23,7 @@ export function FinishSoonerLink({ view }: { view: ScheduleView }): ReactNode {
   return (
     <>
       {text ? <OfferLink text={text} onPress={() => setIsOpen(true)} /> : null}
-      {isOpen ? (
-        <FinishSoonerSheet view={view} found={found} onClose={() => setIsOpen(false)} />
-      ) : null}
+      {isOpen ? <FinishSoonerSheet found={found} onClose={() => setIsOpen(false)} /> : null}
     </>
   );
 }

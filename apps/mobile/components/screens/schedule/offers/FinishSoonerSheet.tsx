@@ -1,9 +1,9 @@
 import { type IsoDate, leadingOffer, readyDay, type SoonerOffer, toDay } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 import { layout } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { crewsOf } from '@/lib/crews/crewsOf';
 import { dotted } from '@/lib/i18n/dotted';
 import { useFormat } from '@/lib/i18n/useFormat';
@@ -59,12 +59,11 @@ function Outcome({
 }
 
 interface Props {
-  view: ScheduleView;
   found: Searched<SoonerOffer[]>;
   onClose: () => void;
 }
 
-export function FinishSoonerSheet({ view, found, onClose }: Props): ReactNode {
+export function FinishSoonerSheet({ found, onClose }: Props): ReactNode {
   const { t } = useFormat();
   const [chosenKind, setChosenKind] = useState<SoonerOffer['kind']>();
   const moveInDate = missedMoveIn(found.view);
@@ -77,7 +76,7 @@ export function FinishSoonerSheet({ view, found, onClose }: Props): ReactNode {
     <Sheet
       title={title}
       onClose={onClose}
-      footer={<OfferFooter offer={chosen} foundFor={found.view} view={view} onClose={onClose} />}
+      footer={<OfferFooter offer={chosen} foundFor={found.view} onClose={onClose} />}
     >
       {moveInDate && !(leader && leader.readyOn <= moveInDate) ? (
         <InTheWayBanner view={found.view} moveInDate={moveInDate} />

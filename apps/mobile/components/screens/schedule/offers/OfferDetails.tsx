@@ -1,11 +1,11 @@
 import type { ScheduledProcess } from '@chagok/contract';
 import type { Offer } from '@chagok/scheduler';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { Pill } from '@/components/ui/Pill';
 import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
+import { View } from '@/components/ui/View';
 import { useFormat } from '@/lib/i18n/useFormat';
 
 interface Props {

@@ -1,0 +1,15 @@
+import { afterPaint } from './afterPaint';
+
+/** Taking a dialog apart, and giving the focus back, would hold up the result. It is hidden first. */
+export async function closingSheet(
+  save: (onShown: () => void) => Promise<unknown>,
+  onClose: () => void,
+): Promise<void> {
+  const dialog = document.activeElement?.closest<HTMLElement>('[aria-modal]');
+  let closed: Promise<void> | undefined;
+  await save(() => {
+    dialog?.style.setProperty('opacity', '0');
+    closed = new Promise<void>(afterPaint).then(onClose);
+  });
+  await closed;
+}
