@@ -1,9 +1,10 @@
 import { type Day, toDate, toDay } from '@chagok/scheduler';
 import { type ReactNode, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import { StyleSheet, useWindowDimensions, type View as NativeView } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from '@/components/ui/View';
 import { colors, size, space } from '@/constants/theme';
+import { useLagging } from '@/lib/feedback/useLagging';
 import { useReducedMotion } from '@/lib/feedback/useReducedMotion';
 import type { Format } from '@/lib/i18n/format';
 import { useFormat } from '@/lib/i18n/useFormat';
@@ -12,6 +13,7 @@ import { Axis, axisHeight } from './Axis';
 import { Backdrop } from './Backdrop';
 import { BarLayer } from './BarLayer';
 import { BarsKey } from './BarsKey';
+import { ChartScroller } from './ChartScroller';
 import { DragReadout } from './DragReadout';
 import { dayAt, xOf } from './geometry';
 import { Holds } from './Holds';
@@ -56,14 +58,14 @@ export function BarsTab({ view, onOpen, onPin }: TabProps): ReactNode {
   const reveal = (day: Day): void => scrollAcross(xOf(geometry, day - 1), !isStill);
 
   const { gesture, held, isDragging, beginPress, wasPressADrag } = useBarDrag({
-    processes: schedule.processes,
+    processes: useLagging(schedule.processes),
     geometry,
     width,
     scrollX: x,
     scrollAcross,
     onPin,
   });
-  const area = useRef<View>(null);
+  const area = useRef<NativeView>(null);
   useScrollLock(area, isDragging);
 
   const inView = rowsInView(near.y, geometry.rowHeight, height);
@@ -98,75 +100,64 @@ export function BarsTab({ view, onOpen, onPin }: TabProps): ReactNode {
         scrollX={x}
         contentWidth={contentWidth}
       />
-      <ScrollView
-        ref={downRef}
-        onScroll={onDown}
-        scrollEventThrottle={32}
+      <ChartScroller
+        acrossRef={acrossRef}
+        downRef={downRef}
+        areaRef={area}
+        onAcross={onAcross}
+        onDown={onDown}
+        gesture={gesture}
         onLayout={({ nativeEvent: { layout } }) => {
           if (layout.width === 0) return;
           setWidth(layout.width);
           setHeight(layout.height);
           reapply();
         }}
+        overlay={<LabelLayer rows={drawn} today={today} geometry={geometry} />}
+        footer={rows.length > 0 ? <BarsKey rows={rows} today={today} /> : null}
       >
-        <GestureDetector gesture={gesture} touchAction="auto">
-          <View ref={area} collapsable={false}>
-            <Animated.ScrollView
-              ref={acrossRef}
-              testID="bars-across"
-              horizontal
-              bounces={false}
-              showsHorizontalScrollIndicator={false}
-              onScroll={onAcross}
-              scrollEventThrottle={1}
-            >
-              <View
-                style={{
-                  width: contentWidth,
-                  height: schedule.processes.length * geometry.rowHeight,
-                }}
-              >
-                <Backdrop {...chart} />
-                <RowTargets
-                  rows={rows}
-                  holds={holds}
-                  today={today}
-                  rowHeight={geometry.rowHeight}
-                  onPressIn={beginPress}
-                  onOpen={(id) => wasPressADrag() || onOpen(id)}
-                />
-                <BarLayer
-                  key={key}
-                  rows={drawn}
-                  inView={inView}
-                  heldId={held?.id}
-                  geometry={geometry}
-                  calendar={calendar}
-                />
-                {held || schedule.arrangement !== 'flexible' ? null : (
-                  <Holds
-                    rows={rows}
-                    holds={holds}
-                    geometry={geometry}
-                    edge={isFitted ? width : undefined}
-                  />
-                )}
-                {rest && !held ? (
-                  <Signposts
-                    rows={rows}
-                    rest={rest}
-                    geometry={geometry}
-                    viewport={viewport}
-                    onReveal={reveal}
-                  />
-                ) : null}
-              </View>
-            </Animated.ScrollView>
-            <LabelLayer rows={drawn} today={today} geometry={geometry} />
-          </View>
-        </GestureDetector>
-        {rows.length > 0 ? <BarsKey rows={rows} today={today} /> : null}
-      </ScrollView>
+        <View
+          style={{
+            width: contentWidth,
+            height: schedule.processes.length * geometry.rowHeight,
+          }}
+        >
+          <Backdrop {...chart} />
+          <RowTargets
+            rows={rows}
+            holds={holds}
+            today={today}
+            rowHeight={geometry.rowHeight}
+            onPressIn={beginPress}
+            onOpen={(id) => wasPressADrag() || onOpen(id)}
+          />
+          <BarLayer
+            key={key}
+            rows={drawn}
+            inView={inView}
+            heldId={held?.id}
+            geometry={geometry}
+            calendar={calendar}
+          />
+          {held || schedule.arrangement !== 'flexible' ? null : (
+            <Holds
+              rows={rows}
+              holds={holds}
+              geometry={geometry}
+              edge={isFitted ? width : undefined}
+            />
+          )}
+          {rest && !held ? (
+            <Signposts
+              rows={rows}
+              rest={rest}
+              geometry={geometry}
+              viewport={viewport}
+              onReveal={reveal}
+            />
+          ) : null}
+        </View>
+      </ChartScroller>
       {preview ? (
         <DragReadout
           preview={preview}

@@ -1,6 +1,7 @@
 import { type IsoDate, toDay } from '@chagok/scheduler';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { View } from '@/components/ui/View';
 import { colors } from '@/constants/theme';
 import { type Geometry, xOf } from './geometry';
 
@@ -12,7 +13,7 @@ interface Props {
 }
 
 /** Where a moved process was saved. It stands a little taller, to show behind its own bar. */
-export function SavedBar({ row, start, end, geometry }: Props): ReactNode {
+export const SavedBar = memo(function SavedBar({ row, start, end, geometry }: Props): ReactNode {
   const left = xOf(geometry, toDay(start));
   const place = {
     left,
@@ -21,7 +22,7 @@ export function SavedBar({ row, start, end, geometry }: Props): ReactNode {
     height: geometry.barHeight + 2,
   };
   return <View testID={`saved-bar-${row + 1}`} style={[styles.bar, savedLook, place]} />;
-}
+});
 
 const styles = StyleSheet.create({
   bar: { position: 'absolute' },

@@ -97,7 +97,7 @@ export function useBarDrag(options: Options): BarDrag {
     held,
     isDragging: () => grip.current !== null,
     beginPress: () => void (hasHeld.current = false),
-    wasPressADrag() {
+    wasPressADrag: () => {
       const wasDrag = hasHeld.current;
       // A screen reader's press has no beginning.
       hasHeld.current = false;
