@@ -1,10 +1,11 @@
 import { deadlinesOf, isOpenOn, type Todo, type Urgency, urgencyOf } from '@chagok/scheduler';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
 import { type Ink, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import { space } from '@/constants/theme';
 import { crewsOf } from '@/lib/crews/crewsOf';
 import { leftToTell } from '@/lib/crews/leftToTell';
@@ -68,9 +69,10 @@ export function NextUp({ view }: { view: ScheduleView }): ReactNode {
   const close = (): void => setSheet(null);
 
   const crewCount = crewsOf(leftToTell({ processes, calls }, calendar, today)).length;
+  const plannedDate = plannedOn(plan);
   const open = deadlinesOf({ processes: schedule.processes, ticks, payments }, calendar)
     .filter((todo) => isOpenOn(todo, today))
-    .map((todo) => ({ todo, urgency: urgencyOf(todo, today, plannedOn(plan)) }));
+    .map((todo) => ({ todo, urgency: urgencyOf(todo, today, plannedDate) }));
   const next = open.find(({ urgency }) => urgency === 'late') ?? open[0];
   const moreCount = open.filter(({ urgency }) => urgency !== 'later').length - 1;
   const more = moreCount > 0 ? t('todo.more', { count: moreCount }) : undefined;
