@@ -2,6 +2,6 @@
 export { View as GlidingView } from '@/components/ui/View';
 
 // React would take each of these through the whole tree, for every bar at every step of a drag.
-for (const type of ['transitionrun', 'transitionstart', 'transitioncancel']) {
+for (const type of ['transitionrun', 'transitionstart', 'transitioncancel', 'transitionend']) {
   addEventListener(type, (event) => event.stopPropagation(), { capture: true });
 }

@@ -48,12 +48,15 @@ export function useBarDrag(options: Options): BarDrag {
   const grip = useRef<Grip | null>(null);
   const hasHeld = useRef(false);
 
+  // As a transition, the redraw yields to frames on a slow phone.
+  const show = (id: string, date: IsoDate): void => startTransition(() => setHeld({ id, date }));
+
   const pickUp = (row: number, x: number): void => {
     const process = processes[row];
     if (!process) return;
     grip.current = { process, fromX: x, fromScroll: scrollX.get(), x, date: process.start };
     hasHeld.current = true;
-    setHeld({ id: process.id, date: process.start });
+    show(process.id, process.start);
     if (process.status === 'todo') pinHaptic();
   };
 
@@ -63,8 +66,7 @@ export function useBarDrag(options: Options): BarDrag {
     const days = daysCarried(x - fromX + scrollX.get() - fromScroll, geometry.dayWidth);
     const date = dateAfter(process.start, days);
     grip.current = { ...grip.current, x, date };
-    // As a transition, the redraw yields to frames on a slow phone.
-    if (date !== before) startTransition(() => setHeld({ id: process.id, date }));
+    if (date !== before) show(process.id, date);
   };
 
   const release = async (dropped: boolean): Promise<void> => {

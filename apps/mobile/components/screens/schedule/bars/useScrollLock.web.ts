@@ -11,7 +11,10 @@ export function useScrollLock(area: RefObject<View | null>, isLocked: () => bool
     if (!(element instanceof HTMLElement)) return;
     const listening = new AbortController();
     const refuse = (event: Event): void => {
-      if (isLocked() && event.cancelable) event.preventDefault();
+      if (!isLocked()) return;
+      if (event.cancelable) event.preventDefault();
+      // Only the gesture needs it, and React would take it through the whole tree on every frame.
+      event.stopPropagation();
     };
     for (const type of ['touchmove', 'contextmenu']) {
       element.addEventListener(type, refuse, { passive: false, signal: listening.signal });
