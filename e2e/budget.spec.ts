@@ -63,6 +63,34 @@ test('overspending is red, and deleting the expense gives the money back', async
   await expect.poll(() => account.expenses(plan.id)).toEqual([]);
 });
 
+test('a list longer than the screen shows each expense once, newest first', async ({
+  app,
+  page,
+  device,
+  account,
+}) => {
+  const plan = await account.seedPlan(PLAN);
+  const days = [19, 18, 17, 16, 15, 14, 13, 12, 11, 10];
+  for (const day of days) {
+    await account.seedExpense(plan.id, { date: `2026-12-${day}`, memo: `Receipt ${day}` });
+  }
+  await device.signIn({ path: `/plan/${plan.id}/budget` });
+  const expectListed = (numbers: number[]) =>
+    expect(page.getByText(/^Receipt/)).toHaveText(numbers.map((day) => `Receipt ${day}`));
+
+  await app.addExpense('1,000', 'Tools', 'Receipt 20');
+  await expectListed([20, ...days]);
+
+  for (const memo of [/Receipt 20/, /Receipt 10/]) {
+    await button(page, memo).click();
+    await button(page, 'Delete').click();
+    await expect(page.getByText(/goes back to the remaining budget/)).toBeVisible();
+    await button(page, 'Delete').click();
+    await expect(app.sheet).toHaveCount(0);
+  }
+  await expectListed(days.slice(0, -1));
+});
+
 test('an offline edit keeps what another device changed in other fields', async ({
   page,
   device,

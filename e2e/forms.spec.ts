@@ -35,6 +35,46 @@ test('the plan form follows another device too', async ({ app, account, device, 
     .toMatchObject([{ name: 'Mapo flat', budgetKrw: 41_000_000 }]);
 });
 
+test('a save that the device cannot store leaves its sheet in sight, to try again', async ({
+  app,
+  page,
+  account,
+  device,
+  openPlan,
+}) => {
+  const plan = await openPlan({}, 'budget');
+  await device.waitUntilKept();
+  await app.button('Add expense').click();
+  await app.field('Amount').fill('8,000');
+  // The device's database is in a worker.
+  const mend = await page.evaluateHandle(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = () => {
+      throw new Error('database or disk is full');
+    };
+    return () => (Worker.prototype.postMessage = postMessage);
+  });
+  await app.sheetButton('Save').click();
+  await expect(app.sheet).toContainText('This device could not store the change');
+  await expect(app.sheet).toHaveCSS('opacity', '1');
+
+  await mend.evaluate((run) => void run());
+  await app.sheetButton('Save').click();
+  await expect(app.sheet).toHaveCount(0);
+  await expect.poll(() => account.expenses(plan.id)).toMatchObject([{ amountKrw: 8_000 }]);
+});
+
+test('a save from an inner sheet leaves the one beneath in sight', async ({ app, openPlan }) => {
+  await openPlan({ codes: ['wallpaper'] });
+  await app.button('Share schedule').click();
+  await app.page.getByRole('tab', { name: 'Notice' }).click();
+  await app.sheetButton('Add site details').click();
+  await app.field('Address and unit').fill('101동 1203호');
+  await app.sheetButton('Save').click();
+  await expect(app.sheetButton('Print on A4')).toBeVisible();
+  await expect(app.sheet).toHaveCSS('opacity', '1');
+});
+
 test.describe('above a keyboard', () => {
   test.use({ viewport: { width: 390, height: 380 } });
 

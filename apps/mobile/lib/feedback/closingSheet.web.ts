@@ -5,7 +5,7 @@ export async function closingSheet(
   save: (onShown: () => void) => Promise<unknown>,
   onClose: () => void,
 ): Promise<void> {
-  const dialog = document.activeElement?.closest<HTMLElement>('[aria-modal]');
+  const dialog = [...document.querySelectorAll<HTMLElement>('[aria-modal]')].at(-1);
   let closed: Promise<void> | undefined;
   await save(() => {
     dialog?.style.setProperty('opacity', '0');
