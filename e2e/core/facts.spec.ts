@@ -83,6 +83,7 @@ test('starting on a floor that may still be wet is asked about first', async ({
   await app.inProcess('Tiling', async () => {
     await app.page.getByRole('radio', { name: 'In progress' }).click();
     await expect(app.sheet).toContainText('Waterproofing is not marked as done');
+    await screenshot(app.page, 'facts-wet');
     await app.sheetButton('Cancel').click();
     await expect(app.page.getByRole('radio', { name: 'To do' })).toBeChecked();
     await app.page.getByRole('radio', { name: 'In progress' }).click();
