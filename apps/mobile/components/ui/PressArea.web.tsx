@@ -1,7 +1,11 @@
 import { createElement, type MouseEvent, type ReactNode, type TouchEvent } from 'react';
+import { keepFromReact } from '@/lib/feedback/keepFromReact';
 import { isPlainTap } from '@/lib/feedback/plainTap';
 import { domStyle } from './domStyle';
 import type { PressAreaProps } from './pressAreaProps';
+
+// A browser sends these ahead of a touch's end.
+keepFromReact(['gotpointercapture', 'pointerout'], ({ pointerType }) => pointerType === 'touch');
 
 /**
  * The browser's own button. A `Pressable` would be drawn again for each hover, focus and press,

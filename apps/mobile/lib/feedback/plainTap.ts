@@ -17,15 +17,6 @@ addEventListener(
   WATCHING,
 );
 
-// A browser sends these ahead of a touch's end, and React would take each through the whole tree.
-for (const type of ['gotpointercapture', 'pointerout'] as const) {
-  addEventListener(
-    type,
-    (event) => event.pointerType === 'touch' && event.stopPropagation(),
-    WATCHING,
-  );
-}
-
 /**
  * Whether this end of a touch can only be a tap. Any other is left to the browser, which then sends
  * a click or none. So is one that leaves a date field, as a typed date counts only on leaving it.
